@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+
+import type { Dependencies } from '../../src/dependencies.js';
+import { createSeededRandom, type DemoContext } from './context.js';
+import { applyFinalExpiries, DEMO_TIME_ZONE, seedMembers } from './seedMembers.js';
+import { seedSteps } from './steps/index.js';
+
+const RANDOM_SEED = 730;
+
+/** Fills an empty database with demo data, in one transaction. A database that has a chapter is left as it is. */
+export function seedDemoData(dependencies: Dependencies): Promise<void> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    if (await transaction.selectFrom('chapters').select('id').limit(1).executeTakeFirst()) return;
+
+    const { today } = await transaction
+      .selectNoFrom(sql<string>`get_local_date(${DEMO_TIME_ZONE})`.as('today'))
+      .executeTakeFirstOrThrow();
+    const members = await seedMembers(transaction, today);
+    const demo: DemoContext = { dependencies, transaction, today, members, getRandom: createSeededRandom(RANDOM_SEED) };
+    for (const seedStep of seedSteps) await seedStep(demo);
+    await applyFinalExpiries(demo);
+    // Mail and push for months-old demo activity would only fill the console.
+    await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(transaction);
+  });
+}

@@ -1,0 +1,3 @@
+import type { DemoContext } from '../context.js';
+
+export const seedSteps: ((demo: DemoContext) => Promise<void>)[] = [];

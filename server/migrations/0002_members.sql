@@ -1,0 +1,152 @@
+create type member_category as enum ('retail', 'services', 'tech', 'manufacturing', 'other');
+create type member_role as enum ('member', 'president', 'vp', 'treasury', 'superAdmin');
+create type member_status as enum ('invited', 'active', 'expired');
+
+create table chapters (
+  id uuid primary key,
+  name text not null check (char_length(name) between 1 and 100),
+  city text not null check (char_length(city) between 1 and 100),
+  default_weekday smallint not null check (default_weekday between 0 and 6),
+  default_time text not null check (default_time ~ '^([01]\d|2[0-3]):[0-5]\d$'),
+  time_zone text not null default 'Asia/Kolkata' check (timezone(time_zone, timestamptz 'epoch') is not null),
+  venue text not null default '' check (char_length(venue) <= 200),
+  created_at timestamptz(3) not null default now()
+);
+
+create table members (
+  id uuid primary key,
+  -- Set by the first sign-in.
+  auth_id uuid,
+  chapter_id uuid not null references chapters,
+  full_name text not null check (char_length(full_name) between 1 and 100),
+  email text unique check (email = lower(btrim(email))),
+  phone text check (phone ~ '^\+[1-9]\d{6,14}$'),
+  photo_image_id uuid,
+  photo_url text generated always as ('/images/' || photo_image_id::text) stored,
+  business_name text not null default '' check (char_length(business_name) <= 100),
+  speciality text not null default '' check (char_length(speciality) <= 100),
+  category member_category not null default 'other',
+  city text not null check (char_length(city) <= 100),
+  website text check (website ~ '^https?://'),
+  role member_role not null default 'member',
+  -- The last recorded status. Reads use member_profiles.status, which does not wait for the daily job.
+  status member_status not null default 'invited',
+  joined_on date not null,
+  membership_expiry date not null,
+  points integer not null default 0 check (points >= 0),
+  -- When the invitation email was last queued; null for a member created without mail.
+  invited_at timestamptz(3),
+  -- True for an induction's invite until a leader approves it.
+  is_pending_approval boolean not null default false,
+  profile_completed_at timestamptz(3),
+  access_revoked_at timestamptz(3),
+  anonymised_at timestamptz(3),
+  created_at timestamptz(3) not null default now(),
+  constraint members_email_required check ((email is null) = (anonymised_at is not null)),
+  constraint members_anonymised_is_revoked check (anonymised_at is null or access_revoked_at is not null),
+  constraint members_revoked_has_no_role check (access_revoked_at is null or role = 'member')
+) with (fillfactor = 90);
+
+create index members_chapter_name_index on members (chapter_id, full_name, id);
+create index members_phone_index on members (phone);
+create unique index members_one_holder_per_office on members (chapter_id, role)
+  where role in ('president', 'vp', 'treasury');
+create index members_super_admin_index on members (id) where role = 'superAdmin';
+
+create function get_local_date(time_zone text) returns date language sql stable
+return (now() at time zone time_zone)::date;
+
+-- Members with their chapter and their status as of today in the chapter's time zone.
+create view member_profiles with (security_invoker) as
+select
+  members.id, chapter_id, chapters.name as chapter_name, full_name, email, phone, photo_url,
+  business_name, speciality, category, members.city, website, role, joined_on, membership_expiry,
+  points, invited_at, is_pending_approval, profile_completed_at, access_revoked_at, anonymised_at,
+  members.created_at,
+  auth_id is not null as has_signed_in,
+  case
+    when membership_expiry < get_local_date(time_zone) then 'expired'::member_status
+    when auth_id is null then 'invited'
+    else 'active'
+  end as status,
+  time_zone,
+  get_local_date(time_zone) as today
+from members
+join chapters on chapters.id = members.chapter_id;
+grant select on member_profiles to mandali_member, mandali_system;
+
+-- A policy wraps each of these in (select ...) so that it runs once a statement, not once a row.
+-- They are PL/pgSQL because it caches query plans between calls.
+create function get_current_member_id() returns uuid language sql stable
+return nullif(current_setting('mandali.member_id', true), '')::uuid;
+
+create function get_current_member() returns setof member_profiles language plpgsql stable rows 1 as $$
+begin
+  return query select * from public.member_profiles
+    where id = public.get_current_member_id() and access_revoked_at is null;
+end
+$$;
+
+-- The caller's id, or null when their membership has expired.
+create function get_active_member_id() returns uuid language plpgsql stable as $$
+begin
+  return (select id from public.get_current_member() where status <> 'expired');
+end
+$$;
+
+create function is_super_admin() returns boolean language plpgsql stable as $$
+begin
+  return exists (select from public.get_current_member() where role = 'superAdmin');
+end
+$$;
+
+-- The chapter whose admin data the caller may read, or null for a plain member.
+create function get_led_chapter_id() returns uuid language plpgsql stable as $$
+begin
+  return (select chapter_id from public.get_current_member() where role <> 'member');
+end
+$$;
+
+-- Whether the caller may write the admin data of target_chapter_id.
+create function can_manage_chapter(target_chapter_id uuid) returns boolean language plpgsql stable as $$
+begin
+  return exists (
+    select from public.get_current_member()
+    where role = 'superAdmin' or (role <> 'member' and status <> 'expired' and chapter_id = target_chapter_id)
+  );
+end
+$$;
+
+call enable_row_security('chapters');
+grant select, insert, update (name, city, default_weekday, default_time, time_zone, venue)
+  on chapters to mandali_member;
+create policy member_select on chapters for select to mandali_member using (true);
+create policy super_admin_insert on chapters for insert to mandali_member with check ((select is_super_admin()));
+create policy leader_update on chapters for update to mandali_member using (can_manage_chapter(id));
+
+call enable_row_security('members');
+grant
+  select,
+  insert (id, chapter_id, full_name, email, phone, photo_image_id, business_name, speciality, category, city,
+    website, role, joined_on, membership_expiry, invited_at),
+  update (chapter_id, full_name, email, phone, photo_image_id, business_name, speciality, category, city,
+    website, role, status, joined_on, membership_expiry, invited_at, is_pending_approval,
+    profile_completed_at, access_revoked_at)
+  on members to mandali_member;
+create policy member_select on members for select to mandali_member
+  using ((select get_current_member_id()) is not null);
+create policy leader_insert on members for insert to mandali_member
+  with check (can_manage_chapter(chapter_id) and (role <> 'superAdmin' or (select is_super_admin())));
+create policy super_admin_update on members for update to mandali_member using ((select is_super_admin()));
+create policy leader_update on members for update to mandali_member
+  using (id <> (select get_current_member_id()) and role <> 'superAdmin' and can_manage_chapter(chapter_id));
+-- get_current_member() reads the row as it was before the update, so these columns cannot change.
+create policy own_profile_update on members for update to mandali_member
+  using (id = (select get_current_member_id()))
+  with check (
+    access_revoked_at is null
+    and (id, chapter_id, email, role, joined_on, membership_expiry, is_pending_approval) = (
+      select id, chapter_id, email, role, joined_on, membership_expiry, is_pending_approval
+      from get_current_member()
+    )
+  );

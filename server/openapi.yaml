@@ -1,0 +1,1024 @@
+# Generated from the route schemas by "npm run generate". Do not edit.
+openapi: 3.1.0
+info:
+  title: Mandali API
+  version: 1.0.0
+components:
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  schemas:
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+        - code
+        - message
+    TokenPair:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+        - accessToken
+        - refreshToken
+    MemberOptions:
+      type: object
+      properties:
+        recent:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+          description: The members whom the caller last logged a record with, newest first.
+        chapter:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+          description: The caller’s whole chapter by name, invited and expired members
+            included.
+      required:
+        - recent
+        - chapter
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        chapterId:
+          type: string
+          format: uuid
+        chapterName:
+          type: string
+        email:
+          type:
+            - string
+            - "null"
+          description: Null after the member’s data has been deleted.
+        phone:
+          type:
+            - string
+            - "null"
+        speciality:
+          type: string
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+        website:
+          type:
+            - string
+            - "null"
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        status:
+          $ref: "#/components/schemas/MemberStatus"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        points:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+        - chapterId
+        - chapterName
+        - email
+        - phone
+        - speciality
+        - category
+        - city
+        - website
+        - role
+        - status
+        - joinedOn
+        - membershipExpiry
+        - points
+        - createdAt
+    MemberCategory:
+      type: string
+      enum:
+        - retail
+        - services
+        - tech
+        - manufacturing
+        - other
+    MemberRole:
+      type: string
+      enum:
+        - member
+        - president
+        - vp
+        - treasury
+        - superAdmin
+    MemberStatus:
+      type: string
+      enum:
+        - invited
+        - active
+        - expired
+    Leaderboard:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+        nextCursor:
+          type:
+            - string
+            - "null"
+        currentMember:
+          $ref: "#/components/schemas/Standing"
+      required:
+        - items
+        - nextCursor
+        - currentMember
+    LeaderboardEntry:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+        rank:
+          type: integer
+        points:
+          type: integer
+          description: Points in the requested period.
+        lifetimePoints:
+          type: integer
+        tier:
+          type: string
+          description: Decided by lifetime points in either period.
+        tierIndex:
+          type: integer
+      required:
+        - memberId
+        - fullName
+        - photoUrl
+        - rank
+        - points
+        - lifetimePoints
+        - tier
+        - tierIndex
+    Standing:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+        rank:
+          type:
+            - integer
+            - "null"
+          description: Null for an expired member.
+        points:
+          type: integer
+          description: Points in the requested period.
+        lifetimePoints:
+          type: integer
+        tier:
+          type: string
+          description: Decided by lifetime points in either period.
+        tierIndex:
+          type: integer
+        rankedMemberCount:
+          type: integer
+        monthPoints:
+          type: integer
+        nextTier:
+          type:
+            - string
+            - "null"
+        pointsToNextTier:
+          type:
+            - integer
+            - "null"
+      required:
+        - memberId
+        - fullName
+        - photoUrl
+        - rank
+        - points
+        - lifetimePoints
+        - tier
+        - tierIndex
+        - rankedMemberCount
+        - monthPoints
+        - nextTier
+        - pointsToNextTier
+    CurrentMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        chapterId:
+          type: string
+          format: uuid
+        chapterName:
+          type: string
+        email:
+          type:
+            - string
+            - "null"
+          description: Null after the member’s data has been deleted.
+        phone:
+          type:
+            - string
+            - "null"
+        speciality:
+          type: string
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+        website:
+          type:
+            - string
+            - "null"
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        status:
+          $ref: "#/components/schemas/MemberStatus"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        points:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        isProfileComplete:
+          type: boolean
+        utcOffsetMinutes:
+          type: integer
+          description: The current offset of the chapter’s time zone, which decides “today”.
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+        - chapterId
+        - chapterName
+        - email
+        - phone
+        - speciality
+        - category
+        - city
+        - website
+        - role
+        - status
+        - joinedOn
+        - membershipExpiry
+        - points
+        - createdAt
+        - isProfileComplete
+        - utcOffsetMinutes
+    Referral:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        points:
+          type: integer
+          description: What the record earned each member who scored by it.
+        createdAt:
+          type: string
+          format: date-time
+        editableUntil:
+          type: string
+          format: date-time
+          description: The author can edit or delete the record until this time.
+        type:
+          $ref: "#/components/schemas/ReferralType"
+        giverId:
+          type: string
+          format: uuid
+        receiverId:
+          type: string
+          format: uuid
+        giver:
+          $ref: "#/components/schemas/MemberSummary"
+        receiver:
+          $ref: "#/components/schemas/MemberSummary"
+        contactName:
+          type: string
+        contactInfo:
+          type: string
+          description: An E.164 phone number or an email address.
+        need:
+          type: string
+        heat:
+          $ref: "#/components/schemas/ReferralHeat"
+        status:
+          $ref: "#/components/schemas/ReferralStatus"
+        statusLog:
+          type: array
+          items:
+            type: object
+            properties:
+              status:
+                $ref: "#/components/schemas/ReferralStatus"
+              at:
+                type: string
+                format: date-time
+            required:
+              - status
+              - at
+        occurredOn:
+          type: string
+          format: date
+        thankYouNote:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              format: uuid
+            amountInr:
+              type: string
+              example: "250000.00"
+          required:
+            - id
+            - amountInr
+      required:
+        - id
+        - points
+        - createdAt
+        - editableUntil
+        - type
+        - giverId
+        - receiverId
+        - giver
+        - receiver
+        - contactName
+        - contactInfo
+        - need
+        - heat
+        - status
+        - statusLog
+        - occurredOn
+        - thankYouNote
+    ReferralType:
+      type: string
+      enum:
+        - inside
+        - outside
+        - self
+    MemberSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+    ReferralHeat:
+      type: string
+      enum:
+        - cold
+        - warm
+        - hot
+    ReferralStatus:
+      type: string
+      enum:
+        - given
+        - contacted
+        - inProgress
+        - closedWon
+        - closedLost
+    CreateReferral:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/ReferralType"
+        receiverId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        contactInfo:
+          type: string
+        need:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        heat:
+          $ref: "#/components/schemas/ReferralHeat"
+        occurredOn:
+          type: string
+          format: date
+          description: The day on which the entry was saved offline. It is clamped to the
+            last 30 days.
+      required:
+        - id
+        - type
+        - receiverId
+        - contactName
+        - contactInfo
+        - need
+        - heat
+    Period:
+      type: string
+      enum:
+        - 6m
+        - 12m
+        - lifetime
+    UpdateReferral:
+      type: object
+      properties:
+        contactName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        contactInfo:
+          type: string
+        need:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        heat:
+          $ref: "#/components/schemas/ReferralHeat"
+      additionalProperties: false
+    ScoringTable:
+      type: object
+      properties:
+        rules:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScoringRule"
+        tiers:
+          type: array
+          items:
+            $ref: "#/components/schemas/Tier"
+          description: In ascending order.
+      required:
+        - rules
+        - tiers
+    ScoringRule:
+      type: object
+      properties:
+        kind:
+          $ref: "#/components/schemas/ScoreKind"
+        points:
+          type: integer
+        unitInr:
+          type:
+            - string
+            - "null"
+          example: "250000.00"
+          description: A thank-you note earns `points` for each full unit.
+        maxPoints:
+          type:
+            - integer
+            - "null"
+      required:
+        - kind
+        - points
+        - unitInr
+        - maxPoints
+    ScoreKind:
+      type: string
+      enum:
+        - meeting
+        - referralGiven
+        - thankYouReceived
+        - induction
+        - testimonialWritten
+        - attendance
+    Tier:
+      type: object
+      properties:
+        name:
+          type: string
+        minPoints:
+          type: integer
+      required:
+        - name
+        - minPoints
+  parameters: {}
+paths:
+  /auth/code:
+    post:
+      operationId: requestCode
+      summary: Email a six-digit sign-in code to an invited address
+      description: "Access: public."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+              required:
+                - email
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      summary: Exchange a sign-in code for tokens
+      description: "Access: public."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                code:
+                  type: string
+                  pattern: ^\d{6}$
+              required:
+                - email
+                - code
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TokenPair"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Exchange a refresh token for new tokens
+      description: "Access: public."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refreshToken:
+                  type: string
+                  maxLength: 200
+              required:
+                - refreshToken
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TokenPair"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /auth/sign-out:
+    post:
+      operationId: endSession
+      summary: Revoke a refresh token and the others of its session
+      description: "Access: public."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refreshToken:
+                  type: string
+                  maxLength: 200
+              required:
+                - refreshToken
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/options:
+    get:
+      operationId: getMemberOptions
+      summary: Get, unpaged, everyone that a member picker needs offline
+      description: "Access: member."
+      security:
+        - accessToken: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberOptions"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answer 200 when the database answers
+      description: "Access: public."
+      security: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ok
+                required:
+                  - status
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /leaderboard:
+    get:
+      operationId: getLeaderboard
+      summary: Rank the active members of the caller’s chapter
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - lifetime
+              - month
+            default: lifetime
+          required: false
+          name: period
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Leaderboard"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/me:
+    get:
+      operationId: getCurrentMember
+      summary: Get the signed-in member
+      description: "Access: member."
+      security:
+        - accessToken: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentMember"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /referrals:
+    post:
+      operationId: createReferral
+      summary: Give a referral
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateReferral"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Referral"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    get:
+      operationId: listReferrals
+      summary: List the referrals that the caller gave or received
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/Period"
+          required: false
+          name: period
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: string
+            enum:
+              - given
+              - received
+          required: true
+          name: direction
+          in: query
+        - schema:
+            $ref: "#/components/schemas/ReferralStatus"
+          required: false
+          name: status
+          in: query
+        - schema:
+            type: string
+            description: Only referrals that a new thank-you note can link.
+          required: false
+          description: Only referrals that a new thank-you note can link.
+          name: thankable
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Referral"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /referrals/{id}:
+    get:
+      operationId: getReferral
+      summary: Get a referral of which the caller is a party
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Referral"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    patch:
+      operationId: updateReferral
+      summary: Edit a referral as its giver, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateReferral"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Referral"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    delete:
+      operationId: deleteReferral
+      summary: Delete a referral as its giver, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /referrals/{id}/status:
+    put:
+      operationId: updateReferralStatus
+      summary: Move a referral’s status forward as its receiver
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                status:
+                  $ref: "#/components/schemas/ReferralStatus"
+              required:
+                - status
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Referral"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /scoring:
+    get:
+      operationId: getScoringTable
+      summary: Get the current scoring rules and tiers
+      description: "Access: member."
+      security:
+        - accessToken: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScoringTable"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+webhooks: {}

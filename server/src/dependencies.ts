@@ -1,0 +1,29 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { ServerConfig } from './config.js';
+import { createDatabase, createPool, type Database } from './database/connection.js';
+import { createMailSender, type MailSender } from './gateways/mailSender.js';
+import { createTokenSigner, type TokenSigner } from './http/tokenSigner.js';
+
+export interface Dependencies {
+  config: ServerConfig;
+  logger: Logger;
+  pool: pg.Pool;
+  /** Connected as the schema owner. Query it through `runMemberTransaction` or `runSystemTransaction`. */
+  database: Database;
+  mailSender: MailSender;
+  tokenSigner: TokenSigner;
+}
+
+export function createDependencies(config: ServerConfig, logger: Logger): Dependencies {
+  const pool = createPool(config.DATABASE_URL, logger);
+  return {
+    config,
+    logger,
+    pool,
+    database: createDatabase(pool),
+    mailSender: createMailSender(config.SMTP_URL, config.MAIL_FROM),
+    tokenSigner: createTokenSigner(config.JWT_SECRET),
+  };
+}

@@ -1,0 +1,51 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { runSystemTransaction, type SystemTransaction } from '../../database/transactions.js';
+import type { Dependencies } from '../../dependencies.js';
+import { createUnauthorizedError } from '../../http/errors.js';
+import type { AccessTokenClaims, TokenSigner } from '../../http/tokenSigner.js';
+import type { TokenPair } from './schemas.js';
+import * as repository from './sessionRepository.js';
+import { deleteMemberCodes } from './signInRepository.js';
+
+export function startSession(
+  system: SystemTransaction,
+  tokenSigner: TokenSigner,
+  claims: AccessTokenClaims,
+): Promise<TokenPair> {
+  return issueTokens(system, tokenSigner, { ...claims, sessionId: randomUUID() }, null);
+}
+
+/** `refreshToken` stays valid until a successor is used, so a lost response signs no one out. */
+export function refreshSession({ database, tokenSigner }: Dependencies, refreshToken: string): Promise<TokenPair> {
+  const tokenHash = tokenSigner.hashSecret(refreshToken);
+  return runSystemTransaction(database, async (system) => {
+    const session = await repository.findSession(system, tokenHash);
+    if (!session) throw createUnauthorizedError();
+    await repository.deleteSupersededTokens(system, session.sessionId, tokenHash);
+    return issueTokens(system, tokenSigner, session, tokenHash);
+  });
+}
+
+export function endSession({ database, tokenSigner }: Dependencies, refreshToken: string): Promise<void> {
+  return runSystemTransaction(database, (system) =>
+    repository.deleteSession(system, tokenSigner.hashSecret(refreshToken)),
+  );
+}
+
+/** Deletes the member's refresh tokens, push tokens and sign-in codes. */
+export async function revokeCredentials(system: SystemTransaction, memberId: string): Promise<void> {
+  await repository.deleteMemberSessions(system, memberId);
+  await deleteMemberCodes(system, memberId);
+}
+
+async function issueTokens(
+  system: SystemTransaction,
+  tokenSigner: TokenSigner,
+  session: repository.Session,
+  parentTokenHash: string | null,
+): Promise<TokenPair> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  await repository.insertRefreshToken(system, session, tokenSigner.hashSecret(refreshToken), parentTokenHash);
+  return { accessToken: await tokenSigner.signAccessToken(session), refreshToken };
+}

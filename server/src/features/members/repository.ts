@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+import { isListedMember, MEMBER_COLUMNS } from './expressions.js';
+import type { CurrentMember, Member } from './schemas.js';
+
+export function getCurrentMember(transaction: Database, id: string): Promise<CurrentMember> {
+  return transaction
+    .selectFrom('memberProfiles')
+    .select(MEMBER_COLUMNS)
+    .select([
+      sql<boolean>`profile_completed_at is not null`.as('isProfileComplete'),
+      sql<number>`extract(epoch from timezone(time_zone, now()) - timezone('UTC', now()))::int / 60`.as(
+        'utcOffsetMinutes',
+      ),
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
+export function findListedMember(transaction: Database, id: string): Promise<Member | undefined> {
+  return transaction
+    .selectFrom('memberProfiles')
+    .select(MEMBER_COLUMNS)
+    .where('id', '=', id)
+    .where(isListedMember)
+    .executeTakeFirst();
+}
+
+export async function hasMemberWithContact(transaction: Database, phoneOrEmail: string): Promise<boolean> {
+  const member = await transaction
+    .selectFrom('members')
+    .select('id')
+    .where((where) => where.or({ email: phoneOrEmail, phone: phoneOrEmail }))
+    .where(isListedMember)
+    .executeTakeFirst();
+  return member !== undefined;
+}

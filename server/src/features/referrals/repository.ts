@@ -1,0 +1,83 @@
+import { sql, type Insertable } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+import type { Referrals, ReferralStatus } from '../../database/schema.generated.js';
+import type { RequestContext } from '../../database/transactions.js';
+import { editDeadline, selectActivityPage } from '../activity/expressions.js';
+import { selectMemberSummary } from '../members/expressions.js';
+import { selectEarnedPoints } from '../scoring/expressions.js';
+import type { Referral, ReferralListQuery, UpdateReferral } from './schemas.js';
+
+const linkedNote = sql<Referral['thankYouNote']>`(
+  select json_build_object('id', note.id, 'amountInr', note.amount_inr::text)
+  from thank_you_notes as note where note.referral_id = referrals.id and note.deleted_at is null)`;
+
+function selectReferrals(transaction: Database) {
+  return transaction
+    .selectFrom('referrals')
+    .select(['id', 'type', 'giverId', 'receiverId', 'contactName', 'contactInfo', 'need', 'heat', 'status'])
+    .select([
+      'occurredOn',
+      'createdAt',
+      sql<Referral['statusLog']>`status_log`.as('statusLog'),
+      editDeadline.as('editableUntil'),
+      selectMemberSummary('referrals.giverId').as('giver'),
+      selectMemberSummary('referrals.receiverId').as('receiver'),
+      selectEarnedPoints('referrals.id').as('points'),
+      linkedNote.as('thankYouNote'),
+    ]);
+}
+
+export function findReferral(transaction: Database, id: string): Promise<Referral | undefined> {
+  return selectReferrals(transaction).where('id', '=', id).where('deletedAt', 'is', null).executeTakeFirst();
+}
+
+/** Includes a deleted referral. */
+export function findOwnReferral({ transaction, caller }: RequestContext, id: string): Promise<Referral | undefined> {
+  return selectReferrals(transaction).where('id', '=', id).where('giverId', '=', caller.id).executeTakeFirst();
+}
+
+export function listReferrals({ transaction, caller }: RequestContext, filter: ReferralListQuery): Promise<Referral[]> {
+  let query = selectReferrals(transaction)
+    .where(filter.direction === 'given' ? 'giverId' : 'receiverId', '=', caller.id)
+    .where('deletedAt', 'is', null);
+  if (filter.status) query = query.where('status', '=', filter.status);
+  if (filter.thankable) query = query.where('status', '<>', 'closedLost').where(linkedNote, 'is', null);
+  return selectActivityPage(query, 'occurredOn', caller.today, filter).execute();
+}
+
+export async function lockReferral(transaction: Database, id: string): Promise<void> {
+  await transaction.selectFrom('referrals').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
+export async function insertReferral(transaction: Database, referral: Insertable<Referrals>): Promise<void> {
+  await transaction.insertInto('referrals').values(referral).execute();
+}
+
+export async function updateReferral(transaction: Database, id: string, changes: UpdateReferral): Promise<void> {
+  await transaction
+    .updateTable('referrals')
+    .set(changes)
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function appendStatus(transaction: Database, id: string, status: ReferralStatus): Promise<void> {
+  const logEntry = JSON.stringify({ status, at: new Date().toISOString() });
+  await transaction
+    .updateTable('referrals')
+    .set({ status, statusLog: sql`status_log || ${logEntry}::jsonb` })
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function markDeleted(transaction: Database, id: string): Promise<void> {
+  await transaction
+    .updateTable('referrals')
+    .set({ deletedAt: sql`now()` })
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,89 @@
+import { sql, type Insertable } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+import type { ScoreEvents, ScoreKind } from '../../database/schema.generated.js';
+import type { SystemTransaction } from '../../database/transactions.js';
+import type { ScoringRule, Tier } from './schemas.js';
+
+/** Identifies the score events of one record. */
+export interface ScoreSource {
+  kind: ScoreKind;
+  sourceId: string;
+}
+
+export function listRules(transaction: Database): Promise<ScoringRule[]> {
+  return transaction
+    .selectFrom('scoringRules')
+    .select(['kind', 'points', 'unitInr', 'maxPoints'])
+    .orderBy('kind')
+    .execute();
+}
+
+export function getRule(transaction: Database, kind: ScoreKind): Promise<ScoringRule> {
+  return transaction
+    .selectFrom('scoringRules')
+    .select(['kind', 'points', 'unitInr', 'maxPoints'])
+    .where('kind', '=', kind)
+    .executeTakeFirstOrThrow();
+}
+
+export function listTiers(transaction: Database): Promise<Tier[]> {
+  return transaction.selectFrom('tiers').select(['name', 'minPoints']).orderBy('minPoints').execute();
+}
+
+export function findOriginalRule(
+  system: SystemTransaction,
+  { kind, sourceId }: ScoreSource,
+): Promise<ScoringRule | undefined> {
+  return system
+    .selectFrom('scoreEvents')
+    .select(['kind', 'rulePoints as points', 'ruleUnitInr as unitInr', 'ruleMaxPoints as maxPoints'])
+    .where((where) => where.and({ kind, sourceId }))
+    .executeTakeFirst();
+}
+
+export async function insertEvents(system: SystemTransaction, events: Insertable<ScoreEvents>[]): Promise<void> {
+  await system
+    .insertInto('scoreEvents')
+    .values(events)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function updateEvents(
+  system: SystemTransaction,
+  { kind, sourceId }: ScoreSource,
+  changes: { points: number } | { occurredOn: string },
+): Promise<void> {
+  await system
+    .updateTable('scoreEvents')
+    .set(changes)
+    .where((where) => where.and({ kind, sourceId }))
+    .execute();
+}
+
+export async function deleteEvents(
+  system: SystemTransaction,
+  { kind, sourceId }: ScoreSource,
+  memberIds?: string[],
+): Promise<void> {
+  await system
+    .deleteFrom('scoreEvents')
+    .where((where) => where.and({ kind, sourceId }))
+    .$if(memberIds !== undefined, (query) => query.where('memberId', '=', sql<string>`any(${memberIds})`))
+    .execute();
+}
+
+/**
+ * Locks the members' rows in id order. One statement on score events does this by itself; a transaction
+ * that changes several members over more than one statement calls it first to avoid a deadlock.
+ */
+export async function lockMembers(system: SystemTransaction, memberIds: string[]): Promise<void> {
+  await system
+    .selectFrom('members')
+    .select('id')
+    .where('id', '=', sql<string>`any(${memberIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}

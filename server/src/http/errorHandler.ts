@@ -1,0 +1,30 @@
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import pg from 'pg';
+
+import { createForbiddenError, createIdConflictError, HttpError } from './errors.js';
+
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+export const handleUnknownRoute: RequestHandler = () => {
+  throw new HttpError(404, 'unknownRoute', 'This isn’t available. Please update the app.');
+};
+
+export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
+  const { status, code, message, fields } = toHttpError(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  response.status(status).json({ code, message, fields });
+};
+
+function toHttpError(error: unknown): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof pg.DatabaseError) {
+    if (error.code === INSUFFICIENT_PRIVILEGE) return createForbiddenError();
+    if (error.constraint?.endsWith('_pkey')) return createIdConflictError();
+  }
+
+  // Express and its body parser set `status` on errors that the request caused.
+  const { status = 500 } = error as { status?: number };
+  if (status === 413) return new HttpError(413, 'tooLarge', 'This is too large to send');
+  if (status < 500) return new HttpError(400, 'malformedRequest', 'This request couldn’t be read');
+  return new HttpError(500, 'internalError', 'Something went wrong on our side. Please try again.');
+}

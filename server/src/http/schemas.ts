@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { normalizePhone } from '../utils/phone.js';
+import type { FileResponse, UploadedFile } from './defineRoute.js';
+
+const EARLIEST_DATE = '1900-01-01';
+const LATEST_DATE = '2199-12-31';
+
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const timestampSchema = z.iso.datetime({ offset: true }).refine((timestamp) => timestamp >= EARLIEST_DATE);
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a valid time');
+export const dateSchema = z.iso
+  .date('Enter a valid date')
+  .refine((date) => date >= EARLIEST_DATE && date <= LATEST_DATE, 'Enter a valid date');
+
+/** An amount in a response: rupees as a decimal string with two decimals. */
+export const amountSchema = z.string().meta({ example: '250000.00' });
+
+export const emailSchema = z
+  .string('Enter an email address')
+  .trim()
+  .toLowerCase()
+  .max(254, 'Enter a valid email address')
+  .regex(z.regexes.email, 'Enter a valid email address');
+
+/** Takes a phone number as people type it, and outputs E.164. */
+export const phoneSchema = z
+  .string()
+  .refine((phone) => normalizePhone(phone) !== undefined, 'Enter a full phone number')
+  .overwrite((phone) => normalizePhone(phone) ?? phone);
+
+export const uploadedFileSchema = z.custom<UploadedFile>();
+export const fileResponseSchema = z.custom<FileResponse>();
+
+/** Trimmed text that PostgreSQL can store. With `requiredMessage` it must not be blank. */
+export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  return z
+    .string(requiredMessage)
+    .trim()
+    .min(requiredMessage ? 1 : 0, requiredMessage)
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-IN')} characters`)
+    .refine((text) => !text.includes('\0') && text.isWellFormed(), 'This text has a character that can’t be saved');
+}

@@ -1,0 +1,65 @@
+// Importing this module gives the test file its own database, SMTP stand-in and running app.
+import { once } from 'node:events';
+
+import { runOnce } from 'graphile-worker';
+import { CompiledQuery } from 'kysely';
+import supertest from 'supertest';
+import { afterAll, inject } from 'vitest';
+
+import { createTemporaryDatabaseUrl, dropDatabase, ensureDatabase } from '../dev/databases.js';
+import { createDevConfig } from '../dev/devApp.js';
+import { startFakeSmtpServer } from '../dev/fakeSmtpServer.js';
+import { createApp } from '../src/app.js';
+import { runMemberTransaction } from '../src/database/transactions.js';
+import { createDependencies } from '../src/dependencies.js';
+import { jobs } from '../src/features/index.js';
+import { createWorkerOptions } from '../src/jobs/worker.js';
+import { createLogger } from '../src/logger.js';
+
+const databaseUrl = createTemporaryDatabaseUrl('test');
+await ensureDatabase(databaseUrl, inject('templateUrl'));
+
+const sentMail = [];
+const smtpServer = await startFakeSmtpServer((mail) => sentMail.push(mail));
+
+export const logLines = [];
+export const dependencies = createDependencies(
+  { ...createDevConfig(databaseUrl, smtpServer.url), TRUST_PROXY: 'loopback' },
+  createLogger('info', { write: (line) => logLines.push(line) }),
+);
+/** Connected as the schema owner, for set-up and assertions. */
+export const { database } = dependencies;
+
+const server = createApp(dependencies).listen(0, '127.0.0.1');
+await once(server, 'listening');
+
+afterAll(async () => {
+  await once(server.close(), 'close');
+  await smtpServer.close();
+  await dependencies.pool.end();
+  await dropDatabase(databaseUrl);
+});
+
+/** An HTTP client that arrives through the TLS proxy, signed in when `accessToken` is given. */
+export function createClient(accessToken = undefined) {
+  const client = supertest.agent(server).set('X-Forwarded-Proto', 'https');
+  return accessToken ? client.set('Authorization', `Bearer ${accessToken}`) : client;
+}
+
+/** Matches the error with which PostgreSQL refuses a statement under a grant, a policy or a guard trigger. */
+export const PRIVILEGE_ERROR = { code: '42501' };
+
+/** Runs SQL directly, with the database permissions of `member`. */
+export function queryAsMember(member, text, parameters = []) {
+  return runMemberTransaction(database, member.id, ({ transaction }) =>
+    transaction.executeQuery(CompiledQuery.raw(text, parameters)),
+  );
+}
+
+export function runQueuedJobs() {
+  return runOnce(createWorkerOptions(jobs, dependencies));
+}
+
+export function listSentMail(email) {
+  return sentMail.filter((mail) => mail.to === email);
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Row } from './Layout';
+
+/** A label and its value, for a `RowGroup`. */
+export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Row gap="lg" style={styles.row}>
+      <AppText variant="caption" color="textTertiary">
+        {label}
+      </AppText>
+      <AppText variant="captionStrong" align="right" selectable style={styles.value}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: 45, paddingVertical: SPACING.md }, value: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useConnection';
+import type { FormSubmit } from '@/hooks/useFormSubmit';
+
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Screen, ScreenFooter } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+interface FormScreenProps extends PropsWithChildren, FormSubmit {
+  title: string;
+  submitLabel: string;
+  /** True for a form that saves through the outbox. */
+  worksOffline?: boolean;
+  headerTrailing?: ReactNode;
+}
+
+/** The frame of every form. It keeps the focused field and the main button above the keyboard. */
+export function FormScreen({
+  title,
+  submitLabel,
+  submit,
+  isSubmitting,
+  worksOffline,
+  headerTrailing,
+  children,
+}: FormScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const offlineMessage = worksOffline
+    ? 'You’re offline. This will send when you’re back.'
+    : 'You’re offline. Saving this needs a connection.';
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} trailing={headerTrailing} isForm />}
+      hasConnectionBanner={false}
+      controls={!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={offlineMessage} />}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {/* The open keyboard covers the home indicator, so the footer's inset moves behind it. */}
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <ScreenFooter>
+          <Button label={submitLabel} onPress={submit} isLoading={isSubmitting} />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+});

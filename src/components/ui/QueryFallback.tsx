@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { ConnectionError, getErrorMessage, hasStatus } from '@/services/api/errors';
+import type { QueryState } from '@/types/query';
+
+import { EmptyState } from './EmptyState';
+import { SkeletonPulse } from './Skeleton';
+
+/** What a query without data shows: the offline state, the error with Retry, or `skeleton`. */
+export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>; skeleton: ReactNode }): ReactNode {
+  const retryAction = { label: 'Retry', onPress: () => void query.refetch() };
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title="You’re offline"
+        message="This isn’t saved on your phone yet. It will load when you’re back online."
+      />
+    );
+  }
+  if (query.error instanceof ConnectionError) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title="Can’t reach Mandali"
+        message="Check your connection and try again."
+        action={retryAction}
+      />
+    );
+  }
+  if (hasStatus(query.error, 404)) {
+    return (
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title={getErrorMessage(query.error)}
+        message="It may have been deleted since you last saw it."
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <EmptyState
+        icon="alert-circle"
+        tone="danger"
+        title="This didn’t load"
+        message={getErrorMessage(query.error)}
+        action={retryAction}
+      />
+    );
+  }
+  return <SkeletonPulse>{skeleton}</SkeletonPulse>;
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { Row } from './Layout';
+
+/** An upper-case label. `trailing` takes inline text buttons. */
+export function SectionLabel({ children, trailing }: { children: string; trailing?: ReactNode }): ReactNode {
+  return (
+    <Row gap="md">
+      <AppText variant="label" color="textTertiary" style={styles.label}>
+        {children}
+      </AppText>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

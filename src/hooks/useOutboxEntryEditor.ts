@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { ReferralWrite } from '@/services/api/referrals';
+import type { OutboxWrite } from '@/types/outbox';
+
+/** Returns the function that opens a failed write in its form, or undefined for a kind that has no form. */
+export function useOutboxEntryEditor(write: OutboxWrite): (() => void) | undefined {
+  const navigation = useNavigation();
+  switch (write.kind) {
+    case 'createReferral': {
+      const { body, preview } = write as ReferralWrite;
+      return () => navigation.navigate('ReferralForm', { ...preview, draft: body });
+    }
+    default:
+      return undefined;
+  }
+}

@@ -1,0 +1,139 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { PERSISTED } from '@/config/queryPersister';
+import { REFERRAL_STATUSES } from '@/constants/referrals';
+import { useDependencies } from '@/context/DependenciesContext';
+import {
+  buildReferralStatusWrite,
+  buildReferralWrite,
+  deleteReferral,
+  getReferral,
+  listReferrals,
+  updateReferral,
+  type ReferralStatusWrite,
+  type ReferralWrite,
+} from '@/services/api/referrals';
+import type { MemberSummary, QueryOf, Referral, ReferralStatus, UpdateReferral } from '@/types/api';
+import type { OutboxEntry, WithOutboxEntry } from '@/types/outbox';
+import type { ListQuery, QueryState } from '@/types/query';
+import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
+import { formatPointsGain, joinDetails } from '@/utils/text';
+
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useCurrentMember, useRunIfActive } from './useCurrentMember';
+import { useOutboxEntries, useSubmitWrite } from './useOutbox';
+import { usePagedQuery } from './usePagedQuery';
+import { useRecordQuery } from './useRecordQuery';
+
+export type ReferralFilter = Omit<QueryOf<'listReferrals'>, 'cursor'>;
+export type ListedReferral = WithOutboxEntry<Referral>;
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const LOST_CONFIRMATION = {
+  title: 'Mark as lost?',
+  message: 'A closed referral can’t be reopened or thanked. The giver keeps their points.',
+  confirmLabel: 'Mark as lost',
+  isDestructive: true,
+};
+
+const referralKeys = {
+  lists: ['referrals', 'list'] as const,
+  list: (filter: ReferralFilter) => [...referralKeys.lists, filter] as const,
+  detail: (id: string) => ['referrals', 'detail', id] as const,
+};
+
+export function useReferrals(filter: ReferralFilter): ListQuery<ListedReferral> {
+  const query = usePagedQuery({
+    queryKey: referralKeys.list(filter),
+    fetchPage: (cursor) => listReferrals({ ...filter, cursor }),
+    meta: PERSISTED,
+  });
+  const statusEntries = useOutboxEntries<ReferralStatusWrite>('updateReferralStatus');
+  const outboxReferrals = useOutboxReferrals().filter(({ type }) => filter.direction === 'given' || type === 'self');
+  const data = mergeOutboxRecords(outboxReferrals, query.data)
+    ?.map((referral) => applyStatusEntries(referral, statusEntries))
+    .filter(({ status }) => !filter.status || status === filter.status);
+  return { ...query, data };
+}
+
+export function useReferral(id: string): QueryState<ListedReferral> {
+  const query = useRecordQuery({
+    id,
+    queryKey: referralKeys.detail(id),
+    listsKey: referralKeys.lists,
+    fetchRecord: getReferral,
+    outboxRecords: useOutboxReferrals(),
+  });
+  const statusEntries = useOutboxEntries<ReferralStatusWrite>('updateReferralStatus');
+  return { ...query, data: query.data && applyStatusEntries(query.data, statusEntries) };
+}
+
+export function useCreateReferral(): (body: ReferralWrite['body'], receiver: MemberSummary) => Promise<void> {
+  const submitWrite = useSubmitWrite();
+  return (body, receiver) =>
+    submitWrite<Referral>(buildReferralWrite(body, receiver), ({ points }) =>
+      joinDetails('Referral given', formatPointsGain(points)),
+    );
+}
+
+/** Moves the referral's status forward. Losing a referral is final, so it asks first. */
+export function useReferralStatusAction(referral: Referral): AsyncAction<[status: ReferralStatus]> {
+  const { dialogs } = useDependencies();
+  const submitWrite = useSubmitWrite();
+  const runIfActive = useRunIfActive();
+  const { run, isRunning } = useAsyncAction(async (status: ReferralStatus) => {
+    if (status === 'closedLost' && !(await dialogs.confirm(LOST_CONFIRMATION))) return;
+    await submitWrite(
+      buildReferralStatusWrite(referral, status),
+      () => `Marked as ${REFERRAL_STATUSES[status].label.toLowerCase()}`,
+    );
+    // The button now shows the following step, which the second tap of a double tap must not take.
+    await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+  });
+  return { run: (status) => runIfActive(() => run(status)), isRunning };
+}
+
+export function useUpdateReferral(id: string): ApiMutation<Referral, UpdateReferral> {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (changes: UpdateReferral) => updateReferral(id, changes),
+    updateCache: (referral) => queryClient.setQueryData(referralKeys.detail(id), referral),
+    successMessage: 'Referral updated',
+  });
+}
+
+export function useDeleteReferral(id: string): ApiMutation {
+  return useApiMutation({ mutationFn: () => deleteReferral(id), successMessage: 'Referral deleted' });
+}
+
+/** The referrals that the outbox holds, in the shape that the server will give them. They carry no points yet. */
+function useOutboxReferrals(): ListedReferral[] {
+  const giver = useCurrentMember();
+  return useOutboxEntries<ReferralWrite>('createReferral').map((entry) => ({
+    ...entry.body,
+    giver,
+    giverId: giver.id,
+    receiver: entry.preview.receiver,
+    status: 'given',
+    statusLog: [{ status: 'given', at: entry.savedAt }],
+    thankYouNote: null,
+    points: 0,
+    createdAt: entry.savedAt,
+    editableUntil: entry.savedAt,
+    outboxEntry: entry,
+  }));
+}
+
+/** Shows the status changes that are still in the outbox. A failed one marks the referral but does not move it. */
+function applyStatusEntries(referral: ListedReferral, entries: OutboxEntry<ReferralStatusWrite>[]): ListedReferral {
+  let result = referral;
+  for (const entry of entries) {
+    const { status } = entry.body;
+    if (entry.preview.referralId !== referral.id || result.statusLog.some((step) => step.status === status)) continue;
+    result = { ...result, outboxEntry: referral.outboxEntry ?? entry };
+    if (entry.status !== 'failed')
+      result = { ...result, status, statusLog: [...result.statusLog, { status, at: entry.savedAt }] };
+  }
+  return result;
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { CurrentMemberLoader } from '@/components/auth/CurrentMemberLoader';
+import { OfflinePrefetcher } from '@/components/outbox/OfflinePrefetcher';
+import { OutboxProvider } from '@/context/OutboxContext';
+import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
+import { MemberPickerScreen } from '@/screens/pickers/MemberPickerScreen';
+import { OptionSheetScreen } from '@/screens/pickers/OptionSheetScreen';
+
+import { activityScreens } from './groups/activity';
+import { MainTabs } from './MainTabs';
+import { SHEET_OPTIONS, Stack } from './navigators';
+
+/** Every screen of a signed-in member. */
+export function MemberNavigator({ memberId }: { memberId: string }): ReactNode {
+  return (
+    <OutboxProvider memberId={memberId}>
+      <CurrentMemberLoader>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="OptionSheet" component={OptionSheetScreen} options={SHEET_OPTIONS} />
+          <Stack.Screen name="MemberPicker" component={MemberPickerScreen} />
+          <Stack.Screen name="Outbox" component={OutboxScreen} />
+          {activityScreens}
+        </Stack.Navigator>
+        <OfflinePrefetcher />
+      </CurrentMemberLoader>
+    </OutboxProvider>
+  );
+}

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+
+import { FONT_ASSETS } from '@/config/fonts';
+import { useAuth } from '@/context/AuthContext';
+import { QueryProvider } from '@/context/QueryProvider';
+import { useTheme } from '@/context/ThemeContext';
+import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+
+import { MemberNavigator } from './MemberNavigator';
+import { Stack } from './navigators';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootNavigator(): ReactNode {
+  const { scheme, colors } = useTheme();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isSessionRestored = useAuth((state) => state.isRestored);
+  const memberId = useAuth((state) => state.session?.memberId);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <QueryProvider key={memberId} memberId={memberId}>
+      {/* The sign-in screens are dark green in both themes. */}
+      <StatusBar style={memberId && scheme === 'light' ? 'dark' : 'light'} />
+      <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+        {memberId ? (
+          <MemberNavigator memberId={memberId} />
+        ) : (
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </Stack.Navigator>
+        )}
+      </NavigationContainer>
+    </QueryProvider>
+  );
+}

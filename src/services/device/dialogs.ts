@@ -1,0 +1,18 @@
+import { Alert } from 'react-native';
+
+import type { Dialogs } from '@/types/dependencies';
+
+export const dialogs: Dialogs = {
+  confirm: ({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};

@@ -1,0 +1,14 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { DocumentPicker } from '@/types/dependencies';
+
+import { createLocalFile } from './localFile';
+
+export const documentPicker: DocumentPicker = {
+  async pickDocument() {
+    // No type filter: Android's file providers give CSV files many MIME types. The server checks the content.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    return asset && createLocalFile(asset.uri, asset.name, asset.mimeType ?? 'application/octet-stream', asset.size);
+  },
+};

@@ -1,0 +1,34 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+
+import type { LocalFile, PhotoPicker } from '@/types/dependencies';
+
+import { createLocalFile } from './localFile';
+
+const JPEG_QUALITY = 0.85;
+
+export const photoPicker: PhotoPicker = {
+  async pickPhoto({ source, maxSize, isSquare = false }) {
+    // The system gallery picker needs no permission.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const { assets } = await launchPicker({ mediaTypes: ['images'], allowsEditing: isSquare, aspect: [1, 1] });
+    const asset = assets?.[0];
+    return asset ? { status: 'picked', value: await convertToJpeg(asset, maxSize) } : { status: 'cancelled' };
+  },
+};
+
+/** Re-encodes even a small photo, because iOS may return HEIC. */
+async function convertToJpeg({ uri, width, height }: ImagePickerAsset, maxSize: number): Promise<LocalFile> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > maxSize) context.resize(width >= height ? { width: maxSize } : { height: maxSize });
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return createLocalFile(result.uri, 'photo.jpg', 'image/jpeg');
+}

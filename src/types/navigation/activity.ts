@@ -1,0 +1,8 @@
+import type { CreateReferral, MemberSummary, Referral } from '@/types/api';
+
+/** A form takes a `draft` to prefill it. A draft with an `id` replaces the failed outbox entry that has that id. */
+export type ActivityParamList = {
+  ReferralForm: { receiver?: MemberSummary; draft?: Partial<CreateReferral> } | undefined;
+  EditReferral: { referral: Referral };
+  ReferralDetail: { id: string };
+};

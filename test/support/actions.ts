@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/** Waits for the enabled control that has `role` and `name`, and presses it. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+/** A tab, a chip or a segment. */
+export const pressTab = (name) => pressControl('tab', name);
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pickMember(fieldLabel, fullName) {
+  await pressButton(new RegExp(`^${fieldLabel}:`));
+  await pressButton(fullName);
+}
+
+/** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:mm`. */
+export async function pickDateOrTime(fieldLabel, value) {
+  await pressButton(new RegExp(`^${fieldLabel}:`));
+  await fillField('Picker value', value);
+}
+
+export function findScore(points) {
+  return screen.findByLabelText(`Biz Score ${points}`);
+}
+
+/** Waits until the cache that is stored on the phone contains each of `texts`. */
+export function waitForPersistedCache(member, ...texts) {
+  return waitFor(async () => {
+    const cache = await AsyncStorage.getItem(`mandali.cache.${member.id}`);
+    for (const text of texts) expect(cache).toContain(text);
+  });
+}

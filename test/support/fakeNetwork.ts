@@ -1,0 +1,41 @@
+import { act } from '@testing-library/react-native';
+
+const nodeFetch = globalThis.fetch;
+const listeners = new Set();
+let isOnline;
+let interceptor;
+
+/** The app's requests in this test, as "METHOD /path". */
+export const requestLog = [];
+
+beforeEach(() => {
+  isOnline = true;
+  interceptor = undefined;
+  requestLog.length = 0;
+});
+
+// Jest has no XMLHttpRequest, so axios uses fetch.
+globalThis.fetch = async (input, init) => {
+  if (!isOnline) throw new TypeError('Network request failed');
+  const request = new Request(input, init);
+  requestLog.push(`${request.method} ${new URL(request.url).pathname}`);
+  return interceptor ? interceptor(request, () => nodeFetch(request)) : nodeFetch(request);
+};
+
+export const fakeNetworkMonitor = {
+  subscribe(listener) {
+    listeners.add(listener);
+    listener(isOnline);
+    return () => listeners.delete(listener);
+  },
+};
+
+export async function setAirplaneMode(isEnabled) {
+  isOnline = !isEnabled;
+  await act(async () => listeners.forEach((listener) => listener(isOnline)));
+}
+
+/** Routes the app's requests through `handler(request, forward)`. Call it without a handler to stop. */
+export function interceptRequests(handler = undefined) {
+  interceptor = handler;
+}

@@ -1,0 +1,5 @@
+const { startFixtureServer } = require('./serverProcess');
+
+module.exports = async () => {
+  globalThis.stopFixtureServer = await startFixtureServer();
+};
