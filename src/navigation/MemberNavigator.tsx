@@ -7,7 +7,17 @@ import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
 import { MemberPickerScreen } from '@/screens/pickers/MemberPickerScreen';
 import { OptionSheetScreen } from '@/screens/pickers/OptionSheetScreen';
 
+import { accountScreens } from './groups/account';
 import { activityScreens } from './groups/activity';
+import { adminScreens } from './groups/admin';
+import { assistantScreens } from './groups/assistant';
+import { highlightScreens } from './groups/highlights';
+import { inductionScreens } from './groups/inductions';
+import { meetingScreens } from './groups/meetings';
+import { memberAdminScreens } from './groups/memberAdmin';
+import { profileScreens } from './groups/profile';
+import { rosterScreens } from './groups/roster';
+import { scoreScreens } from './groups/score';
 import { MainTabs } from './MainTabs';
 import { SHEET_OPTIONS, Stack } from './navigators';
 
@@ -21,7 +31,17 @@ export function MemberNavigator({ memberId }: { memberId: string }): ReactNode {
           <Stack.Screen name="OptionSheet" component={OptionSheetScreen} options={SHEET_OPTIONS} />
           <Stack.Screen name="MemberPicker" component={MemberPickerScreen} />
           <Stack.Screen name="Outbox" component={OutboxScreen} />
+          {accountScreens}
           {activityScreens}
+          {adminScreens}
+          {assistantScreens}
+          {highlightScreens}
+          {inductionScreens}
+          {meetingScreens}
+          {memberAdminScreens}
+          {profileScreens}
+          {rosterScreens}
+          {scoreScreens}
         </Stack.Navigator>
         <OfflinePrefetcher />
       </CurrentMemberLoader>

@@ -1,15 +1,25 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { NavigationProp } from '@react-navigation/native';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import type { ActivityParams } from '@/types/navigation/core';
+import type { RootStackParamList } from '@/types/navigation';
+import type { ActivityParams, ActivitySectionName } from '@/types/navigation/core';
 
 /** What the Activity tab gives to the section that it shows. */
 export interface ActivitySectionProps extends ActivityParams {
   onChange(params: ActivityParams): void;
   /** Opens the section's form, or shows the expiry message. */
   onAdd(): void;
+}
+
+export interface ActivitySection {
+  value: ActivitySectionName;
+  label: string;
+  addLabel: string;
+  openForm(navigation: Pick<NavigationProp<RootStackParamList>, 'navigate'>): void;
+  Content: ComponentType<ActivitySectionProps>;
 }
 
 /** Holds a section's segmented control between the tab's chips and the list. */

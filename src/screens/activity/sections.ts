@@ -1,18 +1,8 @@
-import type { NavigationProp } from '@react-navigation/native';
-import type { ComponentType } from 'react';
-
-import type { ActivitySectionProps } from '@/components/activity/ActivitySection';
+import type { ActivitySection } from '@/components/activity/ActivitySection';
 import { ReferralsSection } from '@/components/referrals/ReferralsSection';
-import type { RootStackParamList } from '@/types/navigation';
-import type { ActivitySectionName } from '@/types/navigation/core';
 
-export interface ActivitySection {
-  value: ActivitySectionName;
-  label: string;
-  addLabel: string;
-  openForm(navigation: Pick<NavigationProp<RootStackParamList>, 'navigate'>): void;
-  Content: ComponentType<ActivitySectionProps>;
-}
+import { inductionSections } from './inductionSections';
+import { testimonialSections } from './testimonialSections';
 
 export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
   {
@@ -22,4 +12,6 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     openForm: (navigation) => navigation.navigate('ReferralForm'),
     Content: ReferralsSection,
   },
+  ...testimonialSections,
+  ...inductionSections,
 ];

@@ -5,4 +5,10 @@ export type ActivityParamList = {
   ReferralForm: { receiver?: MemberSummary; draft?: Partial<CreateReferral> } | undefined;
   EditReferral: { referral: Referral };
   ReferralDetail: { id: string };
+  ThankYouNoteForm: { toMember?: MemberSummary; draft?: { amountInr?: string; note?: string } } | undefined;
+  ThankYouNoteDetail: { id: string };
+  OneToOneForm:
+    | { withMember?: MemberSummary; draft?: { date?: string; mode?: 'inPerson' | 'virtual'; topics?: string } }
+    | undefined;
+  OneToOneDetail: { id: string };
 };

@@ -1,0 +1,3 @@
+import type { SeedStep } from '../context.js';
+
+export const highlightSteps: SeedStep[] = [];

@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/defineJob.js';
+
+export const deletionJobs: Job[] = [];

@@ -1,0 +1,3 @@
+export const adminScreens = <></>;
+
+export const adminTab = <></>;

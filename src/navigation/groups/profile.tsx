@@ -1,0 +1,5 @@
+export const profileScreens = <></>;
+
+export const directoryTab = <></>;
+
+export const profileOverlays = <></>;

@@ -1,0 +1,5 @@
+export const scoreScreens = <></>;
+
+export const scoreTab = <></>;
+
+export const scoreOverlays = <></>;

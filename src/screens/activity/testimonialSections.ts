@@ -1,0 +1,3 @@
+import type { ActivitySection } from '@/components/activity/ActivitySection';
+
+export const testimonialSections: ActivitySection[] = [];

@@ -1,0 +1,7 @@
+export type AccountParamList = {
+  Notifications: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  DataDeletion: undefined;
+  DeletionRequests: undefined;
+};

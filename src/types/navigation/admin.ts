@@ -1,0 +1,5 @@
+export type AdminParamList = {
+  ActivityReview: undefined;
+  Chapters: undefined;
+  ScoringSettings: undefined;
+};

@@ -1,0 +1,3 @@
+export type AssistantParamList = {
+  Assistant: undefined;
+};

@@ -1,0 +1,3 @@
+export type HighlightParamList = {
+  Highlights: undefined;
+};

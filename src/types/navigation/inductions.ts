@@ -1,0 +1,4 @@
+export type InductionParamList = {
+  InductionForm: undefined;
+  InductionDetail: { id: string };
+};

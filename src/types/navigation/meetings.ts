@@ -1,0 +1,7 @@
+export type MeetingParamList = {
+  MeetingSchedule: undefined;
+  MeetingSettings: undefined;
+  RollCall: { meetingId?: string } | undefined;
+  AttendanceReport: undefined;
+  ChapterReport: undefined;
+};

@@ -1,0 +1,5 @@
+export type MemberAdminParamList = {
+  AdminMembers: { filter?: 'all' | 'active' | 'expiring' | 'expired' | 'invited' } | undefined;
+  AdminMember: { memberId: string };
+  InviteMember: undefined;
+};

@@ -1,0 +1,4 @@
+export type ProfileParamList = {
+  Profile: { memberId: string };
+  EditProfile: { isFirstSignIn?: boolean } | undefined;
+};

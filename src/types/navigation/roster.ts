@@ -1,0 +1,3 @@
+export type RosterParamList = {
+  RosterImport: undefined;
+};

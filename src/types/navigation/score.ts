@@ -1,0 +1,3 @@
+export type ScoreParamList = {
+  HowPointsWork: undefined;
+};
