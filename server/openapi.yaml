@@ -146,6 +146,18 @@ components:
         - invited
         - active
         - expired
+    UploadedImage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        imageUrl:
+          type: string
+          description: A path on this API.
+      required:
+        - id
+        - imageUrl
     Leaderboard:
       type: object
       properties:
@@ -733,6 +745,75 @@ paths:
                       - ok
                 required:
                   - status
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /images:
+    post:
+      operationId: uploadImage
+      summary: Upload a JPEG, PNG or WebP image for a profile or a highlight
+      description: "Access: member."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  type: string
+                  format: binary
+              required:
+                - file
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UploadedImage"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /images/{id}:
+    get:
+      operationId: getImage
+      summary: "Get an image as a JPEG: up to 1,600 pixels a side, or a 320-pixel
+        square"
+      description: "Access: public."
+      security: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            enum:
+              - slide
+              - thumbnail
+            default: slide
+          required: false
+          name: size
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
         default:
           description: Error
           content:

@@ -5,8 +5,10 @@ create table images (
   thumbnail bytea not null,
   created_at timestamptz(3) not null default now()
 );
+create index images_uploader_index on images (uploaded_by, created_at);
+
 call enable_row_security('images');
-grant select, insert on images to mandali_member;
+grant select, insert (uploaded_by, slide, thumbnail) on images to mandali_member;
 create policy uploader_access on images to mandali_member using (uploaded_by = (select get_current_member_id()));
 
 alter table members add foreign key (photo_image_id) references images on delete set null;
@@ -31,10 +33,23 @@ create index highlights_chapter_index on highlights (chapter_id, ends_on);
 create index highlights_image_index on highlights (image_id) where image_id is not null;
 
 call enable_row_security('highlights');
-grant select, insert, update (title, caption, image_id, starts_on, ends_on, active, deleted_at)
+grant
+  select,
+  insert (id, chapter_id, title, caption, image_id, starts_on, ends_on, active, created_by),
+  update (title, caption, image_id, starts_on, ends_on, active, deleted_at)
   on highlights to mandali_member;
 create policy chapter_select on highlights for select to mandali_member
   using (chapter_id = (select chapter_id from get_current_member()) or (select is_super_admin()));
 create policy leader_insert on highlights for insert to mandali_member
   with check (can_manage_chapter(chapter_id) and created_by = (select get_current_member_id()));
 create policy leader_update on highlights for update to mandali_member using (can_manage_chapter(chapter_id));
+
+-- Besides their own uploads, a member may reuse the image of a profile or a highlight that they can edit.
+create policy editor_select on images for select to mandali_member
+  using (
+    exists (select from highlights where image_id = images.id and can_manage_chapter(chapter_id))
+    or exists (
+      select from members
+      where photo_image_id = images.id and (members.id = (select get_current_member_id()) or can_manage_chapter(chapter_id))
+    )
+  );

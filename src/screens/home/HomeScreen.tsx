@@ -1,38 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { QuickAddTiles } from '@/components/home/QuickAddTiles';
 import { ScoreCard } from '@/components/score/ScoreCard';
-import { ActionTile } from '@/components/ui/ActionTile';
-import { Row } from '@/components/ui/Layout';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/ScreenHeader';
-import { QueryContent } from '@/components/ui/ScrollContent';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { HeroSkeleton } from '@/components/ui/Skeleton';
-import { ACTIVITY_ICONS } from '@/constants/activity';
-import { useCurrentMember, useRunIfActive } from '@/hooks/useCurrentMember';
 import { useLeaderboard } from '@/hooks/useScoring';
 
 export function HomeScreen(): ReactNode {
-  const navigation = useNavigation();
-  const runIfActive = useRunIfActive();
-  const member = useCurrentMember();
-  const leaderboard = useLeaderboard('lifetime');
+  const query = useLeaderboard('lifetime');
+  const standing = query.firstPage?.currentMember;
   return (
-    <Screen header={<TabHeader title={member.chapterName} />}>
-      <QueryContent query={{ ...leaderboard, data: leaderboard.firstPage?.currentMember }} skeleton={<HeroSkeleton />}>
-        {(standing) => (
-          <>
-            <ScoreCard standing={standing} />
-            <Row>
-              <ActionTile
-                {...ACTIVITY_ICONS.referral}
-                label="Referral"
-                onPress={() => runIfActive(() => navigation.navigate('ReferralForm'))}
-              />
-            </Row>
-          </>
-        )}
-      </QueryContent>
+    <Screen header={<HomeHeader />}>
+      <ScrollContent refetch={query.refetch}>
+        {standing ? <ScoreCard standing={standing} /> : <QueryFallback query={query} skeleton={<HeroSkeleton />} />}
+        <QuickAddTiles />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,3 +1,11 @@
-import type { Job } from '../../jobs/defineJob.js';
+import { runSystemTransaction } from '../../database/transactions.js';
+import { defineJob } from '../../jobs/defineJob.js';
+import { deleteUnusedImages } from './repository.js';
 
-export const imageJobs: Job[] = [];
+export const deleteUnusedImagesJob = defineJob({
+  name: 'deleteUnusedImages',
+  schedule: '20 22 * * *',
+  run: ({ database }) => runSystemTransaction(database, deleteUnusedImages),
+});
+
+export const imageJobs = [deleteUnusedImagesJob];

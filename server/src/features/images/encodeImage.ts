@@ -1,0 +1,47 @@
+import sharp, { type ResizeOptions } from 'sharp';
+
+import { createFieldError, HttpError } from '../../http/errors.js';
+import type { ImageSize } from './schemas.js';
+
+const MAX_MEGAPIXELS = 50;
+const JPEG_QUALITY = 82;
+const ENCODE_TIMEOUT_SECONDS = 20;
+
+const RESIZE_OPTIONS: Record<ImageSize, ResizeOptions> = {
+  slide: { width: 1600, height: 1600, fit: 'inside', withoutEnlargement: true },
+  thumbnail: { width: 320, height: 320, fit: 'cover', withoutEnlargement: true },
+};
+
+/** The first bytes, in hexadecimal, of a JPEG, a PNG and a WebP file. No other format reaches a decoder. */
+const FILE_SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
+
+/** Checks an upload and re-encodes it as two upright JPEGs without metadata. Throws a 400 or a 413 for a bad file. */
+export async function encodeImage(content: Buffer): Promise<Record<ImageSize, Buffer>> {
+  const firstBytes = content.toString('hex', 0, 12);
+  if (!FILE_SIGNATURES.some((signature) => signature.test(firstBytes))) {
+    throw createFieldError('file', 'This file isn’t a photo. Choose a JPEG, PNG or WebP image.');
+  }
+
+  // Only the header is read here, so an oversized image is refused without being decoded.
+  const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(throwDecodeError);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    throw new HttpError(413, 'tooLarge', `This photo is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
+  }
+
+  const slide = await resizeToJpeg(content, 'slide').catch(throwDecodeError);
+  return { slide, thumbnail: await resizeToJpeg(slide, 'thumbnail') };
+}
+
+function resizeToJpeg(content: Buffer, size: ImageSize): Promise<Buffer> {
+  // The default, 'warning', also refuses the slightly non-standard JPEGs that some cameras write.
+  return sharp(content, { autoOrient: true, failOn: 'error' })
+    .resize(RESIZE_OPTIONS[size])
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .timeout({ seconds: ENCODE_TIMEOUT_SECONDS })
+    .toBuffer();
+}
+
+function throwDecodeError(): never {
+  throw createFieldError('file', 'This photo is damaged and can’t be opened. Choose another one.');
+}
