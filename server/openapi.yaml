@@ -340,6 +340,70 @@ components:
         - createdAt
         - isProfileComplete
         - utcOffsetMinutes
+    Metrics:
+      type: object
+      properties:
+        oneToOneCount:
+          type: integer
+        referralsGivenCount:
+          type: integer
+        referralsReceivedCount:
+          type: integer
+        businessGeneratedInr:
+          type: string
+          example: "250000.00"
+          description: The notes that others wrote to the member.
+        businessClosedInr:
+          type: string
+          example: "250000.00"
+          description: The notes that the member wrote.
+        inductionCount:
+          type: integer
+        points:
+          type: integer
+        pointsSeries:
+          $ref: "#/components/schemas/PointsSeries"
+      required:
+        - oneToOneCount
+        - referralsGivenCount
+        - referralsReceivedCount
+        - businessGeneratedInr
+        - businessClosedInr
+        - inductionCount
+        - points
+        - pointsSeries
+    PointsSeries:
+      type: object
+      properties:
+        unit:
+          type: string
+          enum:
+            - month
+            - year
+        buckets:
+          type: array
+          items:
+            type: object
+            properties:
+              startsOn:
+                type: string
+                format: date
+              points:
+                type: integer
+            required:
+              - startsOn
+              - points
+          description: Consecutive calendar units, oldest first. Their points add up to
+            `points`.
+      required:
+        - unit
+        - buckets
+    Period:
+      type: string
+      enum:
+        - 6m
+        - 12m
+        - lifetime
     Referral:
       type: object
       properties:
@@ -503,12 +567,6 @@ components:
         - contactInfo
         - need
         - heat
-    Period:
-      type: string
-      enum:
-        - 6m
-        - 12m
-        - lifetime
     UpdateReferral:
       type: object
       properties:
@@ -869,6 +927,33 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/CurrentMember"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /metrics:
+    get:
+      operationId: getMetrics
+      summary: Get the caller’s activity totals and points for a period, by default
+        their lifetime
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/Period"
+          required: false
+          name: period
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Metrics"
         default:
           description: Error
           content:

@@ -1,0 +1,68 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+
+const MAX_BAR_HEIGHT = 84;
+const MIN_BAR_HEIGHT = 3;
+
+export interface Bar {
+  key: string;
+  value: number;
+  /** Shown above the bar. */
+  valueLabel: string;
+  /** Shown below the bar. */
+  label: string;
+  accessibilityLabel: string;
+}
+
+interface BarChartProps {
+  /** Oldest first. The last bar is emphasised. */
+  bars: Bar[];
+  /** The value of a full-height bar. The default is the largest value. */
+  maxValue?: number;
+}
+
+/** Bars that share the available width. When their labels need more, the chart scrolls and opens at its end. */
+export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
+  const styles = useStyles();
+  const scrollerRef = useRef<ScrollView>(null);
+  const fullHeightValue = maxValue ?? Math.max(1, ...bars.map(({ value }) => value));
+
+  return (
+    <ScrollView
+      ref={scrollerRef}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={() => scrollerRef.current?.scrollToEnd({ animated: false })}
+    >
+      {bars.map(({ key, value, valueLabel, label, accessibilityLabel }, index) => {
+        const isLast = index === bars.length - 1;
+        const height = Math.max(MIN_BAR_HEIGHT, (value / fullHeightValue) * MAX_BAR_HEIGHT);
+        return (
+          <View key={key} accessible aria-label={accessibilityLabel} style={styles.column}>
+            <AppText variant="tab" color="textSecondary" align="center">
+              {valueLabel}
+            </AppText>
+            <View style={[styles.bar, isLast && styles.lastBar, { height }]} />
+            <AppText variant="tab" color={isLast ? 'text' : 'textTertiary'} align="center">
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-around', gap: SPACING.xs },
+  column: { flexGrow: 1, minWidth: 18, maxWidth: 72, gap: SPACING.xs },
+  bar: { borderRadius: 6, backgroundColor: colors.chartMuted },
+  lastBar: { backgroundColor: colors.primary },
+}));
