@@ -404,6 +404,114 @@ components:
         - 6m
         - 12m
         - lifetime
+    OneToOne:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        points:
+          type: integer
+          description: What the record earned each member who scored by it.
+        createdAt:
+          type: string
+          format: date-time
+        editableUntil:
+          type: string
+          format: date-time
+          description: The author can edit or delete the record until this time.
+        fromMemberId:
+          type: string
+          format: uuid
+          description: The member who logged it.
+        withMemberId:
+          type: string
+          format: uuid
+        fromMember:
+          $ref: "#/components/schemas/MemberSummary"
+        withMember:
+          $ref: "#/components/schemas/MemberSummary"
+        date:
+          type: string
+          format: date
+        mode:
+          $ref: "#/components/schemas/OneToOneMode"
+        topics:
+          type: string
+      required:
+        - id
+        - points
+        - createdAt
+        - editableUntil
+        - fromMemberId
+        - withMemberId
+        - fromMember
+        - withMember
+        - date
+        - mode
+        - topics
+    MemberSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+    OneToOneMode:
+      type: string
+      enum:
+        - inPerson
+        - virtual
+    CreateOneToOne:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        withMemberId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        mode:
+          $ref: "#/components/schemas/OneToOneMode"
+        topics:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+        - id
+        - withMemberId
+        - date
+        - mode
+        - topics
+    UpdateOneToOne:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        mode:
+          $ref: "#/components/schemas/OneToOneMode"
+        topics:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      additionalProperties: false
     Referral:
       type: object
       properties:
@@ -497,26 +605,6 @@ components:
         - inside
         - outside
         - self
-    MemberSummary:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        fullName:
-          type: string
-        businessName:
-          type: string
-        photoUrl:
-          type:
-            - string
-            - "null"
-          description: A path on this API.
-      required:
-        - id
-        - fullName
-        - businessName
-        - photoUrl
     ReferralHeat:
       type: string
       enum:
@@ -639,6 +727,112 @@ components:
       required:
         - name
         - minPoints
+    ThankYouNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        points:
+          type: integer
+          description: What the record earned each member who scored by it.
+        createdAt:
+          type: string
+          format: date-time
+        editableUntil:
+          type: string
+          format: date-time
+          description: The author can edit or delete the record until this time.
+        fromMemberId:
+          type: string
+          format: uuid
+        toMemberId:
+          type: string
+          format: uuid
+        fromMember:
+          $ref: "#/components/schemas/MemberSummary"
+        toMember:
+          $ref: "#/components/schemas/MemberSummary"
+        referralId:
+          type:
+            - string
+            - "null"
+          format: uuid
+        referralContactName:
+          type:
+            - string
+            - "null"
+        hasClosedReferral:
+          type: boolean
+          description: Whether deleting the note reopens its referral.
+        amountInr:
+          type: string
+          example: "250000.00"
+        note:
+          type: string
+        occurredOn:
+          type: string
+          format: date
+      required:
+        - id
+        - points
+        - createdAt
+        - editableUntil
+        - fromMemberId
+        - toMemberId
+        - fromMember
+        - toMember
+        - referralId
+        - referralContactName
+        - hasClosedReferral
+        - amountInr
+        - note
+        - occurredOn
+    CreateThankYouNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        toMemberId:
+          type: string
+          format: uuid
+        referralId:
+          type:
+            - string
+            - "null"
+          format: uuid
+          description: A referral that `toMemberId` gave the caller. It becomes closedWon.
+        amountInr:
+          type: string
+          description: Rupees as a string, such as `250000`, `2,50,000` or `Rs.
+            2,50,000.50`.
+        note:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        occurredOn:
+          type: string
+          format: date
+          description: The day on which the entry was saved offline. It is clamped to the
+            last 30 days.
+      required:
+        - id
+        - toMemberId
+        - amountInr
+        - note
+    UpdateThankYouNote:
+      type: object
+      properties:
+        amountInr:
+          type: string
+          description: Rupees as a string, such as `250000`, `2,50,000` or `Rs.
+            2,50,000.50`.
+        note:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      additionalProperties: false
   parameters: {}
 paths:
   /auth/code:
@@ -960,6 +1154,155 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorBody"
+  /one-to-ones:
+    post:
+      operationId: createOneToOne
+      summary: Log a 1-to-1, which scores for both members
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateOneToOne"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OneToOne"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    get:
+      operationId: listOneToOnes
+      summary: List the caller’s 1-to-1s, whoever logged them
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/Period"
+          required: false
+          name: period
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/OneToOne"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /one-to-ones/{id}:
+    get:
+      operationId: getOneToOne
+      summary: Get a 1-to-1 of which the caller is a party
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OneToOne"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    patch:
+      operationId: updateOneToOne
+      summary: Edit a 1-to-1 as its author, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateOneToOne"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OneToOne"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    delete:
+      operationId: deleteOneToOne
+      summary: Delete a 1-to-1 as its author, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /referrals:
     post:
       operationId: createReferral
@@ -1181,6 +1524,165 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ScoringTable"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /thanks:
+    post:
+      operationId: createThankYouNote
+      summary: Thank a member for closed business
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateThankYouNote"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThankYouNote"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    get:
+      operationId: listThankYouNotes
+      summary: List the thank-you notes that the caller wrote or received
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/Period"
+          required: false
+          name: period
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: string
+            enum:
+              - given
+              - received
+            description: "`given` lists the notes that the caller wrote."
+          required: true
+          description: "`given` lists the notes that the caller wrote."
+          name: direction
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ThankYouNote"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /thanks/{id}:
+    get:
+      operationId: getThankYouNote
+      summary: Get a thank-you note of which the caller is a party
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThankYouNote"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    patch:
+      operationId: updateThankYouNote
+      summary: Edit a thank-you note as its author, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateThankYouNote"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThankYouNote"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    delete:
+      operationId: deleteThankYouNote
+      summary: Delete a thank-you note as its author, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
         default:
           description: Error
           content:

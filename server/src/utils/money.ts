@@ -11,3 +11,18 @@ export function formatRupees(amountInr: string): string {
   const fraction = paise === 0n ? '' : `.${String(paise).padStart(2, '0')}`;
   return `₹${(totalPaise / 100n).toLocaleString('en-IN')}${fraction}`;
 }
+
+const CURRENCY_MARKS = /^(₹|rs\.?|inr)\s*|\s*\/-$/gi;
+/** Rupees without grouping, with Indian grouping or with Western grouping, then at most two decimals. */
+const AMOUNT_PATTERN = /^(\d{1,12}|\d{1,2}(,\d{2}){0,4},\d{3}|\d{1,3}(,\d{3}){1,3})(\.\d{1,2})?$/;
+
+/**
+ * Parses an amount as people write it, such as `250,000` or `Rs. 2,50,000.50`, into a string with two decimals.
+ * Returns undefined for anything else, including `2,50`, whose comma could be a decimal separator.
+ */
+export function parseAmountInr(text: string): string | undefined {
+  const amount = text.trim().replace(CURRENCY_MARKS, '');
+  if (!AMOUNT_PATTERN.test(amount)) return undefined;
+  const totalPaise = toPaise(amount.replaceAll(',', ''));
+  return `${totalPaise / 100n}.${String(totalPaise % 100n).padStart(2, '0')}`;
+}

@@ -2,7 +2,7 @@ import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import type { Referrals, ReferralStatus } from '../../database/schema.generated.js';
-import type { RequestContext } from '../../database/transactions.js';
+import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { editDeadline, selectActivityPage } from '../activity/expressions.js';
 import { selectMemberSummary } from '../members/expressions.js';
 import { selectEarnedPoints } from '../scoring/expressions.js';
@@ -46,10 +46,6 @@ export function listReferrals({ transaction, caller }: RequestContext, filter: R
   return selectActivityPage(query, 'occurredOn', caller.today, filter).execute();
 }
 
-export async function lockReferral(transaction: Database, id: string): Promise<void> {
-  await transaction.selectFrom('referrals').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-}
-
 export async function insertReferral(transaction: Database, referral: Insertable<Referrals>): Promise<void> {
   await transaction.insertInto('referrals').values(referral).execute();
 }
@@ -73,11 +69,10 @@ export async function appendStatus(transaction: Database, id: string, status: Re
     .executeTakeFirstOrThrow();
 }
 
-export async function markDeleted(transaction: Database, id: string): Promise<void> {
-  await transaction
+export async function removeLastStatus(system: SystemTransaction, id: string): Promise<void> {
+  await system
     .updateTable('referrals')
-    .set({ deletedAt: sql`now()` })
+    .set({ status: sql`(status_log -> -2 ->> 'status')::referral_status`, statusLog: sql`status_log - (-1)` })
     .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .execute();
 }

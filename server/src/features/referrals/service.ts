@@ -1,8 +1,9 @@
 import { createOnce } from '../../database/createOnce.js';
 import type { ReferralStatus } from '../../database/schema.generated.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
+import { isRecordDeleted, lockRecord, markRecordDeleted } from '../activity/records.js';
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember, hasMemberWithContact } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -32,7 +33,7 @@ export async function getReferral({ transaction }: RequestContext, id: string): 
 
 /** Locks the referral until the transaction ends, then reads it, so that its status and note are current. */
 export async function getReferralForUpdate(context: RequestContext, id: string): Promise<Referral> {
-  await repository.lockReferral(context.transaction, id);
+  await lockRecord(context.transaction, 'referrals', id);
   return getReferral(context, id);
 }
 
@@ -103,20 +104,27 @@ export async function updateReferralStatus(
   return getReferral(context, id);
 }
 
+/** Closes an open referral for the note that links it. The note's own notification tells the giver. */
+export function closeReferralAsWon({ transaction }: RequestContext, id: string): Promise<void> {
+  return repository.appendStatus(transaction, id, 'closedWon');
+}
+
+/** Undoes `closeReferralAsWon`. */
+export function reopenReferral(system: SystemTransaction, id: string): Promise<void> {
+  return repository.removeLastStatus(system, id);
+}
+
 export async function deleteReferral(context: RequestContext, id: string): Promise<void> {
-  await repository.lockReferral(context.transaction, id);
-  const referral = await repository.findReferral(context.transaction, id);
-  if (!referral) {
-    const isAlreadyDeleted = await repository.findOwnReferral(context, id);
-    if (isAlreadyDeleted) return;
-    throw createNotFoundError('referral');
-  }
+  const { transaction } = context;
+  await lockRecord(transaction, 'referrals', id);
+  if (await isRecordDeleted(transaction, 'referrals', id)) return;
+  const referral = await getReferral(context, id);
   assertEditable(context.caller, referral.giverId, referral.editableUntil);
   if (referral.thankYouNote) {
     throw createConflictError('referralHasNote', 'This referral has a thank-you note, so it can’t be deleted');
   }
 
-  await repository.markDeleted(context.transaction, id);
+  await markRecordDeleted(transaction, 'referrals', id);
   await runAsSystem(context, (system) => reversePoints(system, { kind: 'referralGiven', sourceId: id }));
 }
 

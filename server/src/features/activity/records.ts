@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+
+type ActivityTable = 'referrals' | 'thankYouNotes' | 'oneToOnes';
+
+/** Locks the record until the transaction ends. A row that the caller may not update is not locked. */
+export async function lockRecord(transaction: Database, table: ActivityTable, id: string): Promise<void> {
+  await transaction.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
+export async function isRecordDeleted(transaction: Database, table: ActivityTable, id: string): Promise<boolean> {
+  const record = await transaction.selectFrom(table).select('deletedAt').where('id', '=', id).executeTakeFirst();
+  return Boolean(record?.deletedAt);
+}
+
+export async function markRecordDeleted(transaction: Database, table: ActivityTable, id: string): Promise<void> {
+  await transaction
+    .updateTable(table)
+    .set({ deletedAt: sql`now()` })
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}

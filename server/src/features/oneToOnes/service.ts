@@ -1,0 +1,95 @@
+import { mapConstraintViolation } from '../../database/constraints.js';
+import { createOnce } from '../../database/createOnce.js';
+import { runAsSystem, type Caller, type RequestContext } from '../../database/transactions.js';
+import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { formatDate } from '../../utils/dates.js';
+import { isRecordDeleted, lockRecord, markRecordDeleted } from '../activity/records.js';
+import { assertEditable } from '../activity/rules.js';
+import type { ActivityListQuery } from '../activity/schemas.js';
+import { getSelectableMember } from '../members/service.js';
+import { notifyMembers } from '../notifications/service.js';
+import { awardPoints, movePointsToDate, reversePoints } from '../scoring/service.js';
+import * as repository from './repository.js';
+import type { CreateOneToOne, OneToOne, UpdateOneToOne } from './schemas.js';
+
+export async function getOneToOne({ transaction }: RequestContext, id: string): Promise<OneToOne> {
+  const oneToOne = await repository.findOneToOne(transaction, id);
+  if (!oneToOne) throw createNotFoundError('1-to-1');
+  return oneToOne;
+}
+
+export async function listOneToOnes(context: RequestContext, query: ActivityListQuery): Promise<Page<OneToOne>> {
+  const oneToOnes = await repository.listOneToOnes(context, query);
+  return toPage(oneToOnes, ({ date, createdAt, id }) => ({ date, createdAt, id }));
+}
+
+export function createOneToOne(context: RequestContext, input: CreateOneToOne): Promise<OneToOne> {
+  const { transaction, caller } = context;
+  const { id, withMemberId, date } = input;
+  return createOnce(context, {
+    id,
+    findOwn: () => repository.findOwnOneToOne(context, id),
+    create: async () => {
+      if (withMemberId === caller.id) throw createFieldError('withMemberId', 'Choose another member');
+      validateDate(caller, date);
+      const partner = await getSelectableMember(context, withMemberId, 'withMemberId');
+
+      const insertion = repository.insertOneToOne(transaction, { ...input, fromMemberId: caller.id });
+      await mapDuplicateError(insertion, partner.fullName, date);
+      await runAsSystem(context, async (system) => {
+        const recipients = [
+          { memberId: caller.id, counterpartId: withMemberId },
+          { memberId: withMemberId, counterpartId: caller.id },
+        ];
+        await awardPoints(system, { kind: 'meeting', sourceId: id, occurredOn: date, recipients });
+        const title = '{actor} logged a 1-to-1 with you';
+        await notifyMembers(system, [
+          { memberId: withMemberId, kind: 'oneToOneLogged', actorId: caller.id, targetId: id, title },
+        ]);
+      });
+    },
+  });
+}
+
+export async function updateOneToOne(context: RequestContext, id: string, changes: UpdateOneToOne): Promise<OneToOne> {
+  const { transaction, caller } = context;
+  await lockRecord(transaction, 'oneToOnes', id);
+  const current = await getEditableOneToOne(context, id);
+  const { date, mode, topics } = { ...current, ...changes };
+  validateDate(caller, date);
+
+  const update = repository.updateOneToOne(transaction, id, { date, mode, topics });
+  await mapDuplicateError(update, current.withMember.fullName, date);
+  if (date !== current.date) {
+    await runAsSystem(context, (system) => movePointsToDate(system, { kind: 'meeting', sourceId: id }, date));
+  }
+  return { ...current, ...changes };
+}
+
+export async function deleteOneToOne(context: RequestContext, id: string): Promise<void> {
+  const { transaction } = context;
+  await lockRecord(transaction, 'oneToOnes', id);
+  if (await isRecordDeleted(transaction, 'oneToOnes', id)) return;
+  await getEditableOneToOne(context, id);
+
+  await markRecordDeleted(transaction, 'oneToOnes', id);
+  await runAsSystem(context, (system) => reversePoints(system, { kind: 'meeting', sourceId: id }));
+}
+
+async function getEditableOneToOne(context: RequestContext, id: string): Promise<OneToOne> {
+  const oneToOne = await getOneToOne(context, id);
+  assertEditable(context.caller, oneToOne.fromMemberId, oneToOne.editableUntil);
+  return oneToOne;
+}
+
+function validateDate({ today }: Caller, date: string): void {
+  if (date > today) throw createFieldError('date', 'Choose today or an earlier date');
+}
+
+function mapDuplicateError(write: Promise<void>, partnerName: string, date: string): Promise<void> {
+  return mapConstraintViolation(write, 'one_to_ones_one_per_pair_and_date', () => {
+    const message = `Your 1-to-1 with ${partnerName} on ${formatDate(date)} is already logged, and it counts for both of you`;
+    return createConflictError('duplicateOneToOne', message, 'date');
+  });
+}
