@@ -1,8 +1,14 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import type { SystemTransaction } from '../../database/transactions.js';
 
 type ActivityTable = 'referrals' | 'thankYouNotes' | 'oneToOnes';
+
+export interface VoidDetails {
+  voidedBy: string;
+  voidReason: string;
+}
 
 /** Locks the record until the transaction ends. A row that the caller may not update is not locked. */
 export async function lockRecord(transaction: Database, table: ActivityTable, id: string): Promise<void> {
@@ -21,4 +27,20 @@ export async function markRecordDeleted(transaction: Database, table: ActivityTa
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow();
+}
+
+/** Marks the record as voided, which also locks it. Returns false when it was already deleted or voided. */
+export async function markRecordVoided(
+  system: SystemTransaction,
+  table: ActivityTable,
+  id: string,
+  { voidedBy, voidReason }: VoidDetails,
+): Promise<boolean> {
+  const { numUpdatedRows } = await system
+    .updateTable(table)
+    .set({ deletedAt: sql`now()`, voidedBy, voidReason })
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
 }

@@ -1,10 +1,16 @@
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type Caller, type RequestContext } from '../../database/transactions.js';
+import { runAsSystem, type Caller, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { formatDate } from '../../utils/dates.js';
-import { isRecordDeleted, lockRecord, markRecordDeleted } from '../activity/records.js';
+import {
+  isRecordDeleted,
+  lockRecord,
+  markRecordDeleted,
+  markRecordVoided,
+  type VoidDetails,
+} from '../activity/records.js';
 import { assertEditable } from '../activity/rules.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { getSelectableMember } from '../members/service.js';
@@ -75,6 +81,11 @@ export async function deleteOneToOne(context: RequestContext, id: string): Promi
 
   await markRecordDeleted(transaction, 'oneToOnes', id);
   await runAsSystem(context, (system) => reversePoints(system, { kind: 'meeting', sourceId: id }));
+}
+
+export async function voidOneToOne(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
+  const isNewlyVoided = await markRecordVoided(system, 'oneToOnes', id, details);
+  if (isNewlyVoided) await reversePoints(system, { kind: 'meeting', sourceId: id });
 }
 
 async function getEditableOneToOne(context: RequestContext, id: string): Promise<OneToOne> {

@@ -3,7 +3,13 @@ import type { ReferralStatus } from '../../database/schema.generated.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { isRecordDeleted, lockRecord, markRecordDeleted } from '../activity/records.js';
+import {
+  isRecordDeleted,
+  lockRecord,
+  markRecordDeleted,
+  markRecordVoided,
+  type VoidDetails,
+} from '../activity/records.js';
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember, hasMemberWithContact } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -126,6 +132,18 @@ export async function deleteReferral(context: RequestContext, id: string): Promi
 
   await markRecordDeleted(transaction, 'referrals', id);
   await runAsSystem(context, (system) => reversePoints(system, { kind: 'referralGiven', sourceId: id }));
+}
+
+export async function voidReferral(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
+  await lockRecord(system, 'referrals', id);
+  const referral = await repository.findReferral(system, id);
+  if (!referral) return;
+  if (referral.thankYouNote) {
+    throw createConflictError('referralHasNote', 'This referral has a thank-you note. Void that note first.');
+  }
+
+  await markRecordVoided(system, 'referrals', id, details);
+  await reversePoints(system, { kind: 'referralGiven', sourceId: id });
 }
 
 async function validateReceiver(context: RequestContext, { type, receiverId }: CreateReferral): Promise<void> {

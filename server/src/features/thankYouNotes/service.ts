@@ -2,7 +2,13 @@ import { createOnce } from '../../database/createOnce.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { isRecordDeleted, lockRecord, markRecordDeleted } from '../activity/records.js';
+import {
+  isRecordDeleted,
+  lockRecord,
+  markRecordDeleted,
+  markRecordVoided,
+  type VoidDetails,
+} from '../activity/records.js';
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -83,8 +89,13 @@ export async function deleteThankYouNote(context: RequestContext, id: string): P
   await runAsSystem(context, (system) => reverseThankYouNote(system, id));
 }
 
+export async function voidThankYouNote(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
+  const isNewlyVoided = await markRecordVoided(system, 'thankYouNotes', id, details);
+  if (isNewlyVoided) await reverseThankYouNote(system, id);
+}
+
 /** Undoes the effects of a note that has just been deleted or voided: the referral that it closed, and its points. */
-export async function reverseThankYouNote(system: SystemTransaction, id: string): Promise<void> {
+async function reverseThankYouNote(system: SystemTransaction, id: string): Promise<void> {
   const referralId = await repository.findClosedReferralId(system, id);
   if (referralId) await reopenReferral(system, referralId);
   await reversePoints(system, { kind: 'thankYouReceived', sourceId: id });
