@@ -146,6 +146,108 @@ components:
         - invited
         - active
         - expired
+    Highlight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chapterId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        caption:
+          type: string
+        imageUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+          description: Inclusive, like `startsOn`.
+        active:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+      required:
+        - id
+        - chapterId
+        - title
+        - caption
+        - imageUrl
+        - startsOn
+        - endsOn
+        - active
+        - createdBy
+    CreateHighlight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chapterId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        caption:
+          type: string
+          minLength: 0
+          maxLength: 500
+        imageUrl:
+          type:
+            - string
+            - "null"
+          description: The `imageUrl` that POST /images returned.
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        active:
+          type: boolean
+      required:
+        - id
+        - chapterId
+        - title
+        - caption
+        - startsOn
+        - endsOn
+        - active
+    UpdateHighlight:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        caption:
+          type: string
+          minLength: 0
+          maxLength: 500
+        imageUrl:
+          type:
+            - string
+            - "null"
+          description: The `imageUrl` that POST /images returned.
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        active:
+          type: boolean
     UploadedImage:
       type: object
       properties:
@@ -997,6 +1099,144 @@ paths:
                       - ok
                 required:
                   - status
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /highlights:
+    get:
+      operationId: listHighlights
+      summary: List a chapter’s live highlights or, for a leader, those in another state
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: Defaults to the caller’s chapter.
+          required: false
+          description: Defaults to the caller’s chapter.
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            enum:
+              - live
+              - scheduled
+              - ended
+              - off
+            description: Defaults to `live`. Any other state is for leaders.
+          required: false
+          description: Defaults to `live`. Any other state is for leaders.
+          name: state
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Highlight"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    post:
+      operationId: createHighlight
+      summary: Add a highlight to a chapter
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateHighlight"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Highlight"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /highlights/{id}:
+    patch:
+      operationId: updateHighlight
+      summary: Edit a highlight. A null `imageUrl` removes its image
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateHighlight"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Highlight"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    delete:
+      operationId: deleteHighlight
+      summary: Delete a highlight
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
         default:
           description: Error
           content:

@@ -29,7 +29,7 @@ create table highlights (
   deleted_at timestamptz(3),
   constraint highlights_date_order check (starts_on <= ends_on)
 );
-create index highlights_chapter_index on highlights (chapter_id, ends_on);
+create index highlights_chapter_index on highlights (chapter_id, ends_on, id);
 create index highlights_image_index on highlights (image_id) where image_id is not null;
 
 call enable_row_security('highlights');
@@ -38,8 +38,14 @@ grant
   insert (id, chapter_id, title, caption, image_id, starts_on, ends_on, active, created_by),
   update (title, caption, image_id, starts_on, ends_on, active, deleted_at)
   on highlights to mandali_member;
-create policy chapter_select on highlights for select to mandali_member
-  using (chapter_id = (select chapter_id from get_current_member()) or (select is_super_admin()));
+create policy live_select on highlights for select to mandali_member
+  using (
+    chapter_id = (select chapter_id from get_current_member())
+    and active and deleted_at is null
+    and daterange(starts_on, ends_on, '[]') @> (select today from get_current_member())
+  );
+create policy leader_select on highlights for select to mandali_member
+  using (chapter_id = (select get_led_chapter_id()) or (select is_super_admin()));
 create policy leader_insert on highlights for insert to mandali_member
   with check (can_manage_chapter(chapter_id) and created_by = (select get_current_member_id()));
 create policy leader_update on highlights for update to mandali_member using (can_manage_chapter(chapter_id));
