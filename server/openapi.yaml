@@ -34,23 +34,30 @@ components:
       required:
         - accessToken
         - refreshToken
-    MemberOptions:
+    MemberPage:
       type: object
       properties:
-        recent:
+        items:
           type: array
           items:
             $ref: "#/components/schemas/Member"
-          description: The members whom the caller last logged a record with, newest first.
-        chapter:
-          type: array
-          items:
-            $ref: "#/components/schemas/Member"
-          description: The caller’s whole chapter by name, invited and expired members
-            included.
+        nextCursor:
+          type:
+            - string
+            - "null"
+        totalCount:
+          type:
+            - integer
+            - "null"
+          description: The number of matches in the chapter. Null for a worldwide search.
+        isApproximate:
+          type: boolean
+          description: True when nothing matched exactly, so one typo a word was allowed.
       required:
-        - recent
-        - chapter
+        - items
+        - nextCursor
+        - totalCount
+        - isApproximate
     Member:
       type: object
       properties:
@@ -146,6 +153,270 @@ components:
         - invited
         - active
         - expired
+    MemberProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        chapterId:
+          type: string
+          format: uuid
+        chapterName:
+          type: string
+        email:
+          type:
+            - string
+            - "null"
+          description: Null after the member’s data has been deleted.
+        phone:
+          type:
+            - string
+            - "null"
+        speciality:
+          type: string
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+        website:
+          type:
+            - string
+            - "null"
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        status:
+          $ref: "#/components/schemas/MemberStatus"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        points:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        listing:
+          type: string
+          enum:
+            - listed
+            - pendingApproval
+            - revoked
+            - deleted
+          description: Unless the member is listed, only their leaders get their email,
+            phone and website.
+        tier:
+          type: string
+        tierIndex:
+          type: integer
+        sharedActivity:
+          $ref: "#/components/schemas/SharedActivity"
+        testimonials:
+          $ref: "#/components/schemas/TestimonialOverview"
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+        - chapterId
+        - chapterName
+        - email
+        - phone
+        - speciality
+        - category
+        - city
+        - website
+        - role
+        - status
+        - joinedOn
+        - membershipExpiry
+        - points
+        - createdAt
+        - listing
+        - tier
+        - tierIndex
+        - testimonials
+    SharedActivity:
+      type: object
+      properties:
+        referralsGivenCount:
+          type: integer
+        referralsReceivedCount:
+          type: integer
+        businessGeneratedInr:
+          type: string
+          example: "250000.00"
+        businessClosedInr:
+          type: string
+          example: "250000.00"
+        oneToOneCount:
+          type: integer
+        lastOneToOneDate:
+          type:
+            - string
+            - "null"
+          format: date
+      required:
+        - referralsGivenCount
+        - referralsReceivedCount
+        - businessGeneratedInr
+        - businessClosedInr
+        - oneToOneCount
+        - lastOneToOneDate
+    TestimonialOverview:
+      type: object
+      properties:
+        verifiedCount:
+          type: integer
+        newest:
+          type: array
+          items:
+            $ref: "#/components/schemas/Testimonial"
+          description: The three newest verified testimonials.
+        writtenByCaller:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              format: uuid
+            aboutMemberId:
+              type: string
+              format: uuid
+            authorId:
+              type: string
+              format: uuid
+            aboutMember:
+              $ref: "#/components/schemas/MemberSummary"
+            author:
+              $ref: "#/components/schemas/MemberSummary"
+            text:
+              type:
+                - string
+                - "null"
+              description: Null for a request.
+            status:
+              $ref: "#/components/schemas/TestimonialStatus"
+            points:
+              type: integer
+              description: What it earned its author. Anyone but the two parties reads 0.
+            createdAt:
+              type: string
+              format: date-time
+          required:
+            - id
+            - aboutMemberId
+            - authorId
+            - aboutMember
+            - author
+            - text
+            - status
+            - points
+            - createdAt
+          description: The caller’s newest one about this member.
+        isRequestedByCaller:
+          type: boolean
+          description: Whether the caller is waiting for one from this member.
+      required:
+        - verifiedCount
+        - newest
+        - writtenByCaller
+        - isRequestedByCaller
+    Testimonial:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        aboutMemberId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        aboutMember:
+          $ref: "#/components/schemas/MemberSummary"
+        author:
+          $ref: "#/components/schemas/MemberSummary"
+        text:
+          type:
+            - string
+            - "null"
+          description: Null for a request.
+        status:
+          $ref: "#/components/schemas/TestimonialStatus"
+        points:
+          type: integer
+          description: What it earned its author. Anyone but the two parties reads 0.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - aboutMemberId
+        - authorId
+        - aboutMember
+        - author
+        - text
+        - status
+        - points
+        - createdAt
+    MemberSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+    TestimonialStatus:
+      type: string
+      enum:
+        - requested
+        - written
+        - verified
+        - hidden
+    MemberOptions:
+      type: object
+      properties:
+        recent:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+          description: The members whom the caller last logged a record with, newest first.
+        chapter:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+          description: The caller’s whole chapter by name, invited and expired members
+            included.
+      required:
+        - recent
+        - chapter
     Highlight:
       type: object
       properties:
@@ -552,26 +823,6 @@ components:
         - date
         - mode
         - topics
-    MemberSummary:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        fullName:
-          type: string
-        businessName:
-          type: string
-        photoUrl:
-          type:
-            - string
-            - "null"
-          description: A path on this API.
-      required:
-        - id
-        - fullName
-        - businessName
-        - photoUrl
     OneToOneMode:
       type: string
       enum:
@@ -829,6 +1080,60 @@ components:
       required:
         - name
         - minPoints
+    TestimonialSegment:
+      type: string
+      enum:
+        - requests
+        - received
+        - written
+    CreateTestimonialRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          description: The member who is asked to write.
+      required:
+        - id
+        - authorId
+    CreateTestimonial:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        aboutMemberId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 0
+          maxLength: 800
+        occurredOn:
+          type: string
+          format: date
+          description: The day on which the entry was saved offline. It is clamped to the
+            last 30 days.
+      required:
+        - id
+        - aboutMemberId
+        - text
+    UpdateTestimonialStatus:
+      type: object
+      properties:
+        status:
+          type: string
+          enum:
+            - verified
+            - hidden
+        reviewedText:
+          type: string
+          description: The text that the subject read. Approval of any other is a 409.
+      required:
+        - status
     ThankYouNote:
       type: object
       properties:
@@ -1053,6 +1358,86 @@ paths:
       responses:
         "204":
           description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members:
+    get:
+      operationId: searchMembers
+      summary: List or search the directory, in name order
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - chapter
+              - worldwide
+            default: chapter
+            description: The caller’s chapter includes its invited and expired members.
+              Worldwide lists active members only.
+          required: false
+          description: The caller’s chapter includes its invited and expired members.
+            Worldwide lists active members only.
+          name: scope
+          in: query
+        - schema:
+            type: string
+            minLength: 0
+            maxLength: 100
+            description: Word prefixes of a name, business, speciality or city.
+          required: false
+          description: Word prefixes of a name, business, speciality or city.
+          name: search
+          in: query
+        - schema:
+            $ref: "#/components/schemas/MemberCategory"
+          required: false
+          name: category
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberPage"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/{id}:
+    get:
+      operationId: getMemberProfile
+      summary: Get a member with everything that their profile shows
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberProfile"
         default:
           description: Error
           content:
@@ -1764,6 +2149,244 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ScoringTable"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /testimonials:
+    get:
+      operationId: listTestimonials
+      summary: List the caller’s open requests, or the testimonials that they received
+        or wrote
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            $ref: "#/components/schemas/TestimonialSegment"
+          required: true
+          name: segment
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Testimonial"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    post:
+      operationId: writeTestimonial
+      summary: Write a testimonial, which also answers its subject’s open request
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTestimonial"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Testimonial"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/{id}/testimonials:
+    get:
+      operationId: listMemberTestimonials
+      summary: List the verified testimonials about a member
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Testimonial"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /testimonials/requests:
+    post:
+      operationId: requestTestimonial
+      summary: Ask a member to write a testimonial about the caller
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTestimonialRequest"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Testimonial"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /testimonials/requests/{id}:
+    delete:
+      operationId: closeTestimonialRequest
+      summary: Withdraw a request as its subject, or decline it as the member who was
+        asked
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /testimonials/{id}:
+    patch:
+      operationId: editTestimonial
+      summary: Change a testimonial’s text as its author, which sends it back for
+        approval
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                text:
+                  type: string
+                  minLength: 0
+                  maxLength: 800
+              required:
+                - text
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Testimonial"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /testimonials/{id}/status:
+    put:
+      operationId: updateTestimonialStatus
+      summary: Approve or hide a testimonial as its subject. An expired member can
+        only hide.
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateTestimonialStatus"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Testimonial"
         default:
           description: Error
           content:

@@ -1,4 +1,4 @@
-import type { CurrentMember, MemberOptions } from '@/types/api';
+import type { CurrentMember, MemberOptions, MemberPage, MemberProfile, QueryOf } from '@/types/api';
 
 import { sendRequest } from './client';
 
@@ -8,4 +8,12 @@ export function getCurrentMember(): Promise<CurrentMember> {
 
 export function getMemberOptions(): Promise<MemberOptions> {
   return sendRequest({ url: '/members/options' });
+}
+
+export function searchMembers(params: QueryOf<'searchMembers'>): Promise<MemberPage> {
+  return sendRequest({ url: '/members', params });
+}
+
+export function getMemberProfile(id: string): Promise<MemberProfile> {
+  return sendRequest({ url: `/members/${id}` });
 }

@@ -1,0 +1,174 @@
+import { mapConstraintViolation } from '../../database/constraints.js';
+import { createOnce } from '../../database/createOnce.js';
+import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { assertAccess } from '../../http/access.js';
+import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { clampOccurredOn } from '../activity/rules.js';
+import { getSelectableMember } from '../members/service.js';
+import { notifyMembers, type NewNotification } from '../notifications/service.js';
+import { awardPoints } from '../scoring/service.js';
+import * as repository from './repository.js';
+import type {
+  CreateTestimonial,
+  CreateTestimonialRequest,
+  Testimonial,
+  TestimonialListQuery,
+  TestimonialPageQuery,
+  UpdateTestimonialStatus,
+} from './schemas.js';
+
+export { getTestimonialOverview } from './repository.js';
+
+const NOTIFICATIONS = {
+  requested: { kind: 'testimonialRequested', title: '{actor} asked you for a testimonial' },
+  withdrawn: { kind: 'testimonialRequestWithdrawn', title: '{actor} withdrew their testimonial request' },
+  declined: { kind: 'testimonialDeclined', title: '{actor} can’t write your testimonial right now' },
+  written: { kind: 'testimonialWritten', title: '{actor} wrote a testimonial for you to approve' },
+  edited: { kind: 'testimonialWritten', title: '{actor} edited their testimonial. Approve it to show it.' },
+  verified: { kind: 'testimonialApproved', title: '{actor} added your testimonial to their profile' },
+  hidden: { kind: 'testimonialHidden', title: '{actor} is keeping your testimonial private' },
+} satisfies Record<string, Pick<NewNotification, 'kind' | 'title'>>;
+
+type Step = keyof typeof NOTIFICATIONS;
+type TestimonialKeys = Pick<Testimonial, 'id' | 'authorId' | 'aboutMemberId'>;
+
+const getSortKey = ({ createdAt, id }: Testimonial) => ({ createdAt, id });
+
+export async function listOwnTestimonials(
+  context: RequestContext,
+  query: TestimonialListQuery,
+): Promise<Page<Testimonial>> {
+  return toPage(await repository.listOwnTestimonials(context, query), getSortKey);
+}
+
+export async function listVerifiedTestimonials(
+  { transaction }: RequestContext,
+  memberId: string,
+  query: TestimonialPageQuery,
+): Promise<Page<Testimonial>> {
+  return toPage(await repository.listVerifiedTestimonials(transaction, memberId, query), getSortKey);
+}
+
+export function requestTestimonial(
+  context: RequestContext,
+  { id, authorId }: CreateTestimonialRequest,
+): Promise<Testimonial> {
+  const { transaction, caller } = context;
+  return createOnce(context, {
+    id,
+    findOwn: async () => {
+      const request = await repository.findRequest(transaction, id);
+      return request?.aboutMemberId === caller.id ? request : undefined;
+    },
+    create: async () => {
+      if (authorId === caller.id) throw createFieldError('authorId', 'Ask another member for a testimonial');
+      const { fullName, status } = await getSelectableMember(context, authorId, 'authorId');
+      if (status === 'expired') {
+        throw createFieldError('authorId', `${fullName}’s membership has expired, so they can’t write a testimonial`);
+      }
+
+      const request = { id, authorId, aboutMemberId: caller.id };
+      await mapConstraintViolation(
+        repository.insertTestimonial(transaction, { ...request, status: 'requested' }),
+        'testimonials_one_open_request',
+        () => createConflictError('alreadyRequested', `You have already asked ${fullName} for a testimonial`),
+      );
+      await notifyOtherParty(context, request, 'requested');
+    },
+  });
+}
+
+/** Withdraws the request when the caller made it, and declines it when the caller was asked. */
+export async function closeTestimonialRequest(context: RequestContext, id: string): Promise<void> {
+  const { transaction, caller } = context;
+  const request = await repository.findRequest(transaction, id);
+  if (!request) throw createNotFoundError('request');
+  const wasOpen = await repository.closeRequest(transaction, { id });
+  if (wasOpen) await notifyOtherParty(context, request, request.authorId === caller.id ? 'declined' : 'withdrawn');
+}
+
+export function writeTestimonial(context: RequestContext, input: CreateTestimonial): Promise<Testimonial> {
+  const { transaction, caller } = context;
+  const { id, aboutMemberId, text } = input;
+  return createOnce(context, {
+    id,
+    findOwn: async () => {
+      const testimonial = await repository.findTestimonial(transaction, id);
+      return testimonial?.authorId === caller.id ? testimonial : undefined;
+    },
+    create: async () => {
+      if (aboutMemberId === caller.id) {
+        throw createFieldError('aboutMemberId', 'You can’t write a testimonial about yourself');
+      }
+      await getSelectableMember(context, aboutMemberId, 'aboutMemberId');
+
+      const parties = { authorId: caller.id, aboutMemberId };
+      await repository.insertTestimonial(transaction, { ...parties, id, text, status: 'written' });
+      await repository.closeRequest(transaction, parties);
+      await runAsSystem(context, async (system) => {
+        // score_events_one_per_testimonial_pair skips an author who has already scored for this subject.
+        await awardPoints(system, {
+          kind: 'testimonialWritten',
+          sourceId: id,
+          occurredOn: clampOccurredOn(caller.today, input.occurredOn),
+          recipients: [{ memberId: caller.id, counterpartId: aboutMemberId }],
+        });
+        await notifyMembers(system, [buildNotification(caller.id, { ...parties, id }, 'written')]);
+      });
+    },
+  });
+}
+
+export async function editTestimonial(context: RequestContext, id: string, text: string): Promise<Testimonial> {
+  const testimonial = await getTestimonialForUpdate(context, id);
+  if (testimonial.authorId !== context.caller.id) {
+    throw createForbiddenError('Only the member who wrote a testimonial can edit it');
+  }
+  if (testimonial.text === text) return testimonial;
+
+  const changes = { text, status: 'written' } as const;
+  await repository.updateTestimonial(context.transaction, id, changes);
+  await notifyOtherParty(context, testimonial, 'edited');
+  return { ...testimonial, ...changes };
+}
+
+export async function updateTestimonialStatus(
+  context: RequestContext,
+  id: string,
+  { status, reviewedText }: UpdateTestimonialStatus,
+): Promise<Testimonial> {
+  if (status === 'verified') assertAccess(context.caller, 'activeMember');
+  const testimonial = await getTestimonialForUpdate(context, id);
+  if (testimonial.aboutMemberId !== context.caller.id) {
+    throw createForbiddenError('Only the member that a testimonial is about can approve or hide it');
+  }
+  if (testimonial.status === status) return testimonial;
+  if (status === 'verified' && reviewedText !== undefined && reviewedText !== testimonial.text) {
+    throw createConflictError('testimonialChanged', 'This testimonial has just been edited. Read it again first.');
+  }
+
+  await repository.updateTestimonial(context.transaction, id, { status });
+  await notifyOtherParty(context, testimonial, status);
+  return { ...testimonial, status };
+}
+
+async function getTestimonialForUpdate({ transaction }: RequestContext, id: string): Promise<Testimonial> {
+  await repository.lockTestimonial(transaction, id);
+  const testimonial = await repository.findTestimonial(transaction, id);
+  if (!testimonial) throw createNotFoundError('testimonial');
+  return testimonial;
+}
+
+function notifyOtherParty(context: RequestContext, testimonial: TestimonialKeys, step: Step): Promise<void> {
+  const notification = buildNotification(context.caller.id, testimonial, step);
+  return runAsSystem(context, (system) => notifyMembers(system, [notification]));
+}
+
+function buildNotification(
+  actorId: string,
+  { id, authorId, aboutMemberId }: TestimonialKeys,
+  step: Step,
+): NewNotification {
+  return { ...NOTIFICATIONS[step], actorId, targetId: id, memberId: actorId === authorId ? aboutMemberId : authorId };
+}
