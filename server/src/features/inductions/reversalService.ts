@@ -1,0 +1,41 @@
+// What other features call. It is apart from service.ts, which imports member administration.
+import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { notifyMembers } from '../notifications/service.js';
+import { reversePoints } from '../scoring/service.js';
+import { revokePendingInvite } from './inviteRepository.js';
+import * as repository from './repository.js';
+
+/** Reverses the induction behind an invite that the caller rejects or revokes. It stands once that member has signed in. */
+export function reverseInductionOf(context: RequestContext, newMemberId: string): Promise<void> {
+  return runAsSystem(context, async (system) => {
+    const induction = await repository.findInductionOf(system, newMemberId);
+    if (!induction || induction.status === 'joined') return;
+
+    await repository.markRejected(system, induction.id);
+    await reversePoints(system, { kind: 'induction', sourceId: induction.id });
+    await notifyMembers(system, [
+      {
+        memberId: induction.inductedByMemberId,
+        kind: 'inductionRejected',
+        actorId: context.caller.id,
+        targetId: induction.id,
+        title: '{actor} rejected your induction',
+        body: 'The invite was cancelled and its points were reversed.',
+      },
+    ]);
+  });
+}
+
+/** Voids an induction and reverses its points. An invite that still awaits approval is revoked with it. */
+export async function voidInduction(
+  system: SystemTransaction,
+  id: string,
+  voidDetails: repository.VoidDetails,
+): Promise<void> {
+  const induction = await repository.findInduction(system, id);
+  if (!induction || induction.status === 'rejected') return;
+
+  await revokePendingInvite(system, induction.newMemberId);
+  await repository.markDeleted(system, id, voidDetails);
+  await reversePoints(system, { kind: 'induction', sourceId: id });
+}
