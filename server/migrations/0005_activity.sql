@@ -28,6 +28,8 @@ create table referrals (
 );
 create index referrals_giver_index on referrals (giver_id, occurred_on, created_at, id);
 create index referrals_receiver_index on referrals (receiver_id, occurred_on, created_at, id);
+create index referrals_waiting_index on referrals (receiver_id, status, occurred_on)
+  where status in ('given', 'closedWon') and deleted_at is null;
 
 create table thank_you_notes (
   id uuid primary key,
