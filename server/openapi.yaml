@@ -10,6 +10,114 @@ components:
       scheme: bearer
       bearerFormat: JWT
   schemas:
+    RollCall:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/RollCallMember"
+        meetings:
+          type: array
+          items:
+            $ref: "#/components/schemas/RollCallMeeting"
+          description: The one asked for, or the last one and those from today on.
+      required:
+        - members
+        - meetings
+    RollCallMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+      required:
+        - id
+        - fullName
+        - joinedOn
+        - membershipExpiry
+    RollCallMeeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chapterId:
+          type: string
+          format: uuid
+        scheduledFor:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+          description: In the chapter’s time zone, as `time` is.
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        originalDate:
+          type:
+            - string
+            - "null"
+          format: date
+          description: The date before the first move.
+        originalTime:
+          type:
+            - string
+            - "null"
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        kind:
+          $ref: "#/components/schemas/ChapterMeetingKind"
+        reason:
+          type:
+            - string
+            - "null"
+        venue:
+          type: string
+          description: Empty when the chapter has not set one.
+        hasAttendance:
+          type: boolean
+          description: Whether at least one member is marked.
+        marks:
+          type: object
+          additionalProperties:
+            $ref: "#/components/schemas/AttendanceMark"
+          description: By member id.
+      required:
+        - id
+        - chapterId
+        - scheduledFor
+        - date
+        - time
+        - originalDate
+        - originalTime
+        - kind
+        - reason
+        - venue
+        - hasAttendance
+        - marks
+    ChapterMeetingKind:
+      type: string
+      enum:
+        - regular
+        - override
+        - emergency
+        - cancelled
+    AttendanceMark:
+      type: string
+      enum:
+        - present
+        - absent
+        - substitute
+        - excused
     ErrorBody:
       type: object
       properties:
@@ -24,6 +132,177 @@ components:
       required:
         - code
         - message
+    MarkAttendance:
+      type: object
+      properties:
+        marks:
+          type: array
+          items:
+            type: object
+            properties:
+              memberId:
+                type: string
+                format: uuid
+              mark:
+                anyOf:
+                  - $ref: "#/components/schemas/AttendanceMark"
+                  - type: "null"
+            required:
+              - memberId
+              - mark
+          maxItems: 1000
+          description: Only the marks that changed. A null mark clears one.
+        markRestPresent:
+          type: boolean
+          description: Also marks present each expected member who has no mark.
+      required:
+        - marks
+    OwnAttendance:
+      type: object
+      properties:
+        presentCount:
+          type: integer
+        absentCount:
+          type: integer
+        substituteCount:
+          type: integer
+        excusedCount:
+          type: integer
+        unmarkedCount:
+          type: integer
+        heldMeetingCount:
+          type: integer
+        percentage:
+          type:
+            - integer
+            - "null"
+          description: From 0 to 100, or null when there is nothing to count.
+        meetings:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              date:
+                type: string
+                format: date
+              mark:
+                anyOf:
+                  - $ref: "#/components/schemas/AttendanceMark"
+                  - type: "null"
+            required:
+              - id
+              - date
+              - mark
+          description: Newest first.
+      required:
+        - presentCount
+        - absentCount
+        - substituteCount
+        - excusedCount
+        - unmarkedCount
+        - heldMeetingCount
+        - percentage
+        - meetings
+    AttendanceReport:
+      type: object
+      properties:
+        averagePercentage:
+          type:
+            - integer
+            - "null"
+          description: From 0 to 100, or null when there is nothing to count.
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/AttendanceReportRow"
+          description: By name.
+        heldMeetings:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              date:
+                type: string
+                format: date
+              presentCount:
+                type: integer
+              expectedCount:
+                type: integer
+            required:
+              - id
+              - date
+              - presentCount
+              - expectedCount
+        unmarkedMeetings:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              date:
+                type: string
+                format: date
+            required:
+              - id
+              - date
+          description: Attendance was not taken.
+      required:
+        - averagePercentage
+        - rows
+        - heldMeetings
+        - unmarkedMeetings
+    AttendanceReportRow:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        presentCount:
+          type: integer
+        absentCount:
+          type: integer
+        substituteCount:
+          type: integer
+        excusedCount:
+          type: integer
+        unmarkedCount:
+          type: integer
+        heldMeetingCount:
+          type: integer
+        percentage:
+          type:
+            - integer
+            - "null"
+          description: From 0 to 100, or null when there is nothing to count.
+        hasFrequentAbsences:
+          type: boolean
+      required:
+        - memberId
+        - fullName
+        - photoUrl
+        - presentCount
+        - absentCount
+        - substituteCount
+        - excusedCount
+        - unmarkedCount
+        - heldMeetingCount
+        - percentage
+        - hasFrequentAbsences
     TokenPair:
       type: object
       properties:
@@ -633,6 +912,148 @@ components:
         - monthPoints
         - nextTier
         - pointsToNextTier
+    ChapterMeeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chapterId:
+          type: string
+          format: uuid
+        scheduledFor:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+          description: In the chapter’s time zone, as `time` is.
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        originalDate:
+          type:
+            - string
+            - "null"
+          format: date
+          description: The date before the first move.
+        originalTime:
+          type:
+            - string
+            - "null"
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        kind:
+          $ref: "#/components/schemas/ChapterMeetingKind"
+        reason:
+          type:
+            - string
+            - "null"
+        venue:
+          type: string
+          description: Empty when the chapter has not set one.
+        hasAttendance:
+          type: boolean
+          description: Whether at least one member is marked.
+      required:
+        - id
+        - chapterId
+        - scheduledFor
+        - date
+        - time
+        - originalDate
+        - originalTime
+        - kind
+        - reason
+        - venue
+        - hasAttendance
+    MeetingSchedule:
+      type: object
+      properties:
+        defaultWeekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        defaultTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        venue:
+          type: string
+          minLength: 0
+          maxLength: 200
+        recipientCount:
+          type: integer
+          description: How many members a change by the caller would notify.
+        meetings:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChapterMeeting"
+          description: From today on, including cancelled ones.
+      required:
+        - defaultWeekday
+        - defaultTime
+        - venue
+        - recipientCount
+        - meetings
+    MeetingDefaults:
+      type: object
+      properties:
+        defaultWeekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        defaultTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        venue:
+          type: string
+          minLength: 0
+          maxLength: 200
+      required:
+        - defaultWeekday
+        - defaultTime
+        - venue
+    CreateChapterMeeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chapterId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+        - id
+        - chapterId
+        - date
+        - time
+    UpdateChapterMeeting:
+      type: object
+      properties:
+        kind:
+          $ref: "#/components/schemas/ChapterMeetingKind"
+        date:
+          type: string
+          format: date
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        reason:
+          type:
+            - string
+            - "null"
+          minLength: 0
+          maxLength: 300
+      required:
+        - kind
+      description: The kind `regular` restores a moved or cancelled meeting.
     CurrentMember:
       type: object
       properties:
@@ -1024,6 +1445,120 @@ components:
         heat:
           $ref: "#/components/schemas/ReferralHeat"
       additionalProperties: false
+    ChapterReport:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        totals:
+          type: object
+          properties:
+            referralsGivenCount:
+              type: integer
+            referralsWonCount:
+              type: integer
+              description: Of the referrals given.
+            referralsReceivedCount:
+              type: integer
+            oneToOneCount:
+              type: integer
+              description: In totals, a 1-to-1 between two of the chapter’s members counts
+                once.
+            businessGeneratedInr:
+              type: string
+              example: "250000.00"
+            businessClosedInr:
+              type: string
+              example: "250000.00"
+            inductionCount:
+              type: integer
+            attendancePercentage:
+              type:
+                - integer
+                - "null"
+              description: From 0 to 100, or null when there is nothing to count.
+            points:
+              type: integer
+            referralsWonPercentage:
+              type:
+                - integer
+                - "null"
+              description: From 0 to 100, or null when there is nothing to count.
+          required:
+            - referralsGivenCount
+            - referralsWonCount
+            - referralsReceivedCount
+            - oneToOneCount
+            - businessGeneratedInr
+            - businessClosedInr
+            - inductionCount
+            - attendancePercentage
+            - points
+            - referralsWonPercentage
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChapterReportRow"
+      required:
+        - from
+        - to
+        - totals
+        - rows
+    ChapterReportRow:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        referralsGivenCount:
+          type: integer
+        referralsWonCount:
+          type: integer
+          description: Of the referrals given.
+        referralsReceivedCount:
+          type: integer
+        oneToOneCount:
+          type: integer
+          description: In totals, a 1-to-1 between two of the chapter’s members counts once.
+        businessGeneratedInr:
+          type: string
+          example: "250000.00"
+        businessClosedInr:
+          type: string
+          example: "250000.00"
+        inductionCount:
+          type: integer
+        attendancePercentage:
+          type:
+            - integer
+            - "null"
+          description: From 0 to 100, or null when there is nothing to count.
+        points:
+          type: integer
+      required:
+        - memberId
+        - fullName
+        - photoUrl
+        - referralsGivenCount
+        - referralsWonCount
+        - referralsReceivedCount
+        - oneToOneCount
+        - businessGeneratedInr
+        - businessClosedInr
+        - inductionCount
+        - attendancePercentage
+        - points
     ScoringTable:
       type: object
       properties:
@@ -1242,6 +1777,180 @@ components:
       additionalProperties: false
   parameters: {}
 paths:
+  /attendance/roll-call:
+    get:
+      operationId: getRollCall
+      summary: Get a chapter’s roster with the meetings to mark
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            format: uuid
+          required: false
+          name: meetingId
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RollCall"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /attendance/{meetingId}:
+    patch:
+      operationId: markAttendance
+      summary: Set or correct marks at a meeting
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: meetingId
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MarkAttendance"
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /attendance/me:
+    get:
+      operationId: getOwnAttendance
+      summary: Get the caller’s attendance for a date range
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: to
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnAttendance"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /attendance/report:
+    get:
+      operationId: getAttendanceReport
+      summary: Get each member’s attendance for a date range
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: to
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AttendanceReport"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /attendance/report/export:
+    get:
+      operationId: exportAttendanceReport
+      summary: Download the attendance report as CSV
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: to
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /auth/code:
     post:
       operationId: requestCode
@@ -1732,6 +2441,185 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorBody"
+  /meetings:
+    get:
+      operationId: listMeetings
+      summary: List a chapter’s meetings by date
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: false
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: false
+          name: to
+          in: query
+        - schema:
+            type: string
+            enum:
+              - asc
+              - desc
+            default: asc
+          required: false
+          name: order
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ChapterMeeting"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    post:
+      operationId: createMeeting
+      summary: Add a past meeting, or an extra one
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateChapterMeeting"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChapterMeeting"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /meetings/schedule:
+    get:
+      operationId: getMeetingSchedule
+      summary: Get a chapter’s meeting defaults and coming meetings
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MeetingSchedule"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /chapters/{id}/meeting-defaults:
+    put:
+      operationId: updateMeetingDefaults
+      summary: Set a chapter’s default weekday, time and venue
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MeetingDefaults"
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /meetings/{id}:
+    patch:
+      operationId: updateMeeting
+      summary: Move, cancel or restore a meeting
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateChapterMeeting"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChapterMeeting"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /members/me:
     get:
       operationId: getCurrentMember
@@ -2129,6 +3017,95 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Referral"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /reports/chapter:
+    get:
+      operationId: getChapterReport
+      summary: Get each member’s activity, attendance and points for a date range
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: Defaults to the day of the last meeting before today, or a week
+              ago.
+          required: false
+          description: Defaults to the day of the last meeting before today, or a week ago.
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: Defaults to today.
+          required: false
+          description: Defaults to today.
+          name: to
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChapterReport"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /reports/chapter/export:
+    get:
+      operationId: exportChapterReport
+      summary: Download the chapter report as CSV
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: Defaults to the day of the last meeting before today, or a week
+              ago.
+          required: false
+          description: Defaults to the day of the last meeting before today, or a week ago.
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: Defaults to today.
+          required: false
+          description: Defaults to today.
+          name: to
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
         default:
           description: Error
           content:

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+import type { AttendanceMark } from '../../database/schema.generated.js';
+import { isListedMember } from '../members/expressions.js';
+import type { Attendee, MarksByMember } from './summary.js';
+
+export interface MemberMark {
+  memberId: string;
+  mark: AttendanceMark;
+}
+
+function selectAttendees(transaction: Database, chapterId: string) {
+  return transaction
+    .selectFrom('members')
+    .select(['id', 'fullName', 'photoUrl', 'joinedOn', 'membershipExpiry'])
+    .select(sql<boolean>`chapter_id = ${chapterId} and ${isListedMember}`.as('isOnRoster'));
+}
+
+/** The chapter's members and those in `markedMemberIds`, who may have moved to another chapter, by name. */
+export function listAttendees(
+  transaction: Database,
+  chapterId: string,
+  markedMemberIds: string[] = [],
+): Promise<Attendee[]> {
+  return selectAttendees(transaction, chapterId)
+    .where(sql<boolean>`(chapter_id = ${chapterId} or id = any(${markedMemberIds}))`)
+    .orderBy(sql`lower(full_name), id`)
+    .execute();
+}
+
+export function getAttendee(transaction: Database, chapterId: string, memberId: string): Promise<Attendee> {
+  return selectAttendees(transaction, chapterId).where('id', '=', memberId).executeTakeFirstOrThrow();
+}
+
+/** Reads the marks of `meetings`, for every member or for `onlyMemberId`. */
+export async function getMarksByMember(
+  transaction: Database,
+  meetings: { id: string }[],
+  onlyMemberId?: string,
+): Promise<MarksByMember> {
+  // Ten years of a chapter are 50,000 marks, so they travel as a few hundred arrays of indexes.
+  const { rows } = await sql<MemberMark & { meetingIndexes: number[] }>`
+    select member_id, mark, to_json(array_agg(ordinality - 1)) as meeting_indexes
+    from unnest(${meetings.map(({ id }) => id)}::uuid[]) with ordinality as meeting (id)
+    join attendance on meeting_id = meeting.id ${onlyMemberId ? sql`and member_id = ${onlyMemberId}` : sql``}
+    group by member_id, mark`.execute(transaction);
+
+  const marksByMember: MarksByMember = new Map();
+  for (const { memberId, mark, meetingIndexes } of rows) {
+    const marks = marksByMember.get(memberId) ?? new Array<AttendanceMark | undefined>(meetings.length);
+    for (const index of meetingIndexes) marks[index] = mark;
+    marksByMember.set(memberId, marks);
+  }
+  return marksByMember;
+}
+
+export async function upsertMarks(transaction: Database, meetingId: string, marks: MemberMark[]): Promise<void> {
+  if (marks.length === 0) return;
+  await sql`
+    insert into attendance (meeting_id, member_id, mark)
+    select ${meetingId}, "memberId", mark
+    from json_to_recordset(${JSON.stringify(marks)}) as marks ("memberId" uuid, mark attendance_mark)
+    on conflict (meeting_id, member_id) do update set mark = excluded.mark`.execute(transaction);
+}
+
+export async function deleteMarks(transaction: Database, meetingId: string, memberIds: string[]): Promise<void> {
+  if (memberIds.length === 0) return;
+  await transaction
+    .deleteFrom('attendance')
+    .where('meetingId', '=', meetingId)
+    .where('memberId', '=', sql<string>`any(${memberIds})`)
+    .execute();
+}

@@ -1,0 +1,97 @@
+import type { AttendanceMark } from '../../database/schema.generated.js';
+import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { assertChapterAccess } from '../../http/access.js';
+import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
+import type { ChapterMeeting } from '../meetings/schemas.js';
+import * as meetingService from '../meetings/service.js';
+import { lockMembers, reversePoints } from '../scoring/service.js';
+import * as repository from './repository.js';
+import type { MarkAttendance, RollCall, RollCallQuery } from './schemas.js';
+import { isExpectedOn, type MarksByMember } from './summary.js';
+
+type MarkChange = MarkAttendance['marks'][number];
+
+/** Without `meetingId` it includes the coming meetings, so that a cached copy serves on a later meeting day. */
+export async function getRollCall(context: RequestContext, query: RollCallQuery): Promise<RollCall> {
+  assertChapterAccess(context.caller, query.chapterId);
+  const meetings = await listRollCallMeetings(context, query);
+  const marksByMember = await repository.getMarksByMember(context.transaction, meetings);
+  const attendees = await repository.listAttendees(context.transaction, query.chapterId);
+  return {
+    members: attendees.filter(({ isOnRoster }) => isOnRoster).map(({ isOnRoster, photoUrl, ...member }) => member),
+    meetings: meetings.map((meeting, index) => ({ ...meeting, marks: getMarksAtIndex(marksByMember, index) })),
+  };
+}
+
+export async function markAttendance(context: RequestContext, meetingId: string, input: MarkAttendance): Promise<void> {
+  // The meeting's lock orders two leaders' requests, so the marks read below stay current.
+  const { meeting, today } = await meetingService.getMeetingForUpdate(context, meetingId);
+  if (meeting.kind === 'cancelled') {
+    throw createConflictError('meetingCancelled', 'This meeting was cancelled, so attendance can’t be marked');
+  }
+  if (meeting.date > today) {
+    throw createConflictError('meetingInFuture', 'Attendance can’t be marked before the day of the meeting');
+  }
+
+  const changes = await listMarkChanges(context, meeting, input);
+  if (changes.length === 0) return;
+  const getMemberIds = (predicate: (mark: MarkChange['mark']) => boolean) =>
+    changes.filter(({ mark }) => predicate(mark)).map(({ memberId }) => memberId);
+  const clearedIds = getMemberIds((mark) => mark === null);
+  const presentIds = getMemberIds((mark) => mark === 'present');
+  const otherIds = getMemberIds((mark) => mark !== 'present');
+  const newMarks = changes.filter((change): change is repository.MemberMark => change.mark !== null);
+
+  await repository.deleteMarks(context.transaction, meetingId, clearedIds);
+  await repository.upsertMarks(context.transaction, meetingId, newMarks);
+  await runAsSystem(context, async (system) => {
+    await lockMembers(system, [...presentIds, ...otherIds]);
+    await reversePoints(system, { kind: 'attendance', sourceId: meetingId }, otherIds);
+    await meetingService.awardAttendancePoints(system, meeting, presentIds);
+  });
+}
+
+/** The marks that `input` asks for and that differ from the stored ones. */
+async function listMarkChanges(
+  { transaction }: RequestContext,
+  meeting: ChapterMeeting,
+  { marks, markRestPresent }: MarkAttendance,
+): Promise<MarkChange[]> {
+  const attendees = await repository.listAttendees(transaction, meeting.chapterId);
+  const attendeeIds = new Set(attendees.map(({ id }) => id));
+  if (marks.some(({ memberId }) => !attendeeIds.has(memberId))) {
+    throw createFieldError('marks', 'Someone in this roll call is not a member of this chapter');
+  }
+
+  const storedMarks = getMarksAtIndex(await repository.getMarksByMember(transaction, [meeting]), 0);
+  const mergedMarks = { ...storedMarks, ...Object.fromEntries(marks.map(({ memberId, mark }) => [memberId, mark])) };
+  return attendees
+    .map((attendee): MarkChange => {
+      const defaultMark = markRestPresent && isExpectedOn(attendee, meeting.date) ? 'present' : null;
+      return { memberId: attendee.id, mark: mergedMarks[attendee.id] ?? defaultMark };
+    })
+    .filter(({ memberId, mark }) => mark !== (storedMarks[memberId] ?? null));
+}
+
+async function listRollCallMeetings(
+  { transaction }: RequestContext,
+  { chapterId, meetingId }: RollCallQuery,
+): Promise<ChapterMeeting[]> {
+  if (meetingId) {
+    const meeting = await meetingService.getMeeting(transaction, meetingId);
+    if (meeting.chapterId !== chapterId) throw createNotFoundError('meeting');
+    return [meeting];
+  }
+  const lastMeeting = await meetingService.findLatestMeeting(transaction, chapterId, { includeToday: false });
+  const comingMeetings = await meetingService.listComingMeetings(transaction, chapterId);
+  return lastMeeting ? [lastMeeting, ...comingMeetings] : comingMeetings;
+}
+
+function getMarksAtIndex(marksByMember: MarksByMember, meetingIndex: number): Record<string, AttendanceMark> {
+  const meetingMarks: Record<string, AttendanceMark> = {};
+  for (const [memberId, marks] of marksByMember) {
+    const mark = marks[meetingIndex];
+    if (mark) meetingMarks[memberId] = mark;
+  }
+  return meetingMarks;
+}
