@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react-query';
 
 import type { Page } from '@/types/api';
 import type { ListQuery } from '@/types/query';
@@ -9,6 +9,10 @@ interface PagedQueryOptions<Response> {
   meta?: QueryMeta;
   enabled?: boolean;
   gcTime?: number;
+  staleTime?: number;
+  refetchInterval?: number;
+  /** Shows the previous key's items until the new key's arrive, for search as you type. */
+  keepsPreviousData?: boolean;
 }
 
 export interface PagedQuery<Response extends Page<unknown>> extends ListQuery<Response['items'][number]> {
@@ -19,12 +23,14 @@ export interface PagedQuery<Response extends Page<unknown>> extends ListQuery<Re
 /** Loads a list page by page. `data` holds the items of every loaded page. */
 export function usePagedQuery<Response extends Page<unknown>>({
   fetchPage,
+  keepsPreviousData,
   ...options
 }: PagedQueryOptions<Response>): PagedQuery<Response> {
   const { data, error, isPaused, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery({
       ...options,
       queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+      placeholderData: keepsPreviousData ? keepPreviousData : undefined,
       initialPageParam: null as string | null,
       getNextPageParam: (lastPage) => lastPage.nextCursor,
     });
