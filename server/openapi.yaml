@@ -1054,6 +1054,559 @@ components:
       required:
         - kind
       description: The kind `regular` restores a moved or cancelled meeting.
+    CreateMember:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 254
+          pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+        phone:
+          type:
+            - string
+            - "null"
+        businessName:
+          type: string
+          minLength: 0
+          maxLength: 100
+        speciality:
+          type: string
+          minLength: 0
+          maxLength: 100
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        website:
+          type:
+            - string
+            - "null"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: The `imageUrl` that POST /images returned.
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        id:
+          type: string
+          format: uuid
+        chapterId:
+          type: string
+          format: uuid
+        sendInvitation:
+          type: boolean
+          description: False creates the member without an invitation email.
+      required:
+        - fullName
+        - email
+        - id
+        - chapterId
+    UpdateMember:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 254
+          pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+        phone:
+          type:
+            - string
+            - "null"
+        businessName:
+          type: string
+          minLength: 0
+          maxLength: 100
+        speciality:
+          type: string
+          minLength: 0
+          maxLength: 100
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        website:
+          type:
+            - string
+            - "null"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: The `imageUrl` that POST /images returned.
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        chapterId:
+          type: string
+          format: uuid
+        status:
+          type: string
+          enum:
+            - invited
+            - active
+            - expired
+          description: Refused unless it is the current value.
+        points:
+          type: integer
+          description: Refused unless it is the current value.
+    AdminMemberPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AdminMember"
+        nextCursor:
+          type:
+            - string
+            - "null"
+        counts:
+          type: object
+          properties:
+            all:
+              type: integer
+            active:
+              type: integer
+            expiring:
+              type: integer
+            expired:
+              type: integer
+            invited:
+              type: integer
+            pendingApproval:
+              type: integer
+            revoked:
+              type: integer
+          description: Matches of `search` under each filter.
+      required:
+        - items
+        - nextCursor
+        - counts
+    AdminMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        chapterId:
+          type: string
+          format: uuid
+        chapterName:
+          type: string
+        email:
+          type:
+            - string
+            - "null"
+          description: Null after the member’s data has been deleted.
+        phone:
+          type:
+            - string
+            - "null"
+        speciality:
+          type: string
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+        website:
+          type:
+            - string
+            - "null"
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        status:
+          $ref: "#/components/schemas/MemberStatus"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        points:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        hasSignedIn:
+          type: boolean
+        isPendingApproval:
+          type: boolean
+        isExpiring:
+          type: boolean
+        daysUntilExpiry:
+          type: integer
+          description: 0 on the last valid day, and negative after it.
+        proposedExpiry:
+          type: string
+          format: date
+          description: The expiry date after a renewal of 12 months.
+        invitedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        accessRevokedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberAction"
+          description: What the caller may do to this member.
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+        - chapterId
+        - chapterName
+        - email
+        - phone
+        - speciality
+        - category
+        - city
+        - website
+        - role
+        - status
+        - joinedOn
+        - membershipExpiry
+        - points
+        - createdAt
+        - hasSignedIn
+        - isPendingApproval
+        - isExpiring
+        - daysUntilExpiry
+        - proposedExpiry
+        - invitedAt
+        - accessRevokedAt
+        - allowedActions
+    MemberAction:
+      type: string
+      enum:
+        - edit
+        - changeEmail
+        - changeDates
+        - renew
+        - remind
+        - sendInvitation
+        - move
+        - revoke
+        - restore
+    MemberFilter:
+      type: string
+      enum:
+        - all
+        - active
+        - expiring
+        - expired
+        - invited
+        - pendingApproval
+        - revoked
+      default: all
+    AdminMemberDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+        chapterId:
+          type: string
+          format: uuid
+        chapterName:
+          type: string
+        email:
+          type:
+            - string
+            - "null"
+          description: Null after the member’s data has been deleted.
+        phone:
+          type:
+            - string
+            - "null"
+        speciality:
+          type: string
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+        website:
+          type:
+            - string
+            - "null"
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        status:
+          $ref: "#/components/schemas/MemberStatus"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        points:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        hasSignedIn:
+          type: boolean
+        isPendingApproval:
+          type: boolean
+        isExpiring:
+          type: boolean
+        daysUntilExpiry:
+          type: integer
+          description: 0 on the last valid day, and negative after it.
+        proposedExpiry:
+          type: string
+          format: date
+          description: The expiry date after a renewal of 12 months.
+        invitedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        accessRevokedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberAction"
+          description: What the caller may do to this member.
+        assignableRoles:
+          type: array
+          items:
+            $ref: "#/components/schemas/AssignableRole"
+        restriction:
+          type:
+            - string
+            - "null"
+          description: Why the caller cannot change this membership.
+        emailRestriction:
+          type:
+            - string
+            - "null"
+          description: Why the caller cannot change this email.
+        reminder:
+          type: object
+          properties:
+            subject:
+              type: string
+            text:
+              type: string
+          required:
+            - subject
+            - text
+          description: For the caller to send in person.
+        history:
+          type: object
+          properties:
+            items:
+              type: array
+              items:
+                $ref: "#/components/schemas/AuditEvent"
+            nextCursor:
+              type:
+                - string
+                - "null"
+          required:
+            - items
+            - nextCursor
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+        - chapterId
+        - chapterName
+        - email
+        - phone
+        - speciality
+        - category
+        - city
+        - website
+        - role
+        - status
+        - joinedOn
+        - membershipExpiry
+        - points
+        - createdAt
+        - hasSignedIn
+        - isPendingApproval
+        - isExpiring
+        - daysUntilExpiry
+        - proposedExpiry
+        - invitedAt
+        - accessRevokedAt
+        - allowedActions
+        - assignableRoles
+        - restriction
+        - emailRestriction
+        - reminder
+        - history
+    AssignableRole:
+      type: object
+      properties:
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        holder:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              format: uuid
+            fullName:
+              type: string
+          required:
+            - id
+            - fullName
+          description: Who would lose this office.
+      required:
+        - role
+        - holder
+    AuditEvent:
+      type: object
+      properties:
+        id:
+          type: integer
+        action:
+          type: string
+          enum:
+            - created
+            - createdByImport
+            - createdByInduction
+            - updated
+            - updatedByImport
+            - invitationSent
+            - reminderSent
+            - inductionApproved
+            - inductionRejected
+            - accessRevoked
+            - accessRestored
+        actor:
+          $ref: "#/components/schemas/MemberSummary"
+        changes:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditChange"
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - action
+        - actor
+        - changes
+        - createdAt
+    AuditChange:
+      type: object
+      properties:
+        field:
+          type: string
+          enum:
+            - chapterName
+            - role
+            - membershipExpiry
+            - joinedOn
+            - fullName
+            - email
+            - phone
+            - photoUrl
+            - businessName
+            - speciality
+            - category
+            - city
+            - website
+        from:
+          type:
+            - string
+            - "null"
+        to:
+          type:
+            - string
+            - "null"
+      required:
+        - field
+        - from
+        - to
+    RenewMemberships:
+      type: object
+      properties:
+        renewals:
+          type: array
+          items:
+            type: object
+            properties:
+              memberId:
+                type: string
+                format: uuid
+              membershipExpiry:
+                type: string
+                format: date
+            required:
+              - memberId
+              - membershipExpiry
+          minItems: 1
+          maxItems: 1000
+      required:
+        - renewals
+    ReminderResult:
+      type: object
+      properties:
+        sentCount:
+          type: integer
+          description: Leaves out members who were already reminded today.
+      required:
+        - sentCount
     CurrentMember:
       type: object
       properties:
@@ -2126,6 +2679,31 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorBody"
+    post:
+      operationId: createMember
+      summary: Invite a member to a chapter
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateMember"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /members/{id}:
     get:
       operationId: getMemberProfile
@@ -2147,6 +2725,39 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/MemberProfile"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    patch:
+      operationId: updateMember
+      summary: Edit one’s own profile, or a member’s record as their leader. Assigning
+        an office replaces its holder
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateMember"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
         default:
           description: Error
           content:
@@ -2614,6 +3225,249 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ChapterMeeting"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members:
+    get:
+      operationId: listAdminMembers
+      summary: List a chapter’s members for its leaders, with the count under each
+        filter
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            $ref: "#/components/schemas/MemberFilter"
+          required: false
+          name: filter
+          in: query
+        - schema:
+            type: string
+            minLength: 0
+            maxLength: 100
+          required: false
+          name: search
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminMemberPage"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/{id}:
+    get:
+      operationId: getAdminMember
+      summary: Get a member’s record, its history and what the caller may do to it
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminMemberDetail"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/{id}/history:
+    get:
+      operationId: listMemberHistory
+      summary: List who changed what in a member’s record, newest first
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AuditEvent"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/{id}/invitation:
+    post:
+      operationId: resendInvitation
+      summary: Email the invitation to a member who has not signed in
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/{id}/revoke:
+    post:
+      operationId: revokeAccess
+      summary: Revoke a member’s access or their invite
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/{id}/restore:
+    post:
+      operationId: restoreAccess
+      summary: Restore a member’s revoked access
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/renewals:
+    post:
+      operationId: renewMemberships
+      summary: Extend memberships to the given dates, all or none
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RenewMemberships"
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/reminders:
+    post:
+      operationId: sendRenewalReminders
+      summary: Remind expiring or expired members to renew, by email and notification
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                memberIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  minItems: 1
+                  maxItems: 1000
+              required:
+                - memberIds
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReminderResult"
         default:
           description: Error
           content:

@@ -12,6 +12,7 @@ create table chapters (
   venue text not null default '' check (char_length(venue) <= 200),
   created_at timestamptz(3) not null default now()
 );
+create index chapters_name_index on chapters (lower(name), id);
 
 create table members (
   id uuid primary key,
@@ -44,13 +45,16 @@ create table members (
   created_at timestamptz(3) not null default now(),
   constraint members_email_required check ((email is null) = (anonymised_at is not null)),
   constraint members_anonymised_is_revoked check (anonymised_at is null or access_revoked_at is not null),
-  constraint members_revoked_has_no_role check (access_revoked_at is null or role = 'member')
+  constraint members_revoked_has_no_role check (access_revoked_at is null or role = 'member'),
+  constraint members_pending_has_no_role check (not is_pending_approval or role = 'member'),
+  -- Deferrable, so it is checked after the statement: one update can move an office between two rows.
+  constraint members_one_holder_per_office exclude (chapter_id with =, role with =)
+    where (role in ('president', 'vp', 'treasury')) deferrable
 ) with (fillfactor = 90);
 
 create index members_chapter_name_index on members (chapter_id, full_name, id);
 create index members_phone_index on members (phone);
-create unique index members_one_holder_per_office on members (chapter_id, role)
-  where role in ('president', 'vp', 'treasury');
+create index members_expiry_index on members (membership_expiry);
 create index members_super_admin_index on members (id) where role = 'superAdmin';
 
 create function get_local_date(time_zone text) returns date language sql stable
@@ -127,26 +131,75 @@ create policy leader_update on chapters for update to mandali_member using (can_
 call enable_row_security('members');
 grant
   select,
-  insert (id, chapter_id, full_name, email, phone, photo_image_id, business_name, speciality, category, city,
-    website, role, joined_on, membership_expiry, invited_at),
+  insert (id, chapter_id, full_name, email, phone, business_name, speciality, category, city, website,
+    joined_on, membership_expiry),
   update (chapter_id, full_name, email, phone, photo_image_id, business_name, speciality, category, city,
-    website, role, status, joined_on, membership_expiry, invited_at, is_pending_approval,
-    profile_completed_at, access_revoked_at)
+    website, role, joined_on, membership_expiry, is_pending_approval, profile_completed_at, access_revoked_at)
   on members to mandali_member;
 create policy member_select on members for select to mandali_member
   using ((select get_current_member_id()) is not null);
+create policy super_admin_insert on members for insert to mandali_member with check ((select is_super_admin()));
+create policy super_admin_update on members for update to mandali_member
+  using ((select is_super_admin()) and anonymised_at is null);
+-- These two avoid can_manage_chapter(chapter_id), which would run once for each row of an import.
 create policy leader_insert on members for insert to mandali_member
-  with check (can_manage_chapter(chapter_id) and (role <> 'superAdmin' or (select is_super_admin())));
-create policy super_admin_update on members for update to mandali_member using ((select is_super_admin()));
+  with check (chapter_id = (select get_led_chapter_id()) and (select get_active_member_id()) is not null);
 create policy leader_update on members for update to mandali_member
-  using (id <> (select get_current_member_id()) and role <> 'superAdmin' and can_manage_chapter(chapter_id));
+  using (
+    chapter_id = (select get_led_chapter_id())
+    and id <> (select get_active_member_id())
+    and role <> 'superAdmin'
+    and anonymised_at is null
+  );
 -- get_current_member() reads the row as it was before the update, so these columns cannot change.
+-- The one exception lets a leader give up their own office.
 create policy own_profile_update on members for update to mandali_member
   using (id = (select get_current_member_id()))
   with check (
     access_revoked_at is null
-    and (id, chapter_id, email, role, joined_on, membership_expiry, is_pending_approval) = (
-      select id, chapter_id, email, role, joined_on, membership_expiry, is_pending_approval
+    and role in ('member', (select role from get_current_member()))
+    and (id, chapter_id, email, joined_on, membership_expiry, is_pending_approval) = (
+      select id, chapter_id, email, joined_on, membership_expiry, is_pending_approval
       from get_current_member()
     )
   );
+
+-- Whether the member is party to a referral, a note or a 1-to-1. A later migration creates those tables.
+create function has_private_records(member_id uuid) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return exists (select from public.referrals where member_id in (giver_id, receiver_id))
+    or exists (select from public.thank_you_notes where member_id in (from_member_id, to_member_id))
+    or exists (select from public.one_to_ones where member_id in (from_member_id, with_member_id));
+end
+$$;
+revoke all on function has_private_records from public;
+grant execute on function has_private_records to mandali_member, mandali_system;
+
+-- Whoever sets the email can sign in as the member and read their private records.
+create function guard_member_email() returns trigger language plpgsql as $$
+begin
+  if (old.auth_id is not null or public.has_private_records(old.id)) and not public.is_super_admin() then
+    raise insufficient_privilege using message = format('only a superAdmin can change the email of member %s', old.id);
+  end if;
+  return new;
+end
+$$;
+create trigger guard_email before update of email on members for each row
+  when (current_user = 'mandali_member' and old.email is distinct from new.email)
+  execute function guard_member_email();
+
+create function guard_last_super_admin() returns trigger language plpgsql as $$
+begin
+  -- Of two concurrent demotions, the second waits here and then sees the first.
+  perform pg_advisory_xact_lock(hashtextextended('memberRoles', 0));
+  if not exists (select from public.members where role = 'superAdmin') then
+    raise check_violation using
+      message = format('member %s is the last superAdmin', old.id), constraint = 'members_last_super_admin';
+  end if;
+  return null;
+end
+$$;
+create trigger guard_last_super_admin after update of role on members for each row
+  when (old.role = 'superAdmin' and new.role <> 'superAdmin')
+  execute function guard_last_super_admin();

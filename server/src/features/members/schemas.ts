@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  idSchema,
+  phoneSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
+import { normalizeWebsite } from '../../utils/website.js';
 
 export const memberCategorySchema = z
   .enum(['retail', 'services', 'tech', 'manufacturing', 'other'])
@@ -9,6 +17,34 @@ export const memberRoleSchema = z
   .enum(['member', 'president', 'vp', 'treasury', 'superAdmin'])
   .meta({ id: 'MemberRole' });
 export const memberStatusSchema = z.enum(['invited', 'active', 'expired']).meta({ id: 'MemberStatus' });
+
+const websiteSchema = createTextSchema(200)
+  .refine((text) => normalizeWebsite(text) !== undefined, 'Enter a web address, such as example.com')
+  .overwrite((text) => normalizeWebsite(text) ?? text);
+
+/** Blank text, like null, clears the field. */
+function createClearableSchema(schema: z.ZodString) {
+  return z
+    .string()
+    .trim()
+    .nullable()
+    .transform((text) => text || null)
+    .pipe(schema.nullable());
+}
+
+/** The rule for each field that a person types, shared by the forms' routes and the roster import. */
+export const memberFieldSchemas = {
+  fullName: createTextSchema(100, 'Enter a name').overwrite((name) => name.replace(/\s+/g, ' ')),
+  email: emailSchema,
+  phone: createClearableSchema(phoneSchema),
+  businessName: createTextSchema(100),
+  speciality: createTextSchema(100),
+  category: memberCategorySchema,
+  city: createTextSchema(100, 'Enter a city'),
+  website: createClearableSchema(websiteSchema),
+  joinedOn: dateSchema,
+  membershipExpiry: dateSchema,
+};
 
 /** What a row needs in order to show a person. */
 export const memberSummarySchema = z

@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  createLeaderFixture,
+  createSessionRefresher,
+  getMemberRow,
+  postMemberAction,
+} from '../../../test/memberAdminFixtures.js';
+import { postReferral } from '../../../test/referralFixtures.js';
+import { createClient } from '../../../test/testServer.js';
+
+async function createRevokedFixture(overrides = {}) {
+  const { leader, member } = await createLeaderFixture(overrides);
+  await postMemberAction(leader, member, 'revoke').expect(204);
+  return { leader, member };
+}
+
+const requestCode = ({ email }) => createClient().post('/auth/code').send({ email });
+
+describe('revoking access', () => {
+  it('refuses an access token that has not expired', async () => {
+    const { member } = await createRevokedFixture();
+
+    await member.api.get('/members/me').expect(401);
+  });
+
+  it('refuses a new sign-in', async () => {
+    const { member } = await createRevokedFixture();
+
+    await requestCode(member).expect(403);
+  });
+
+  it('removes an office', async () => {
+    const { member } = await createRevokedFixture({ role: 'vp' });
+
+    expect((await getMemberRow(member)).role).toBe('member');
+  });
+
+  it('removes the member from the directory', async () => {
+    const { leader } = await createRevokedFixture();
+
+    const { body } = await leader.api.get('/members?scope=chapter').expect(200);
+
+    expect(body.items.map(({ id }) => id)).toEqual([leader.id]);
+  });
+
+  it('keeps the member’s records', async () => {
+    const { leader, member } = await createLeaderFixture();
+    const { body: referral } = await postReferral(member, leader);
+
+    await postMemberAction(leader, member, 'revoke');
+
+    expect((await leader.api.get(`/referrals/${referral.id}`)).body.giver.fullName).toBe('Manoj Member');
+  });
+
+  it('accepts a retry', async () => {
+    const { leader, member } = await createRevokedFixture();
+
+    await postMemberAction(leader, member, 'revoke').expect(204);
+  });
+
+  it('is refused for the caller’s own access', async () => {
+    const { leader } = await createLeaderFixture();
+
+    await postMemberAction(leader, leader, 'revoke').expect(403);
+  });
+
+  it('is refused to a leader for a Super Admin', async () => {
+    const { leader, member } = await createLeaderFixture({ role: 'superAdmin' });
+
+    await postMemberAction(leader, member, 'revoke').expect(403);
+  });
+});
+
+describe('restoring access', () => {
+  it('lets the member sign in again', async () => {
+    const { leader, member } = await createRevokedFixture();
+
+    await postMemberAction(leader, member, 'restore').expect(204);
+
+    expect((await requestCode(member)).ok).toBe(true);
+  });
+
+  it('does not bring back an earlier session', async () => {
+    const { leader, member } = await createLeaderFixture();
+    const refreshSession = await createSessionRefresher(member);
+    await postMemberAction(leader, member, 'revoke');
+
+    await postMemberAction(leader, member, 'restore');
+
+    await refreshSession().expect(401);
+  });
+});

@@ -1,0 +1,34 @@
+import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { recordAuditEvents, toAuditChanges } from '../audit/service.js';
+import { revokeCredentials } from '../auth/sessionService.js';
+import { getMemberForUpdate, writeMemberRows } from './changeService.js';
+import { assertActionAllowed, pickChangedFields } from './permissions.js';
+import { lockRoles } from './repository.js';
+
+export async function revokeAccess(context: RequestContext, id: string): Promise<void> {
+  const { transaction, caller } = context;
+  await lockRoles(transaction);
+  const member = await getMemberForUpdate(transaction, id);
+  assertActionAllowed(caller, member, 'revoke');
+  if (member.accessRevokedAt) return;
+
+  await writeMemberRows(transaction, [{ id, role: 'member', accessRevokedAt: new Date().toISOString() }]);
+  const changes = toAuditChanges(member, pickChangedFields(member, { role: 'member' }));
+  await runAsSystem(context, async (system) => {
+    await revokeCredentials(system, id);
+    await recordAuditEvents(system, [{ memberId: id, actorId: caller.id, action: 'accessRevoked', changes }]);
+  });
+}
+
+export async function restoreAccess(context: RequestContext, id: string): Promise<void> {
+  const { transaction, caller } = context;
+  const member = await getMemberForUpdate(transaction, id);
+  assertActionAllowed(caller, member, 'restore');
+  if (!member.accessRevokedAt) return;
+
+  // A rejected induction cannot be approved again, so its invite returns as an ordinary one.
+  await writeMemberRows(transaction, [{ id, accessRevokedAt: null, isPendingApproval: false }]);
+  await runAsSystem(context, (system) =>
+    recordAuditEvents(system, [{ memberId: id, actorId: caller.id, action: 'accessRestored' }]),
+  );
+}

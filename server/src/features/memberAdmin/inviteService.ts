@@ -1,0 +1,86 @@
+import type { Database } from '../../database/connection.js';
+import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
+import { createConflictError, createNotFoundError } from '../../http/errors.js';
+import { enqueueJobs } from '../../jobs/defineJob.js';
+import { recordAuditEvents } from '../audit/service.js';
+import type { Member } from '../members/schemas.js';
+import { getMemberForUpdate, guardUniqueEmail } from './changeService.js';
+import { insertMembers, markInvited } from './inviteRepository.js';
+import { sendInvitationJob } from './jobs.js';
+import { addTerm } from './membershipTerm.js';
+import { assertActionAllowed } from './permissions.js';
+import { findChapter, findManagedMembersByEmail, syncStatuses } from './repository.js';
+import type { CreateMember } from './schemas.js';
+
+/** A resend within this time is taken as a retry of the same request. */
+const RESEND_INTERVAL_MS = 60_000;
+
+export type Invite = Omit<CreateMember, 'chapterId' | 'role' | 'photoUrl' | 'sendInvitation'>;
+export type InviteDefaults = Pick<Member, 'category' | 'city' | 'joinedOn' | 'membershipExpiry'>;
+
+export async function getInviteDefaults(transaction: Database, chapterId: string): Promise<InviteDefaults> {
+  const chapter = await findChapter(transaction, chapterId);
+  if (!chapter) throw createNotFoundError('chapter');
+  return { category: 'other', city: chapter.city, joinedOn: chapter.today, membershipExpiry: addTerm(chapter.today) };
+}
+
+/** Adds any number of invited members to a chapter, in a fixed number of statements. It sends no mail. */
+export async function createInvites(
+  context: RequestContext,
+  chapterId: string,
+  invites: Invite[],
+  action: 'created' | 'createdByImport',
+): Promise<void> {
+  const { transaction, caller } = context;
+  assertChapterAccess(caller, chapterId);
+  const defaults = await getInviteDefaults(transaction, chapterId);
+  const rows = invites.map((invite) => ({
+    ...invite,
+    chapterId,
+    category: invite.category ?? defaults.category,
+    city: invite.city ?? defaults.city,
+    joinedOn: invite.joinedOn ?? defaults.joinedOn,
+    membershipExpiry: invite.membershipExpiry ?? defaults.membershipExpiry,
+  }));
+  await guardUniqueEmail(insertMembers(transaction, rows));
+
+  const ids = invites.map(({ id }) => id);
+  const events = ids.map((memberId) => ({ memberId, actorId: caller.id, action }));
+  await runAsSystem(context, async (system) => {
+    await syncStatuses(system, ids);
+    await recordAuditEvents(system, events);
+  });
+}
+
+/** Queues an invitation email, signed by `actorId`, to each member. */
+export async function sendInvitations(system: SystemTransaction, actorId: string, memberIds: string[]): Promise<void> {
+  const payloads = memberIds.map((memberId) => ({ memberId, actorId }));
+  const events = payloads.map((payload) => ({ ...payload, action: 'invitationSent' as const }));
+  await markInvited(system, memberIds);
+  await recordAuditEvents(system, events);
+  await enqueueJobs(system, sendInvitationJob, payloads);
+}
+
+export async function resendInvitation(context: RequestContext, id: string): Promise<void> {
+  const member = await getMemberForUpdate(context.transaction, id);
+  assertActionAllowed(context.caller, member, 'sendInvitation');
+  if (member.invitedAt && Date.now() - Date.parse(member.invitedAt) < RESEND_INTERVAL_MS) return;
+  await runAsSystem(context, (system) => sendInvitations(system, context.caller.id, [id]));
+}
+
+/** Throws a 409 that tells a leader who has `email` and what to do about it. */
+export async function assertEmailAvailable({ transaction, caller }: RequestContext, email: string): Promise<void> {
+  const [owner] = await findManagedMembersByEmail(transaction, [email]);
+  if (!owner) return;
+  const createError = (message: string) => createConflictError('emailInUse', message, 'email');
+  if (owner.chapterId !== caller.chapterId && !isSuperAdmin(caller)) {
+    throw createError('Someone in another chapter uses this email. A Super Admin can move them to yours.');
+  }
+  if (owner.accessRevokedAt) {
+    throw createError(
+      `${owner.fullName} has this email, but their access to ${owner.chapterName} was revoked. Restore it instead.`,
+    );
+  }
+  throw createError(`${owner.fullName} of ${owner.chapterName} already uses this email`);
+}

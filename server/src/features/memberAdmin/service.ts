@@ -1,0 +1,81 @@
+import { createOnce } from '../../database/createOnce.js';
+import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { assertChapterAccess } from '../../http/access.js';
+import { createFieldError } from '../../http/errors.js';
+import { revokeCredentials } from '../auth/sessionService.js';
+import { resolveImageId } from '../images/service.js';
+import { memberSchema, type Member } from '../members/schemas.js';
+import { getManagedMember, getMemberForUpdate, saveMemberUpdates, type MemberUpdate } from './changeService.js';
+import type { ManagedMember } from './expressions.js';
+import { findMemberCreatedBy } from './inviteRepository.js';
+import { assertEmailAvailable, createInvites, sendInvitations } from './inviteService.js';
+import { assertChangeAllowed, pickChangedFields } from './permissions.js';
+import * as repository from './repository.js';
+import { isOffice } from './roles.js';
+import type { CreateMember, UpdateMember } from './schemas.js';
+
+export function createMember(context: RequestContext, input: CreateMember): Promise<Member> {
+  const { chapterId, role, photoUrl, sendInvitation = true, ...invite } = input;
+  const { id } = invite;
+  assertChapterAccess(context.caller, chapterId);
+  return createOnce(context, {
+    id,
+    // As system, because a President who invites their successor can no longer read audit events.
+    findOwn: () => runAsSystem(context, (system) => findMemberCreatedBy(system, id, context.caller.id)),
+    create: async () => {
+      await assertEmailAvailable(context, invite.email);
+      await createInvites(context, chapterId, [invite], 'created');
+      if (role ?? photoUrl) await updateMember(context, id, { role, photoUrl });
+      if (sendInvitation) await runAsSystem(context, (system) => sendInvitations(system, context.caller.id, [id]));
+    },
+  });
+}
+
+export async function updateMember(context: RequestContext, id: string, input: UpdateMember): Promise<Member> {
+  const { transaction, caller } = context;
+  if (input.role) await repository.lockRoles(transaction);
+  const member = await getMemberForUpdate(transaction, id);
+  const changes = pickChangedFields(member, input);
+  assertChangeAllowed(caller, member, changes);
+  if (changes.email) await assertEmailAvailable(context, changes.email);
+
+  const { photoUrl } = changes;
+  const photoImageId = photoUrl === undefined ? undefined : await resolveImageId(context, photoUrl, 'photoUrl');
+  const update = await applyChapterMove(context, { member, changes, photoImageId });
+  await saveMemberUpdates(context, [update, ...(await vacateOffice(context, update))]);
+  if (changes.email) await resetSignIn(context, member);
+  if (id === caller.id) await repository.markProfileCompleted(transaction, id);
+  return memberSchema.parse(await getManagedMember(transaction, id));
+}
+
+/** A move clears an office and restarts `joinedOn`, from which attendance counts, unless the update sets them. */
+async function applyChapterMove({ transaction }: RequestContext, update: MemberUpdate): Promise<MemberUpdate> {
+  const { member, changes } = update;
+  if (!changes.chapterId) return update;
+  const chapter = await repository.findChapter(transaction, changes.chapterId);
+  if (!chapter) throw createFieldError('chapterId', 'This chapter is no longer available');
+
+  const role = isOffice(member.role) ? 'member' : member.role;
+  const moveChanges = pickChangedFields(member, { role, joinedOn: chapter.today });
+  return { ...update, changes: { ...moveChanges, ...changes }, chapterName: chapter.name };
+}
+
+/** Returns the update that makes a plain member of whoever holds the office that `changes` assigns. */
+async function vacateOffice(
+  { transaction }: RequestContext,
+  { member, changes }: MemberUpdate,
+): Promise<MemberUpdate[]> {
+  if (!changes.role || !isOffice(changes.role)) return [];
+  const holders = await repository.listOfficeHolders(transaction, changes.chapterId ?? member.chapterId);
+  return holders
+    .filter((holder) => holder.role === changes.role)
+    .map((holder) => ({ member: holder, changes: { role: 'member' } }));
+}
+
+/** Ends the sessions of the old email address. An invitation that went there is sent again, to the new one. */
+function resetSignIn(context: RequestContext, member: ManagedMember): Promise<void> {
+  return runAsSystem(context, async (system) => {
+    await revokeCredentials(system, member.id);
+    if (member.invitedAt && !member.hasSignedIn) await sendInvitations(system, context.caller.id, [member.id]);
+  });
+}
