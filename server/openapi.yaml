@@ -10,6 +10,92 @@ components:
       scheme: bearer
       bearerFormat: JWT
   schemas:
+    ActivityRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/RecordKind"
+        author:
+          $ref: "#/components/schemas/MemberSummary"
+        counterpart:
+          $ref: "#/components/schemas/MemberSummary"
+        occurredOn:
+          type: string
+          format: date
+        amountInr:
+          type:
+            - string
+            - "null"
+          example: "250000.00"
+        points:
+          type: integer
+        voidedByName:
+          type:
+            - string
+            - "null"
+          description: Set for a voided record.
+        voidReason:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - kind
+        - author
+        - counterpart
+        - occurredOn
+        - amountInr
+        - points
+        - voidedByName
+        - voidReason
+        - createdAt
+    RecordKind:
+      type: string
+      enum:
+        - referral
+        - thankYouNote
+        - oneToOne
+        - induction
+    MemberSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        businessName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+          description: A path on this API.
+      required:
+        - id
+        - fullName
+        - businessName
+        - photoUrl
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+        - code
+        - message
     RollCall:
       type: object
       properties:
@@ -118,20 +204,6 @@ components:
         - absent
         - substitute
         - excused
-    ErrorBody:
-      type: object
-      properties:
-        code:
-          type: string
-        message:
-          type: string
-        fields:
-          type: object
-          additionalProperties:
-            type: string
-      required:
-        - code
-        - message
     MarkAttendance:
       type: object
       properties:
@@ -313,6 +385,90 @@ components:
       required:
         - accessToken
         - refreshToken
+    Chapter:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timeZone:
+          type: string
+        defaultWeekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        defaultTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        memberCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - name
+        - city
+        - timeZone
+        - defaultWeekday
+        - defaultTime
+        - memberCount
+        - createdAt
+    CreateChapter:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timeZone:
+          type: string
+          example: Asia/Kolkata
+        defaultWeekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        defaultTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+        - id
+        - name
+        - city
+        - defaultWeekday
+        - defaultTime
+    UpdateChapter:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timeZone:
+          type: string
+          example: Asia/Kolkata
+      additionalProperties: false
     MemberPage:
       type: object
       properties:
@@ -652,26 +808,6 @@ components:
         - status
         - points
         - createdAt
-    MemberSummary:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        fullName:
-          type: string
-        businessName:
-          type: string
-        photoUrl:
-          type:
-            - string
-            - "null"
-          description: A path on this API.
-      required:
-        - id
-        - fullName
-        - businessName
-        - photoUrl
     TestimonialStatus:
       type: string
       enum:
@@ -2163,11 +2299,69 @@ components:
       properties:
         name:
           type: string
+          minLength: 1
+          maxLength: 20
         minPoints:
           type: integer
+          minimum: 0
+          maximum: 1000000
       required:
         - name
         - minPoints
+    UpdateScoringRule:
+      type: object
+      properties:
+        points:
+          type: integer
+          minimum: 0
+          maximum: 1000
+        unitInr:
+          type: string
+          pattern: ^[1-9]\d{0,7}(\.\d{1,2})?$
+        maxPoints:
+          type: integer
+          minimum: 0
+          maximum: 10000
+    ScoreEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ScoreKind"
+        sourceId:
+          type: string
+          format: uuid
+          description: The record that earned the points; for attendance, the chapter
+            meeting.
+        points:
+          type: integer
+        counterpart:
+          anyOf:
+            - $ref: "#/components/schemas/MemberSummary"
+            - type: "null"
+        amountInr:
+          type:
+            - string
+            - "null"
+          example: "250000.00"
+          description: The amount of a thank-you note.
+        occurredOn:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - kind
+        - sourceId
+        - points
+        - counterpart
+        - amountInr
+        - occurredOn
+        - createdAt
     TestimonialSegment:
       type: string
       enum:
@@ -2330,6 +2524,96 @@ components:
       additionalProperties: false
   parameters: {}
 paths:
+  /activity-records:
+    get:
+      operationId: listActivityRecords
+      summary: List the records of a chapter’s members without their private text,
+        newest first
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            $ref: "#/components/schemas/RecordKind"
+          required: false
+          name: kind
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ActivityRecord"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /activity-records/{id}/void:
+    post:
+      operationId: voidActivityRecord
+      summary: Void a record, reverse its points and notify its parties
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 300
+              required:
+                - reason
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityRecord"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /attendance/roll-call:
     get:
       operationId: getRollCall
@@ -2620,6 +2904,111 @@ paths:
       responses:
         "204":
           description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /chapters:
+    get:
+      operationId: listChapters
+      summary: List or search the chapters, by name
+      description: "Access: superAdmin."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            minLength: 0
+            maxLength: 100
+            description: Each word must occur in the name or the city.
+          required: false
+          description: Each word must occur in the name or the city.
+          name: search
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Chapter"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    post:
+      operationId: createChapter
+      summary: Create a chapter and its regular meetings
+      description: "Access: superAdmin."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateChapter"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chapter"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /chapters/{id}:
+    patch:
+      operationId: updateChapter
+      summary: Change a chapter’s name, city or time zone
+      description: "Access: superAdmin."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateChapter"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chapter"
         default:
           description: Error
           content:
@@ -3980,6 +4369,115 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ScoringTable"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /scoring/rules/{kind}:
+    patch:
+      operationId: updateScoringRule
+      summary: Change a scoring rule for new activity
+      description: "Access: superAdmin."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/ScoreKind"
+          required: true
+          name: kind
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateScoringRule"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScoringTable"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /scoring/tiers:
+    put:
+      operationId: replaceTiers
+      summary: Replace all the tiers
+      description: "Access: superAdmin."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                tiers:
+                  type: array
+                  items:
+                    $ref: "#/components/schemas/Tier"
+                  maxItems: 8
+              required:
+                - tiers
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScoringTable"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /score-events:
+    get:
+      operationId: listScoreEvents
+      summary: List the caller’s score events, newest first
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/Period"
+          required: false
+          name: period
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ScoreEvent"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
         default:
           description: Error
           content:

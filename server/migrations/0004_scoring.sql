@@ -29,7 +29,20 @@ create table tiers (
   name text primary key check (char_length(name) between 1 and 20),
   min_points integer not null unique check (min_points >= 0)
 );
+create unique index tiers_unique_name on tiers (lower(name));
 insert into tiers (name, min_points) values ('Bronze', 0), ('Silver', 200), ('Gold', 500), ('Platinum', 1000);
+
+create function check_lowest_tier() returns trigger language plpgsql as $$
+begin
+  if not exists (select from public.tiers where min_points = 0) then
+    raise check_violation using message = 'tiers must have a row with min_points = 0';
+  end if;
+  return null;
+end
+$$;
+-- Deferred, so that one transaction can replace every tier.
+create constraint trigger check_lowest_tier after update or delete on tiers
+  deferrable initially deferred for each row execute function check_lowest_tier();
 
 call enable_row_security('tiers');
 grant select, insert, delete on tiers to mandali_member;

@@ -1,5 +1,6 @@
 export type AdminParamList = {
   ActivityReview: undefined;
   Chapters: undefined;
+  ChapterPicker: { title: string; callbackId: string };
   ScoringSettings: undefined;
 };

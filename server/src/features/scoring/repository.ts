@@ -2,8 +2,11 @@ import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import type { ScoreEvents, ScoreKind } from '../../database/schema.generated.js';
-import type { SystemTransaction } from '../../database/transactions.js';
-import type { ScoringRule, Tier } from './schemas.js';
+import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
+import { selectActivityPage } from '../activity/expressions.js';
+import type { ActivityListQuery } from '../activity/schemas.js';
+import { selectMemberSummary } from '../members/expressions.js';
+import type { ScoreEvent, ScoringRule, Tier } from './schemas.js';
 
 /** Identifies the score events of one record. */
 export interface ScoreSource {
@@ -29,6 +32,37 @@ export function getRule(transaction: Database, kind: ScoreKind): Promise<Scoring
 
 export function listTiers(transaction: Database): Promise<Tier[]> {
   return transaction.selectFrom('tiers').select(['name', 'minPoints']).orderBy('minPoints').execute();
+}
+
+export async function updateRule(transaction: Database, { kind, ...changes }: ScoringRule): Promise<void> {
+  await transaction
+    .updateTable('scoringRules')
+    .set(changes)
+    .where('kind', '=', kind)
+    .returning('kind')
+    .executeTakeFirstOrThrow();
+}
+
+export async function replaceTiers(transaction: Database, tiers: Tier[]): Promise<void> {
+  // Without the lock, two concurrent replacements would each keep the other's rows. Reads are not blocked.
+  await sql`lock table tiers in exclusive mode`.execute(transaction);
+  await transaction.deleteFrom('tiers').execute();
+  await transaction.insertInto('tiers').values(tiers).execute();
+}
+
+export function listOwnEvents(
+  { transaction, caller }: RequestContext,
+  filter: ActivityListQuery,
+): Promise<ScoreEvent[]> {
+  const query = transaction
+    .selectFrom('scoreEvents')
+    .select(['id', 'kind', 'sourceId', 'points', 'occurredOn', 'createdAt'])
+    .select([
+      selectMemberSummary('scoreEvents.counterpartId').as('counterpart'),
+      sql<string | null>`(select amount_inr from thank_you_notes as note where note.id = source_id)`.as('amountInr'),
+    ])
+    .where('memberId', '=', caller.id);
+  return selectActivityPage(query, 'occurredOn', caller.today, filter).execute();
 }
 
 export function findOriginalRule(

@@ -1,7 +1,11 @@
+import type { ScoreKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
+import { createFieldError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import type { ActivityListQuery } from '../activity/schemas.js';
 import { calculatePoints } from './points.js';
 import * as repository from './repository.js';
-import type { ScoringTable } from './schemas.js';
+import type { ScoreEvent, ScoringTable, Tier, UpdateScoringRule } from './schemas.js';
 
 export { lockMembers } from './repository.js';
 
@@ -13,6 +17,30 @@ interface Award extends repository.ScoreSource {
 
 export async function getScoringTable({ transaction }: RequestContext): Promise<ScoringTable> {
   return { rules: await repository.listRules(transaction), tiers: await repository.listTiers(transaction) };
+}
+
+/** Existing score events keep the rule that they were scored under. */
+export async function updateRule(
+  context: RequestContext,
+  kind: ScoreKind,
+  changes: UpdateScoringRule,
+): Promise<ScoringTable> {
+  const rule = await repository.getRule(context.transaction, kind);
+  if (rule.unitInr === null && (changes.unitInr !== undefined || changes.maxPoints !== undefined)) {
+    throw createFieldError('unitInr', 'Only thank-you notes are scored by amount');
+  }
+  await repository.updateRule(context.transaction, { ...rule, ...changes });
+  return getScoringTable(context);
+}
+
+export async function replaceTiers(context: RequestContext, tiers: Tier[]): Promise<ScoringTable> {
+  await repository.replaceTiers(context.transaction, tiers);
+  return getScoringTable(context);
+}
+
+export async function listScoreEvents(context: RequestContext, query: ActivityListQuery): Promise<Page<ScoreEvent>> {
+  const events = await repository.listOwnEvents(context, query);
+  return toPage(events, ({ occurredOn, createdAt, id }) => ({ date: occurredOn, createdAt, id }));
 }
 
 /** Scores a record under the current rule. A recipient who already scored by this record is skipped. */

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+import type { LeaderboardEntry } from '@/types/api';
+import { describeLeaderboardEntry } from '@/utils/score';
+import { formatNumber } from '@/utils/text';
+
+export const PODIUM_SIZE = 3;
+
+interface PodiumProps {
+  /** Up to PODIUM_SIZE members who have points, in rank order. */
+  entries: LeaderboardEntry[];
+  onSelect(memberId: string): void;
+}
+
+export function Podium({ entries, onSelect }: PodiumProps): ReactNode {
+  const styles = useStyles();
+  if (entries.length === 0) return <EmptyPodium />;
+
+  const [first, second, third] = entries;
+  const leftToRight = first && second && third ? [second, first, third] : entries;
+  return (
+    <HeroCard style={styles.podium}>
+      {leftToRight.map((entry) => (
+        <PodiumEntry key={entry.memberId} entry={entry} onPress={() => onSelect(entry.memberId)} />
+      ))}
+    </HeroCard>
+  );
+}
+
+/** Size and colour follow the rank, not the position, so tied members look alike. */
+function PodiumEntry({ entry, onPress }: { entry: LeaderboardEntry; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  const isFirst = entry.rank === 1;
+  return (
+    <Touchable aria-label={describeLeaderboardEntry(entry)} onPress={onPress} style={styles.entry}>
+      <View style={[styles.ring, isFirst && styles.firstRing]}>
+        <Avatar member={entry} size={isFirst ? 72 : 54} />
+      </View>
+      <View style={[styles.rank, isFirst && styles.firstRank]}>
+        <AppText variant="badge" color="onAccent" isFixedSize>
+          {entry.rank}
+        </AppText>
+      </View>
+      <AppText variant="captionStrong" color="onHero" numberOfLines={1} style={styles.line}>
+        {entry.fullName}
+      </AppText>
+      <AppText variant="heading" color="onHero">
+        {formatNumber(entry.points)}
+      </AppText>
+      <AppText variant="caption" color="onHeroSecondary" numberOfLines={1} style={styles.line}>
+        {entry.tier}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function EmptyPodium(): ReactNode {
+  return (
+    <HeroCard style={useStyles().empty}>
+      <Icon name="trophy" size={36} color="accent" />
+      <AppText variant="heading" color="onHero" align="center">
+        The podium is open
+      </AppText>
+      <AppText variant="caption" color="onHeroSecondary" align="center">
+        No one has scored yet. The first referral or 1-to-1 takes the lead.
+      </AppText>
+    </HeroCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  podium: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  empty: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xl },
+  entry: { flex: 1, alignItems: 'center', gap: 2 },
+  line: { maxWidth: '100%' },
+  ring: { borderWidth: 3, borderRadius: RADII.pill, borderColor: colors.heroTrack },
+  firstRing: { borderColor: colors.accent },
+  rank: {
+    width: 22,
+    height: 22,
+    marginTop: -16,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onHero,
+  },
+  firstRank: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { createChapter, listChapters, updateChapter } from '@/services/api/chapters';
+import { useAdminChapterStore } from '@/stores/adminChapterStore';
+import { registerPickerCallback } from '@/stores/pickerCallbacks';
+import type { Chapter, CreateChapter, UpdateChapter } from '@/types/api';
+import type { ListQuery } from '@/types/query';
+
+import { useAdminChapter } from './useAdminChapter';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useCurrentMember } from './useCurrentMember';
+import { usePagedQuery } from './usePagedQuery';
+
+const SEARCH_GC_TIME_MS = 60_000;
+
+export function useChapters(search: string): ListQuery<Chapter> {
+  return usePagedQuery({
+    queryKey: ['chapters', search],
+    fetchPage: (cursor) => listChapters({ search, cursor }),
+    gcTime: search ? SEARCH_GC_TIME_MS : Infinity,
+    keepsPreviousData: true,
+  });
+}
+
+/** Returns a function that opens the chapter picker. `onSelect` runs only if a chapter is chosen. */
+export function useChapterPicker(): (title: string, onSelect: (chapter: Chapter) => void) => void {
+  const navigation = useNavigation();
+  return (title, onSelect) =>
+    navigation.navigate('ChapterPicker', { title, callbackId: registerPickerCallback(onSelect) });
+}
+
+/** Returns a function with which a Super Admin chooses the chapter that the Admin screens show. */
+export function useChooseAdminChapter(): (chapter: Chapter) => void {
+  const member = useCurrentMember();
+  const chooseChapter = useAdminChapterStore((state) => state.chooseChapter);
+  return ({ id, name }) => chooseChapter(member.id, { id, name });
+}
+
+/** A new chapter becomes the one that Admin shows, because its members are added next. */
+export function useCreateChapter(): ApiMutation<Chapter, CreateChapter> {
+  return useApiMutation({
+    mutationFn: createChapter,
+    successMessage: ({ name }) => `${name} created · add its members next`,
+    updateCache: useChooseAdminChapter(),
+  });
+}
+
+export function useUpdateChapter(id: string): ApiMutation<Chapter, UpdateChapter> {
+  const isShownInAdmin = useAdminChapter().id === id;
+  const chooseAdminChapter = useChooseAdminChapter();
+  return useApiMutation({
+    mutationFn: (changes) => updateChapter(id, changes),
+    successMessage: 'Chapter updated',
+    updateCache: isShownInAdmin ? chooseAdminChapter : undefined,
+  });
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { NoteExamples } from '@/components/score/NoteExamples';
+import { ScoringRuleList, TierList } from '@/components/score/ScoringTableLists';
+import { AppText } from '@/components/ui/AppText';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { QueryContent } from '@/components/ui/ScrollContent';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { useScoringTable } from '@/hooks/useScoring';
+
+export function HowPointsWorkScreen(): ReactNode {
+  const scoringTable = useScoringTable();
+  return (
+    <Screen header={<ScreenHeader title="How points work" />}>
+      <QueryContent query={scoringTable} skeleton={<RowsSkeleton />}>
+        {({ rules, tiers }) => (
+          <>
+            <SectionLabel>Ways to earn</SectionLabel>
+            <ScoringRuleList rules={rules} />
+            <NoteExamples rules={rules} />
+            <SectionLabel>Tiers</SectionLabel>
+            <TierList tiers={tiers} />
+            <AppText variant="caption" color="textTertiary">
+              Your lifetime points decide your tier, and they never expire. If a record is deleted or voided, its points
+              go with it.
+            </AppText>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
