@@ -872,6 +872,14 @@ components:
         - endsOn
         - active
         - createdBy
+    HighlightState:
+      type: string
+      enum:
+        - live
+        - scheduled
+        - ended
+        - off
+      description: Lists default to `live`. Any other state is for leaders.
     CreateHighlight:
       type: object
       properties:
@@ -934,68 +942,65 @@ components:
           format: date
         active:
           type: boolean
-    UploadedImage:
+    Home:
       type: object
       properties:
-        id:
-          type: string
-          format: uuid
-        imageUrl:
-          type: string
-          description: A path on this API.
-      required:
-        - id
-        - imageUrl
-    Leaderboard:
-      type: object
-      properties:
-        items:
+        standing:
+          $ref: "#/components/schemas/Standing"
+        highlights:
           type: array
           items:
-            $ref: "#/components/schemas/LeaderboardEntry"
-        nextCursor:
+            $ref: "#/components/schemas/Highlight"
+          description: The live ones. The app shuffles them.
+        nextMeeting:
+          anyOf:
+            - $ref: "#/components/schemas/ChapterMeeting"
+            - type: "null"
+        waitingGroups:
+          type: array
+          items:
+            $ref: "#/components/schemas/WaitingGroup"
+        recentActivity:
+          type: array
+          items:
+            $ref: "#/components/schemas/RecentActivity"
+        unreadNotificationCount:
+          type: integer
+        membershipExpiry:
+          type: string
+          format: date
+        renewalContact:
           type:
-            - string
+            - object
             - "null"
-        currentMember:
-          $ref: "#/components/schemas/Standing"
+          properties:
+            id:
+              type: string
+              format: uuid
+            fullName:
+              type: string
+            role:
+              $ref: "#/components/schemas/MemberRole"
+            phone:
+              type:
+                - string
+                - "null"
+          required:
+            - id
+            - fullName
+            - role
+            - phone
+          description: The leader to ask about renewing. Null when the chapter has no
+            other leader.
       required:
-        - items
-        - nextCursor
-        - currentMember
-    LeaderboardEntry:
-      type: object
-      properties:
-        memberId:
-          type: string
-          format: uuid
-        fullName:
-          type: string
-        photoUrl:
-          type:
-            - string
-            - "null"
-        rank:
-          type: integer
-        points:
-          type: integer
-          description: Points in the requested period.
-        lifetimePoints:
-          type: integer
-        tier:
-          type: string
-          description: Decided by lifetime points in either period.
-        tierIndex:
-          type: integer
-      required:
-        - memberId
-        - fullName
-        - photoUrl
-        - rank
-        - points
-        - lifetimePoints
-        - tier
-        - tierIndex
+        - standing
+        - highlights
+        - nextMeeting
+        - waitingGroups
+        - recentActivity
+        - unreadNotificationCount
+        - membershipExpiry
+        - renewalContact
     Standing:
       type: object
       properties:
@@ -1102,6 +1107,140 @@ components:
         - reason
         - venue
         - hasAttendance
+    WaitingGroup:
+      type: object
+      properties:
+        kind:
+          type: string
+          enum:
+            - uncontactedReferrals
+            - unthankedReferrals
+            - testimonialRequests
+            - unapprovedTestimonials
+        count:
+          type: integer
+          minimum: 1
+        oldest:
+          type: object
+          properties:
+            id:
+              type: string
+              format: uuid
+            date:
+              type: string
+              format: date
+            counterpart:
+              $ref: "#/components/schemas/MemberSummary"
+          required:
+            - id
+            - date
+            - counterpart
+      required:
+        - kind
+        - count
+        - oldest
+      description: The records of one kind that wait for the caller to act.
+    RecentActivity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - referralGiven
+            - referralReceived
+            - thankYouWritten
+            - thankYouReceived
+            - oneToOne
+            - induction
+        date:
+          type: string
+          format: date
+        counterpart:
+          $ref: "#/components/schemas/MemberSummary"
+        points:
+          type: integer
+          description: What the record earned the caller.
+        contactName:
+          type: string
+        amountInr:
+          type: string
+          example: "250000.00"
+        mode:
+          type: string
+          enum:
+            - inPerson
+            - virtual
+      required:
+        - id
+        - kind
+        - date
+        - counterpart
+        - points
+    UploadedImage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        imageUrl:
+          type: string
+          description: A path on this API.
+      required:
+        - id
+        - imageUrl
+    Leaderboard:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+        nextCursor:
+          type:
+            - string
+            - "null"
+        currentMember:
+          $ref: "#/components/schemas/Standing"
+      required:
+        - items
+        - nextCursor
+        - currentMember
+    LeaderboardEntry:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        photoUrl:
+          type:
+            - string
+            - "null"
+        rank:
+          type: integer
+        points:
+          type: integer
+          description: Points in the requested period.
+        lifetimePoints:
+          type: integer
+        tier:
+          type: string
+          description: Decided by lifetime points in either period.
+        tierIndex:
+          type: integer
+      required:
+        - memberId
+        - fullName
+        - photoUrl
+        - rank
+        - points
+        - lifetimePoints
+        - tier
+        - tierIndex
     MeetingSchedule:
       type: object
       properties:
@@ -3216,15 +3355,9 @@ paths:
           name: chapterId
           in: query
         - schema:
-            type: string
-            enum:
-              - live
-              - scheduled
-              - ended
-              - off
-            description: Defaults to `live`. Any other state is for leaders.
+            $ref: "#/components/schemas/HighlightState"
           required: false
-          description: Defaults to `live`. Any other state is for leaders.
+          description: Lists default to `live`. Any other state is for leaders.
           name: state
           in: query
         - schema:
@@ -3331,6 +3464,26 @@ paths:
       responses:
         "204":
           description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /home:
+    get:
+      operationId: getHome
+      summary: Get everything that the Home screen shows
+      description: "Access: member."
+      security:
+        - accessToken: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Home"
         default:
           description: Error
           content:

@@ -42,7 +42,7 @@ create policy live_select on highlights for select to mandali_member
   using (
     chapter_id = (select chapter_id from get_current_member())
     and active and deleted_at is null
-    and daterange(starts_on, ends_on, '[]') @> (select today from get_current_member())
+    and (select today from get_current_member()) between starts_on and ends_on
   );
 create policy leader_select on highlights for select to mandali_member
   using (chapter_id = (select get_led_chapter_id()) or (select is_super_admin()));

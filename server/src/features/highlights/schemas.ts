@@ -4,7 +4,9 @@ import { createCursorSchema } from '../../http/pagination.js';
 import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { imageUrlSchema } from '../images/schemas.js';
 
-const highlightStateSchema = z.enum(['live', 'scheduled', 'ended', 'off']).meta({ id: 'HighlightState' });
+const highlightStateSchema = z
+  .enum(['live', 'scheduled', 'ended', 'off'])
+  .meta({ id: 'HighlightState', description: 'Lists default to `live`. Any other state is for leaders.' });
 
 const editableShape = {
   title: createTextSchema(80, 'Give the highlight a title'),
@@ -27,7 +29,7 @@ export const updateHighlightSchema = z
 
 export const highlightListQuerySchema = z.object({
   chapterId: idSchema.optional().describe('Defaults to the caller’s chapter.'),
-  state: highlightStateSchema.optional().describe('Defaults to `live`. Any other state is for leaders.'),
+  state: highlightStateSchema.optional(),
   cursor: createCursorSchema(z.object({ endsOn: dateSchema, id: idSchema })),
 });
 

@@ -26,7 +26,10 @@ export function createHighlight(context: RequestContext, { imageUrl, ...input }:
     findOwn: () => repository.findOwnHighlight(context, input.id),
     create: async () => {
       const imageId = await resolveImageId(context, imageUrl ?? null, 'imageUrl');
-      await mapDateOrderViolation(repository.insertHighlight(transaction, { ...input, imageId, createdBy: caller.id }));
+      const insertion = repository.insertHighlight(transaction, { ...input, imageId, createdBy: caller.id });
+      await mapConstraintViolation(mapDateOrderViolation(insertion), 'highlights_chapter_id_fkey', () =>
+        createNotFoundError('chapter'),
+      );
     },
   });
 }

@@ -1,3 +1,15 @@
-import type { Route } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
+import { homeSchema } from './schemas.js';
+import { getHome } from './service.js';
 
-export const homeRoutes: Route[] = [];
+export const homeRoutes = [
+  defineRoute({
+    operationId: 'getHome',
+    summary: 'Get everything that the Home screen shows',
+    method: 'get',
+    path: '/home',
+    access: 'member',
+    response: homeSchema,
+    handler: ({ context }) => getHome(context),
+  }),
+];
