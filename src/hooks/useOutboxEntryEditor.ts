@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { OneToOneWrite } from '@/services/api/oneToOnes';
 import type { ReferralWrite } from '@/services/api/referrals';
+import type { ThankYouNoteWrite } from '@/services/api/thankYouNotes';
 import type { OutboxWrite } from '@/types/outbox';
 
 /** Returns the function that opens a failed write in its form, or undefined for a kind that has no form. */
@@ -10,6 +12,14 @@ export function useOutboxEntryEditor(write: OutboxWrite): (() => void) | undefin
     case 'createReferral': {
       const { body, preview } = write as ReferralWrite;
       return () => navigation.navigate('ReferralForm', { ...preview, draft: body });
+    }
+    case 'createThankYouNote': {
+      const { body, preview } = write as ThankYouNoteWrite;
+      return () => navigation.navigate('ThankYouNoteForm', { ...preview, draft: body });
+    }
+    case 'createOneToOne': {
+      const { body, preview } = write as OneToOneWrite;
+      return () => navigation.navigate('OneToOneForm', { ...preview, draft: body });
     }
     default:
       return undefined;

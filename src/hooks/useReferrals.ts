@@ -10,24 +10,23 @@ import {
   getReferral,
   listReferrals,
   updateReferral,
-  type ReferralStatusWrite,
   type ReferralWrite,
 } from '@/services/api/referrals';
 import type { MemberSummary, QueryOf, Referral, ReferralStatus, UpdateReferral } from '@/types/api';
-import type { OutboxEntry, WithOutboxEntry } from '@/types/outbox';
 import type { ListQuery, QueryState } from '@/types/query';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
+import { isReferralThankable } from '@/utils/referrals';
 import { formatPointsGain, joinDetails } from '@/utils/text';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import { useCurrentMember, useRunIfActive } from './useCurrentMember';
-import { useOutboxEntries, useSubmitWrite } from './useOutbox';
+import { useRunIfActive } from './useCurrentMember';
+import { useSubmitWrite } from './useOutbox';
+import { useApplyOutboxChanges, useOutboxReferrals, type ListedReferral } from './useOutboxReferrals';
 import { usePagedQuery } from './usePagedQuery';
 import { useRecordQuery } from './useRecordQuery';
 
-export type ReferralFilter = Omit<QueryOf<'listReferrals'>, 'cursor'>;
-export type ListedReferral = WithOutboxEntry<Referral>;
+type ReferralFilter = Omit<QueryOf<'listReferrals'>, 'cursor'>;
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const LOST_CONFIRMATION = {
@@ -49,12 +48,17 @@ export function useReferrals(filter: ReferralFilter): ListQuery<ListedReferral> 
     fetchPage: (cursor) => listReferrals({ ...filter, cursor }),
     meta: PERSISTED,
   });
-  const statusEntries = useOutboxEntries<ReferralStatusWrite>('updateReferralStatus');
+  const applyOutboxChanges = useApplyOutboxChanges();
   const outboxReferrals = useOutboxReferrals().filter(({ type }) => filter.direction === 'given' || type === 'self');
   const data = mergeOutboxRecords(outboxReferrals, query.data)
-    ?.map((referral) => applyStatusEntries(referral, statusEntries))
+    ?.map(applyOutboxChanges)
+    .filter((referral) => !filter.thankable || isReferralThankable(referral))
     .filter(({ status }) => !filter.status || status === filter.status);
   return { ...query, data };
+}
+
+export function useThankableReferrals(): ListQuery<ListedReferral> {
+  return useReferrals({ direction: 'received', thankable: 'true' });
 }
 
 export function useReferral(id: string): QueryState<ListedReferral> {
@@ -65,8 +69,8 @@ export function useReferral(id: string): QueryState<ListedReferral> {
     fetchRecord: getReferral,
     outboxRecords: useOutboxReferrals(),
   });
-  const statusEntries = useOutboxEntries<ReferralStatusWrite>('updateReferralStatus');
-  return { ...query, data: query.data && applyStatusEntries(query.data, statusEntries) };
+  const applyOutboxChanges = useApplyOutboxChanges();
+  return { ...query, data: query.data && applyOutboxChanges(query.data) };
 }
 
 export function useCreateReferral(): (body: ReferralWrite['body'], receiver: MemberSummary) => Promise<void> {
@@ -105,35 +109,4 @@ export function useUpdateReferral(id: string): ApiMutation<Referral, UpdateRefer
 
 export function useDeleteReferral(id: string): ApiMutation {
   return useApiMutation({ mutationFn: () => deleteReferral(id), successMessage: 'Referral deleted' });
-}
-
-/** The referrals that the outbox holds, in the shape that the server will give them. They carry no points yet. */
-function useOutboxReferrals(): ListedReferral[] {
-  const giver = useCurrentMember();
-  return useOutboxEntries<ReferralWrite>('createReferral').map((entry) => ({
-    ...entry.body,
-    giver,
-    giverId: giver.id,
-    receiver: entry.preview.receiver,
-    status: 'given',
-    statusLog: [{ status: 'given', at: entry.savedAt }],
-    thankYouNote: null,
-    points: 0,
-    createdAt: entry.savedAt,
-    editableUntil: entry.savedAt,
-    outboxEntry: entry,
-  }));
-}
-
-/** Shows the status changes that are still in the outbox. A failed one marks the referral but does not move it. */
-function applyStatusEntries(referral: ListedReferral, entries: OutboxEntry<ReferralStatusWrite>[]): ListedReferral {
-  let result = referral;
-  for (const entry of entries) {
-    const { status } = entry.body;
-    if (entry.preview.referralId !== referral.id || result.statusLog.some((step) => step.status === status)) continue;
-    result = { ...result, outboxEntry: referral.outboxEntry ?? entry };
-    if (entry.status !== 'failed')
-      result = { ...result, status, statusLog: [...result.statusLog, { status, at: entry.savedAt }] };
-  }
-  return result;
 }

@@ -18,6 +18,8 @@ export interface ActivitySection {
   value: ActivitySectionName;
   label: string;
   addLabel: string;
+  /** What the header's filter button offers. Without it there is no button. */
+  filterBy?: 'status' | 'period';
   openForm(navigation: Pick<NavigationProp<RootStackParamList>, 'navigate'>): void;
   Content: ComponentType<ActivitySectionProps>;
 }

@@ -52,7 +52,7 @@ export function EditActions({
       <Banner
         tone="neutral"
         icon="lock-closed-outline"
-        message={`Locked: a ${recordName} can be edited or deleted for 7 days after it is logged.`}
+        message={`Locked: each ${recordName} can be edited or deleted for 7 days after it is logged.`}
       />
     );
   }

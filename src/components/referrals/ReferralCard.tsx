@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Byline } from '@/components/activity/Byline';
+import { TextPreview } from '@/components/activity/TextPreview';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -13,19 +14,16 @@ import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
 import { NEXT_REFERRAL_STEPS, REFERRAL_HEATS, REFERRAL_STATUSES } from '@/constants/referrals';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
-import { useReferralStatusAction, type ListedReferral } from '@/hooks/useReferrals';
-import { formatDay } from '@/utils/dates';
+import { useCurrentMember, useRunIfActive } from '@/hooks/useCurrentMember';
+import type { ListedReferral } from '@/hooks/useOutboxReferrals';
+import { useReferralStatusAction } from '@/hooks/useReferrals';
 import { formatRupees } from '@/utils/money';
-import { isReferralOpen } from '@/utils/referrals';
+import { isReferralOpen, isReferralThankable } from '@/utils/referrals';
 
 export function ReferralCard({ referral }: { referral: ListedReferral }): ReactNode {
   const navigation = useNavigation();
-  const today = useToday();
   const isReceiver = referral.receiverId === useCurrentMember().id;
-  const statusAction = useReferralStatusAction(referral);
   const counterpart = isReceiver ? referral.giver : referral.receiver;
-  const nextStep = isReceiver ? NEXT_REFERRAL_STEPS[referral.status] : undefined;
   const openDetail = () => navigation.navigate('ReferralDetail', { id: referral.id });
 
   return (
@@ -36,39 +34,21 @@ export function ReferralCard({ referral }: { referral: ListedReferral }): ReactN
             {referral.contactName}
           </AppText>
           <Row>
-            {isReferralOpen(referral) && <Pill {...REFERRAL_HEATS[referral.heat]} />}
-            <OutboxPill entry={referral.outboxEntry} fallback={<Pill {...REFERRAL_STATUSES[referral.status]} />} />
+            <OutboxPill
+              entry={referral.outboxEntry}
+              fallback={isReferralOpen(referral) && <Pill {...REFERRAL_HEATS[referral.heat]} />}
+            />
+            <Pill {...REFERRAL_STATUSES[referral.status]} />
           </Row>
         </Row>
-        <AppText color="textSecondary" numberOfLines={2}>
-          {referral.need}
-        </AppText>
+        <TextPreview text={referral.need} />
       </Touchable>
       <Divider />
       <Row>
         <Touchable onPress={openDetail} style={styles.counterpart}>
-          <Avatar member={counterpart} size={30} />
-          <AppText variant="caption" color="textTertiary" numberOfLines={2} style={styles.shrinkable}>
-            {`${referral.type === 'self' ? 'Self referral' : counterpart.fullName} · ${formatDay(referral.occurredOn, today)}`}
-          </AppText>
+          <Byline member={counterpart} date={referral.occurredOn} isSelfReferral={referral.type === 'self'} />
         </Touchable>
-        {nextStep && (
-          <Button
-            label={nextStep.label}
-            variant="secondary"
-            size="small"
-            onPress={() => statusAction.run(nextStep.status)}
-          />
-        )}
-        {isReceiver && referral.status === 'inProgress' && (
-          <Button
-            label="Close"
-            accessibilityLabel="Close as won or lost"
-            variant="secondary"
-            size="small"
-            onPress={openDetail}
-          />
-        )}
+        {isReceiver && <NextStepButton referral={referral} openDetail={openDetail} />}
         {referral.thankYouNote && (
           <AppText variant="bodyStrong" isTabular>
             {formatRupees(referral.thankYouNote.amountInr)}
@@ -79,9 +59,31 @@ export function ReferralCard({ referral }: { referral: ListedReferral }): ReactN
   );
 }
 
+function NextStepButton({ referral, openDetail }: { referral: ListedReferral; openDetail(): void }): ReactNode {
+  const navigation = useNavigation();
+  const runIfActive = useRunIfActive();
+  const statusAction = useReferralStatusAction(referral);
+  const nextStep = NEXT_REFERRAL_STEPS[referral.status];
+  const appearance = { variant: 'secondary', size: 'small' } as const;
+
+  if (nextStep)
+    return <Button {...appearance} label={nextStep.label} onPress={() => statusAction.run(nextStep.status)} />;
+  if (referral.status === 'inProgress') {
+    return <Button {...appearance} label="Close" accessibilityLabel="Close as won or lost" onPress={openDetail} />;
+  }
+  if (!isReferralThankable(referral)) return null;
+  return (
+    <Button
+      {...appearance}
+      label={referral.type === 'self' ? 'Add value' : 'Say thanks'}
+      onPress={() => runIfActive(() => navigation.navigate('ThankYouNoteForm', { toMember: referral.giver, referral }))}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.sm },
   summary: { gap: 6, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
-  counterpart: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  counterpart: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
   shrinkable: { flexShrink: 1 },
 });

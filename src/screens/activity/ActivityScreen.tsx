@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { FilterButton } from '@/components/activity/FilterButton';
 import { ChipTabs } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -11,17 +12,14 @@ import { TextButton } from '@/components/ui/TextButton';
 import { PERIOD_LABELS } from '@/constants/activity';
 import { REFERRAL_STATUSES } from '@/constants/referrals';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
-import { useOptionSheet } from '@/hooks/usePickers';
 import type { TabParamList } from '@/types/navigation/core';
 import { toOptions } from '@/utils/options';
 import { joinDetails } from '@/utils/text';
 
 import { ACTIVITY_SECTIONS } from './sections';
 
-const STATUS_OPTIONS = [
-  { value: 'all' as const, label: 'All referrals' },
-  ...toOptions(REFERRAL_STATUSES).map(({ value, label }) => ({ value, label })),
-];
+const STATUS_OPTIONS = toOptions(REFERRAL_STATUSES).map(({ value, label }) => ({ value, label }));
+const PERIOD_OPTIONS = (['12m', '6m'] as const).map((value) => ({ value, label: `Last ${PERIOD_LABELS[value]}` }));
 
 export function ActivityScreen({
   route,
@@ -29,7 +27,6 @@ export function ActivityScreen({
 }: BottomTabScreenProps<TabParamList, 'Activity'>): ReactNode {
   const navigation = useNavigation();
   const runIfActive = useRunIfActive();
-  const openOptionSheet = useOptionSheet();
   const { segment, status } = route.params ?? {};
   const period = route.params?.period === 'lifetime' ? undefined : route.params?.period;
   const section = ACTIVITY_SECTIONS.find(({ value }) => value === route.params?.section) ?? ACTIVITY_SECTIONS[0];
@@ -39,19 +36,25 @@ export function ActivityScreen({
   );
 
   const openForm = () => runIfActive(() => section.openForm(navigation));
-  const openStatusFilter = () =>
-    openOptionSheet({ title: 'Filter by status', options: STATUS_OPTIONS, selectedValue: status ?? 'all' }, (value) =>
-      setParams({ status: value === 'all' ? undefined : value }),
-    );
 
   const headerButtons = (
     <>
-      {section.value === 'referrals' && (
-        <IconButton
-          icon={status ? 'funnel' : 'funnel-outline'}
-          variant={status ? 'tinted' : 'outlined'}
-          label="Filter by status"
-          onPress={openStatusFilter}
+      {section.filterBy === 'status' && (
+        <FilterButton
+          title="Filter by status"
+          unfilteredLabel="All referrals"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={(value) => setParams({ status: value })}
+        />
+      )}
+      {section.filterBy === 'period' && (
+        <FilterButton
+          title="Filter by period"
+          unfilteredLabel={PERIOD_LABELS.lifetime}
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={(value) => setParams({ period: value })}
         />
       )}
       <IconButton icon="add" label={section.addLabel} onPress={openForm} />

@@ -25,7 +25,7 @@ const editableShape = {
     })
     .overwrite((text) => parseAmountInr(text) ?? text)
     .describe('Rupees as a string, such as `250000`, `2,50,000` or `Rs. 2,50,000.50`.'),
-  note: createTextSchema(1000, 'Write a few words of thanks'),
+  note: createTextSchema(1000, 'Write a few words about this business'),
 };
 
 export const createThankYouNoteSchema = z
