@@ -1191,6 +1191,113 @@ components:
       required:
         - id
         - imageUrl
+    Induction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        points:
+          type: integer
+          description: What the record earned each member who scored by it.
+        createdAt:
+          type: string
+          format: date-time
+        editableUntil:
+          type: string
+          format: date-time
+          description: The author can edit or delete the record until this time.
+        chapterId:
+          type: string
+          format: uuid
+        inductedByMemberId:
+          type: string
+          format: uuid
+        newMemberId:
+          type: string
+          format: uuid
+        createdBy:
+          type: string
+          format: uuid
+        inductedBy:
+          $ref: "#/components/schemas/MemberSummary"
+        newMember:
+          $ref: "#/components/schemas/MemberSummary"
+        email:
+          type:
+            - string
+            - "null"
+          description: The new member’s. Null after their data has been deleted.
+        date:
+          type: string
+          format: date
+        status:
+          $ref: "#/components/schemas/InductionStatus"
+      required:
+        - id
+        - points
+        - createdAt
+        - editableUntil
+        - chapterId
+        - inductedByMemberId
+        - newMemberId
+        - createdBy
+        - inductedBy
+        - newMember
+        - email
+        - date
+        - status
+    InductionStatus:
+      type: string
+      enum:
+        - pendingApproval
+        - invited
+        - joined
+        - rejected
+      description: "`rejected` also covers an invite that was revoked after approval."
+    CreateInduction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        date:
+          type: string
+          format: date
+        email:
+          type: string
+          maxLength: 254
+          pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+        inductedByMemberId:
+          type: string
+          format: uuid
+      required:
+        - id
+        - fullName
+        - date
+        - email
+        - inductedByMemberId
+    Period:
+      type: string
+      enum:
+        - 6m
+        - 12m
+        - lifetime
+    UpdateInduction:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        date:
+          type: string
+          format: date
+      additionalProperties: false
     Leaderboard:
       type: object
       properties:
@@ -2020,12 +2127,6 @@ components:
       required:
         - unit
         - buckets
-    Period:
-      type: string
-      enum:
-        - 6m
-        - 12m
-        - lifetime
     OneToOne:
       type: object
       properties:
@@ -2387,6 +2488,96 @@ components:
         - inductionCount
         - attendancePercentage
         - points
+    RosterImport:
+      type: object
+      properties:
+        isSaved:
+          type: boolean
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/RosterImportRow"
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        warnings:
+          type: array
+          items:
+            type: string
+          description: Choices made in reading the file, such as its sheet or its date
+            order.
+        invitationCount:
+          type: integer
+          description: The invitation emails that were queued.
+      required:
+        - isSaved
+        - rows
+        - ignoredColumns
+        - warnings
+        - invitationCount
+    RosterImportRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+          description: As a spreadsheet program numbers the row, counting title rows and
+            the header.
+        action:
+          $ref: "#/components/schemas/RosterImportAction"
+        member:
+          $ref: "#/components/schemas/RosterMember"
+        changes:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditChange"
+          description: The changed fields of an update.
+        message:
+          type: string
+          description: The causes of an error, one a line.
+      required:
+        - rowNumber
+        - action
+    RosterImportAction:
+      type: string
+      enum:
+        - create
+        - update
+        - unchanged
+        - error
+    RosterMember:
+      type: object
+      properties:
+        phone:
+          type:
+            - string
+            - "null"
+        businessName:
+          type: string
+        speciality:
+          type: string
+        category:
+          $ref: "#/components/schemas/MemberCategory"
+        city:
+          type: string
+        website:
+          type:
+            - string
+            - "null"
+        joinedOn:
+          type: string
+          format: date
+        membershipExpiry:
+          type: string
+          format: date
+        fullName:
+          type: string
+        email:
+          type: string
+      required:
+        - fullName
+        - email
+      description: The member after the import. An error row has only its name and email.
     ScoringTable:
       type: object
       properties:
@@ -3559,6 +3750,236 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorBody"
+  /inductions:
+    post:
+      operationId: createInduction
+      summary: Log an induction, which creates a pending invite
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateInduction"
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Induction"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    get:
+      operationId: listInductions
+      summary: List the inductions that the caller made or logged
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            $ref: "#/components/schemas/Period"
+          required: false
+          name: period
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Induction"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /inductions/{id}:
+    get:
+      operationId: getInduction
+      summary: Get an induction as one of its parties or their leader
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Induction"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    patch:
+      operationId: updateInduction
+      summary: Edit an induction as its author, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateInduction"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Induction"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    delete:
+      operationId: deleteInduction
+      summary: Delete an induction as its author, within 7 days
+      description: "Access: activeMember."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/{id}/induction:
+    get:
+      operationId: getMemberInduction
+      summary: Get the induction that brought a member in
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Induction"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /inductions/{id}/approve:
+    post:
+      operationId: approveInduction
+      summary: Approve an induction’s invite and email the invitation
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Induction"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /inductions/{id}/reject:
+    post:
+      operationId: rejectInduction
+      summary: Reject an induction’s invite and reverse its points
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Induction"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /leaderboard:
     get:
       operationId: getLeaderboard
@@ -4493,6 +4914,87 @@ paths:
           required: false
           description: Defaults to today.
           name: to
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/import:
+    post:
+      operationId: importRoster
+      summary: Preview or save a chapter’s roster from a .csv, .xlsx or .xls file
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+            description: Only `false` saves. Without it the request is a preview.
+          required: false
+          description: Only `false` saves. Without it the request is a preview.
+          name: dryRun
+          in: query
+        - schema:
+            type: string
+            description: Emails an invitation to each member that the import creates.
+          required: false
+          description: Emails an invitation to each member that the import creates.
+          name: sendInvitations
+          in: query
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  type: string
+                  format: binary
+              required:
+                - file
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RosterImport"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /members/export:
+    get:
+      operationId: exportRoster
+      summary: Export a chapter’s roster as CSV
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
           in: query
       responses:
         "200":

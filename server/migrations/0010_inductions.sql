@@ -42,3 +42,13 @@ create policy author_insert on inductions for insert to mandali_member
 create policy author_update on inductions for update to mandali_member
   using (created_by = (select get_active_member_id()) and now() <= get_edit_deadline(created_at) and deleted_at is null)
   with check (date <= (select today from get_current_member()));
+
+-- A leader reads an induction's points, although its score event is visible only to the two parties.
+create function get_induction_points(induction_id uuid) returns integer
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return coalesce((select points from public.score_events where source_id = induction_id and kind = 'induction'), 0);
+end
+$$;
+revoke all on function get_induction_points from public;
+grant execute on function get_induction_points to mandali_member, mandali_system;

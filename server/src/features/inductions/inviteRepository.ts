@@ -56,3 +56,13 @@ export async function revokePendingInvite(system: SystemTransaction, memberId: s
     .set({ isPendingApproval: false, role: 'member', accessRevokedAt: sql`now()` })
     .execute();
 }
+
+export async function listLeaderIds(system: SystemTransaction, chapterId: string): Promise<string[]> {
+  const leaders = await system
+    .selectFrom('members')
+    .select('id')
+    .where('chapterId', '=', chapterId)
+    .where('role', '<>', 'member')
+    .execute();
+  return leaders.map(({ id }) => id);
+}

@@ -6,7 +6,6 @@ import type { RequestContext, SystemTransaction } from '../../database/transacti
 import { editDeadline, selectActivityPage } from '../activity/expressions.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { selectMemberSummary } from '../members/expressions.js';
-import { selectEarnedPoints } from '../scoring/expressions.js';
 import type { Induction } from './schemas.js';
 
 export interface VoidDetails {
@@ -35,7 +34,7 @@ function selectInductions(transaction: Database) {
       editDeadline.as('editableUntil'),
       selectMemberSummary('inductions.inductedByMemberId').as('inductedBy'),
       selectMemberSummary('inductions.newMemberId').as('newMember'),
-      selectEarnedPoints('inductions.id').as('points'),
+      sql<number>`get_induction_points(id)`.as('points'),
       newMemberEmail.as('email'),
       inductionStatus.as('status'),
     ]);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { createTextSchema, dateSchema, emailSchema, idSchema } from '../../http/schemas.js';
+import { dateSchema, emailSchema, idSchema } from '../../http/schemas.js';
 import { activityRecordShape } from '../activity/schemas.js';
-import { memberSummarySchema } from '../members/schemas.js';
+import { memberFieldSchemas, memberSummarySchema } from '../members/schemas.js';
 
-const editableShape = { fullName: createTextSchema(100, 'Enter their full name'), date: dateSchema };
+const editableShape = { fullName: memberFieldSchemas.fullName, date: dateSchema };
 
 export const createInductionSchema = z
   .object({ id: idSchema, ...editableShape, email: emailSchema, inductedByMemberId: idSchema })

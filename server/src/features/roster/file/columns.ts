@@ -1,5 +1,19 @@
 import type { Cell } from './types.js';
 
+/** The member fields that a roster carries, under the headings that our export gives them. */
+export const FIELD_HEADINGS = {
+  fullName: 'Name',
+  email: 'Email',
+  phone: 'Phone',
+  businessName: 'Business name',
+  speciality: 'Speciality',
+  category: 'Category',
+  city: 'City',
+  website: 'Website',
+  joinedOn: 'Join date',
+  membershipExpiry: 'Expiry date',
+};
+
 /** The headings of each column, best first. Letter case, spaces and punctuation do not count. */
 const COLUMN_HEADINGS = {
   fullName: 'member name, full name, name, name of member, name of the member, members name, member, contact name',
@@ -22,6 +36,7 @@ const COLUMN_HEADINGS = {
     'next renewal, next renewal date, renewal, due date, expiration date, expires, expires on, valid till, valid until',
 };
 
+export type RosterField = keyof typeof FIELD_HEADINGS;
 export type ColumnName = keyof typeof COLUMN_HEADINGS;
 export type ColumnIndexes = Partial<Record<ColumnName, number>>;
 

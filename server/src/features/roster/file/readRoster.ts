@@ -1,6 +1,7 @@
 import { HttpError } from '../../../http/errors.js';
+import { mapInBatches } from '../mapInBatches.js';
 import { cleanText, quoteText, readName, readPhone, readText } from './cells.js';
-import type { ColumnName } from './columns.js';
+import type { ColumnName, RosterField } from './columns.js';
 import { inspectDateColumn, readDate, type DateColumn } from './dates.js';
 import { CellError } from './errors.js';
 import { findTable, type RosterTable } from './findTable.js';
@@ -12,7 +13,6 @@ const SHIFTED_ROW_MESSAGE =
   'This row has more values than there are headings. Put quotation marks around a value that has a comma.';
 
 type DateColumns = Record<(typeof DATE_COLUMN_NAMES)[number], DateColumn>;
-export type RosterField = Exclude<ColumnName, 'firstName' | 'middleName' | 'lastName'>;
 
 export interface RosterRow {
   rowNumber: number;
@@ -22,14 +22,14 @@ export interface RosterRow {
   errors: string[];
 }
 
-export interface Roster {
+interface Roster {
   rows: RosterRow[];
   ignoredColumns: string[];
   /** The choices made in reading the file, which the leader should check. */
   warnings: string[];
 }
 
-export function readRoster(workbook: Workbook, timeZone: string): Roster {
+export async function readRoster(workbook: Workbook, timeZone: string): Promise<Roster> {
   const table = findTable(workbook.sheets);
   if (table.rows.length > MAX_MEMBER_ROWS) {
     throw new HttpError(413, 'tooLarge', 'This file has more than 5,000 rows. Split it and import each part.');
@@ -42,7 +42,7 @@ export function readRoster(workbook: Workbook, timeZone: string): Roster {
     );
   const dateColumns = { joinedOn: inspectColumn('joinedOn'), membershipExpiry: inspectColumn('membershipExpiry') };
   return {
-    rows: table.rows.map((row) => readRow(row, table, dateColumns, workbook.isDelimited)),
+    rows: await mapInBatches(table.rows, (row) => readRow(row, table, dateColumns, workbook.isDelimited)),
     ignoredColumns: listIgnoredColumns(table),
     warnings: listWarnings(workbook, table, dateColumns),
   };
@@ -80,7 +80,9 @@ function readRow(
       readColumn('middleName', readName),
       readColumn('lastName', readName),
     ),
-    email: readColumn('email').replace(/^mailto:/i, ''),
+    email: readColumn('email')
+      .toLowerCase()
+      .replace(/^mailto:/, ''),
     phone: readColumn('phone', readPhone),
     businessName: readColumn('businessName'),
     speciality: readColumn('speciality'),
@@ -95,7 +97,8 @@ function readRow(
 
 /** Beside a Surname column, a Name column may hold either the full name or the first name. */
 function joinName(name: string, firstName: string, middleName: string, lastName: string): string {
-  if (name !== '' && name.toLowerCase().includes(lastName.toLowerCase())) return name;
+  const hasLastName = lastName === '' || ` ${name} `.toLowerCase().includes(` ${lastName.toLowerCase()} `);
+  if (name !== '' && hasLastName) return name;
   return [firstName || name, middleName, lastName].filter(Boolean).join(' ');
 }
 

@@ -1,0 +1,89 @@
+import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { assertChapterAccess } from '../../http/access.js';
+import { createConflictError, createNotFoundError } from '../../http/errors.js';
+import { recordAuditEvents } from '../audit/service.js';
+import { sendInvitations } from '../memberAdmin/inviteService.js';
+import { notifyMembers } from '../notifications/service.js';
+import { lockMembers } from '../scoring/service.js';
+import { approvePendingInvite, listLeaderIds, revokePendingInvite } from './inviteRepository.js';
+import * as repository from './repository.js';
+import { reverseInductionOf } from './reversalService.js';
+import type { Induction } from './schemas.js';
+
+type InductionParties = Pick<Induction, 'id' | 'chapterId' | 'inductedByMemberId' | 'newMemberId'>;
+
+/** Locks the new member's row, which every change to an induction does first, and then reads the induction. */
+export async function findInductionForUpdate(context: RequestContext, id: string): Promise<Induction | undefined> {
+  const induction = await repository.findInduction(context.transaction, id);
+  if (!induction) return undefined;
+  await runAsSystem(context, (system) => lockMembers(system, [induction.newMemberId]));
+  return repository.findInduction(context.transaction, id);
+}
+
+export async function getInductionOf({ transaction, caller }: RequestContext, newMemberId: string): Promise<Induction> {
+  const induction = await repository.findInductionOf(transaction, newMemberId);
+  if (!induction) throw createNotFoundError('induction');
+  assertChapterAccess(caller, induction.chapterId);
+  return induction;
+}
+
+export async function approveInduction(context: RequestContext, id: string): Promise<Induction> {
+  const induction = await getManagedInduction(context, id);
+  if (induction.status === 'rejected')
+    throw createConflictError('inductionRejected', 'This induction was already rejected');
+  if (induction.status !== 'pendingApproval') return induction;
+
+  await runAsSystem(context, (system) => approveInvite(system, context.caller.id, induction));
+  return { ...induction, status: 'invited' };
+}
+
+export async function rejectInduction(context: RequestContext, id: string): Promise<Induction> {
+  const induction = await getManagedInduction(context, id);
+  if (induction.status === 'rejected') return induction;
+  if (induction.status !== 'pendingApproval') {
+    throw createConflictError('inductionApproved', 'This induction was already approved. Revoke the invite instead.');
+  }
+
+  const memberId = induction.newMemberId;
+  await runAsSystem(context, async (system) => {
+    await revokePendingInvite(system, memberId);
+    await recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'inductionRejected' }]);
+  });
+  await reverseInductionOf(context, memberId);
+  return { ...induction, status: 'rejected', points: 0 };
+}
+
+export async function requestApproval(
+  system: SystemTransaction,
+  actorId: string,
+  induction: InductionParties,
+): Promise<void> {
+  const leaderIds = await listLeaderIds(system, induction.chapterId);
+  const title = '{actor} logged an induction that needs approval';
+  await notifyMembers(
+    system,
+    leaderIds.map((memberId) => ({ memberId, kind: 'inductionPending', actorId, targetId: induction.id, title })),
+  );
+}
+
+export async function approveInvite(
+  system: SystemTransaction,
+  actorId: string,
+  induction: InductionParties,
+): Promise<void> {
+  const { id, newMemberId, inductedByMemberId } = induction;
+  await approvePendingInvite(system, newMemberId);
+  await recordAuditEvents(system, [{ memberId: newMemberId, actorId, action: 'inductionApproved' }]);
+  await sendInvitations(system, actorId, [newMemberId]);
+  const title = '{actor} approved your induction';
+  await notifyMembers(system, [
+    { memberId: inductedByMemberId, kind: 'inductionApproved', actorId, targetId: id, title },
+  ]);
+}
+
+async function getManagedInduction(context: RequestContext, id: string): Promise<Induction> {
+  const induction = await findInductionForUpdate(context, id);
+  if (!induction) throw createNotFoundError('induction');
+  assertChapterAccess(context.caller, induction.chapterId);
+  return induction;
+}

@@ -1,0 +1,71 @@
+import { describe, expect, it } from 'vitest';
+
+import { createChapter, createMember, expireMember } from '../../../test/fixtures.js';
+import { buildRosterRows, postRoster, saveRoster, writeContainer } from '../../../test/rosterFixtures.js';
+import { readWorkbook } from './file/readWorkbook.js';
+
+const MEGABYTE = 1024 * 1024;
+
+describe('import limits', async () => {
+  const leader = await createMember({ role: 'president' });
+
+  it('saves 5,000 rows', async () => {
+    const { rows } = await saveRoster(leader, buildRosterRows(5000));
+
+    expect(rows.filter(({ action }) => action === 'create')).toHaveLength(5000);
+  });
+
+  it.each([
+    ['5,001 rows', () => buildRosterRows(5001), /5,000 rows/],
+    ['a file over 5 MB', () => Buffer.alloc(5 * MEGABYTE + 1, 'a'), /5 MB/],
+    [
+      'an archive that expands past 12 MB',
+      () => writeContainer({ 'xl/sheet1.xml': Buffer.alloc(13 * MEGABYTE) }, 'zip'),
+      /too much/,
+    ],
+    [
+      'a sheet that exhausts the worker’s memory',
+      () => `<table>${`<tr>${'<td>a</td>'.repeat(200)}</tr>`.repeat(2500)}</table>`,
+      /too much/,
+    ],
+  ])('refuses %s', async (_, createFile, expectedMessage) => {
+    const response = await postRoster(leader, createFile());
+
+    expect(response).toMatchObject({ status: 413, body: { message: expect.stringMatching(expectedMessage) } });
+  });
+
+  it('refuses a sixth file while five are being read', async () => {
+    const results = await Promise.allSettled(Array.from({ length: 6 }, () => readWorkbook(Buffer.from('Name,Email'))));
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { status: 429 } }]);
+  });
+});
+
+describe.each([
+  [
+    'POST /members/import',
+    (member, chapterId) => postRoster(member, buildRosterRows(1), { chapterId, dryRun: false }),
+    403,
+  ],
+  ['GET /members/export', (member, chapterId) => member.api.get('/members/export').query({ chapterId }), 200],
+])('%s', (_, sendRequest, expiredLeaderStatus) => {
+  it.each([
+    ['member', 403, 403],
+    ['president', 200, 403],
+    ['vp', 200, 403],
+    ['treasury', 200, 403],
+    ['superAdmin', 200, 200],
+  ])('answers a %s with %i in their own chapter and %i in another', async (role, ownStatus, otherStatus) => {
+    const [member, otherChapter] = [await createMember({ role }), await createChapter()];
+
+    await sendRequest(member, member.chapterId).expect(ownStatus);
+    await sendRequest(member, otherChapter.id).expect(otherStatus);
+  });
+
+  it(`answers an expired leader with ${expiredLeaderStatus}`, async () => {
+    const leader = await createMember({ role: 'president' });
+    await expireMember(leader);
+
+    await sendRequest(leader, leader.chapterId).expect(expiredLeaderStatus);
+  });
+});

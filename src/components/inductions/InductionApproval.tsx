@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { useMemberInduction } from '@/hooks/useInductions';
+import { formatDate } from '@/utils/dates';
+import { getFirstName } from '@/utils/text';
+
+import { InductionDecisionButtons } from './InductionDecisionButtons';
+
+/** Says who inducted a member whose invite awaits approval, and lets a leader decide. */
+export function InductionApproval({ memberId }: { memberId: string }): ReactNode {
+  const query = useMemberInduction(memberId);
+  if (!query.data) return <QueryFallback query={query} skeleton={<CardsSkeleton count={1} />} />;
+
+  const { inductedBy, newMember, date } = query.data;
+  return (
+    <Card>
+      <SectionLabel>Induction to approve</SectionLabel>
+      <AppText color="textSecondary">
+        {`${inductedBy.fullName} inducted ${getFirstName(newMember.fullName)} on ${formatDate(date)}. Approving emails the invitation and lets them sign in.`}
+      </AppText>
+      <InductionDecisionButtons induction={query.data} />
+    </Card>
+  );
+}

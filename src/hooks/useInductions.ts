@@ -1,0 +1,114 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { PERSISTED } from '@/config/queryPersister';
+import {
+  approveInduction,
+  buildInductionWrite,
+  deleteInduction,
+  getInduction,
+  getMemberInduction,
+  listInductions,
+  rejectInduction,
+  updateInduction,
+  type InductionWrite,
+} from '@/services/api/inductions';
+import type { CreateInduction, Induction, MemberSummary, Period, UpdateInduction } from '@/types/api';
+import type { WithOutboxEntry } from '@/types/outbox';
+import type { ListQuery, QueryState } from '@/types/query';
+import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
+import { formatPointsGain, getFirstName, joinDetails } from '@/utils/text';
+
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useCurrentMember } from './useCurrentMember';
+import { useOutboxEntries, useSubmitWrite } from './useOutbox';
+import { usePagedQuery } from './usePagedQuery';
+import { useRecordQuery } from './useRecordQuery';
+
+export type ListedInduction = WithOutboxEntry<Induction>;
+
+const inductionKeys = {
+  lists: ['inductions', 'list'] as const,
+  list: (period: Period | undefined) => [...inductionKeys.lists, { period }] as const,
+  detail: (id: string) => ['inductions', 'detail', id] as const,
+  ofMember: (memberId: string) => ['inductions', 'member', memberId] as const,
+};
+
+export function useInductions(period?: Period): ListQuery<ListedInduction> {
+  const query = usePagedQuery({
+    queryKey: inductionKeys.list(period),
+    fetchPage: (cursor) => listInductions({ period, cursor }),
+    meta: PERSISTED,
+  });
+  return { ...query, data: mergeOutboxRecords(useOutboxInductions(), query.data) };
+}
+
+export function useInduction(id: string): QueryState<ListedInduction> {
+  return useRecordQuery({
+    id,
+    queryKey: inductionKeys.detail(id),
+    listsKey: inductionKeys.lists,
+    fetchRecord: getInduction,
+    outboxRecords: useOutboxInductions(),
+  });
+}
+
+/** The induction that brought `memberId` in. For leaders. */
+export function useMemberInduction(memberId: string): UseQueryResult<Induction> {
+  return useQuery({ queryKey: inductionKeys.ofMember(memberId), queryFn: () => getMemberInduction(memberId) });
+}
+
+export function useCreateInduction(): (body: CreateInduction, inductedBy: MemberSummary) => Promise<void> {
+  const submitWrite = useSubmitWrite();
+  return (body, inductedBy) =>
+    submitWrite<Induction>(buildInductionWrite(body, inductedBy), ({ points, createdBy }) =>
+      createdBy === inductedBy.id
+        ? joinDetails('Induction logged', formatPointsGain(points))
+        : `Induction logged for ${getFirstName(inductedBy.fullName)}`,
+    );
+}
+
+export function useUpdateInduction(id: string): ApiMutation<Induction, UpdateInduction> {
+  return useInductionMutation((changes) => updateInduction(id, changes), 'Induction updated');
+}
+
+export function useApproveInduction(id: string): ApiMutation<Induction> {
+  return useInductionMutation(() => approveInduction(id), 'Approved · invitation sent');
+}
+
+export function useRejectInduction(id: string): ApiMutation<Induction> {
+  return useInductionMutation(() => rejectInduction(id), 'Induction rejected');
+}
+
+export function useDeleteInduction(id: string): ApiMutation {
+  return useApiMutation({ mutationFn: () => deleteInduction(id), successMessage: 'Induction deleted' });
+}
+
+function useInductionMutation<Input = void>(
+  mutationFn: (input: Input) => Promise<Induction>,
+  successMessage: string,
+): ApiMutation<Induction, Input> {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn,
+    successMessage,
+    updateCache: (induction) => queryClient.setQueryData(inductionKeys.detail(induction.id), induction),
+  });
+}
+
+/** The inductions that the outbox holds. The server has yet to create their members, so those have no id. */
+function useOutboxInductions(): ListedInduction[] {
+  const author = useCurrentMember();
+  return useOutboxEntries<InductionWrite>('createInduction').map((entry) => ({
+    ...entry.body,
+    ...entry.preview,
+    chapterId: author.chapterId,
+    createdBy: author.id,
+    newMemberId: '',
+    newMember: { id: '', fullName: entry.body.fullName, businessName: '', photoUrl: null },
+    status: 'pendingApproval',
+    points: 0,
+    createdAt: entry.savedAt,
+    editableUntil: entry.savedAt,
+    outboxEntry: entry,
+  }));
+}
