@@ -1,11 +1,20 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { PERSISTED } from '@/config/queryPersister';
-import { getMemberOptions, getMemberProfile, searchMembers } from '@/services/api/members';
-import type { Member, MemberOptions, MemberPage, MemberProfile, QueryOf } from '@/types/api';
+import { getMemberOptions, getMemberProfile, searchMembers, updateMember } from '@/services/api/members';
+import type {
+  CurrentMember,
+  Member,
+  MemberOptions,
+  MemberPage,
+  MemberProfile,
+  QueryOf,
+  UpdateMember,
+} from '@/types/api';
 import type { QueryState } from '@/types/query';
 
-import { useCurrentMember } from './useCurrentMember';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { currentMemberKey, useCurrentMember } from './useCurrentMember';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useRecordQuery } from './useRecordQuery';
 
@@ -27,12 +36,15 @@ export function useMemberOptions(): UseQueryResult<MemberOptions> {
 }
 
 /** Each filter has its own query, so a slow earlier response cannot replace a later one. */
-export function useMemberSearch(filter: MemberFilter, enabled = true): PagedQuery<MemberPage> {
+export function useMemberSearch(
+  filter: MemberFilter,
+  options: { enabled?: boolean; keepsPreviousData?: boolean },
+): PagedQuery<MemberPage> {
   return usePagedQuery({
     queryKey: memberKeys.search(filter),
     fetchPage: (cursor) => searchMembers({ ...filter, cursor }),
     gcTime: SEARCH_GC_TIME_MS,
-    enabled,
+    ...options,
   });
 }
 
@@ -47,4 +59,19 @@ export function useMemberProfile(id: string): QueryState<CachedProfile> {
   });
   if (id === currentMember.id) return { ...query, data: { ...query.data, ...currentMember } };
   return { ...query, data: query.data ?? [...chapter, ...recent].find((member) => member.id === id) };
+}
+
+export function useUpdateProfile(): ApiMutation<Member, UpdateMember> {
+  const queryClient = useQueryClient();
+  const currentMember = useCurrentMember();
+  return useApiMutation({
+    mutationFn: (changes: UpdateMember) => updateMember(currentMember.id, changes),
+    updateCache: (member) =>
+      queryClient.setQueryData<CurrentMember>(currentMemberKey, {
+        ...currentMember,
+        ...member,
+        isProfileComplete: true,
+      }),
+    successMessage: 'Profile saved',
+  });
 }

@@ -8,65 +8,73 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
-import type { MemberSummary, SharedActivity } from '@/types/api';
-import { formatDayDistance } from '@/utils/dates';
+import type { CachedProfile } from '@/hooks/useMembers';
+import type { SharedActivity } from '@/types/api';
+import { formatDay } from '@/utils/dates';
 import { toMemberSummary } from '@/utils/memberSummary';
 import { formatRupees } from '@/utils/money';
 import { formatCount, getFirstName } from '@/utils/text';
 
-/** What has passed between the signed-in member and `member`. */
+/** What has passed between the signed-in member and the member of `profile`. */
 export function SharedActivitySection({
-  member,
-  activity,
+  profile,
+  fallback,
 }: {
-  member: MemberSummary;
-  activity: SharedActivity;
+  profile: CachedProfile;
+  fallback: ReactNode;
 }): ReactNode {
   const navigation = useNavigation();
-  const today = useToday();
   const runIfActive = useRunIfActive();
-  const firstName = getFirstName(member.fullName);
+  const openForm = () => navigation.navigate('OneToOneForm', { withMember: toMemberSummary(profile) });
+  return (
+    <>
+      <SectionLabel trailing={<TextButton label="Log a 1-to-1" isInline onPress={() => runIfActive(openForm)} />}>
+        Between you
+      </SectionLabel>
+      {profile.sharedActivity ? (
+        <ActivityRows activity={profile.sharedActivity} firstName={getFirstName(profile.fullName)} />
+      ) : (
+        fallback
+      )}
+    </>
+  );
+}
+
+function ActivityRows({ activity, firstName }: { activity: SharedActivity; firstName: string }): ReactNode {
+  const today = useToday();
   const { referralsGivenCount, referralsReceivedCount, lastOneToOneDate } = activity;
   const referralCount = referralsGivenCount + referralsReceivedCount;
   const businessTotals = [
     { amountInr: activity.businessGeneratedInr, label: `Business you generated for ${firstName}` },
     { amountInr: activity.businessClosedInr, label: `Business you closed through ${firstName}` },
   ].filter(({ amountInr }) => Number(amountInr) > 0);
-  const openOneToOneForm = () => navigation.navigate('OneToOneForm', { withMember: toMemberSummary(member) });
 
   return (
-    <>
-      <SectionLabel
-        trailing={<TextButton label="Log a 1-to-1" isInline onPress={() => runIfActive(openOneToOneForm)} />}
-      >
-        Between you
-      </SectionLabel>
-      <RowGroup>
-        {referralCount > 0 && (
-          <ListRow
-            leading={<IconDisc {...ACTIVITY_ICONS.referral} />}
-            title={formatCount(referralCount, 'referral')}
-            subtitle={`You gave ${referralsGivenCount} and received ${referralsReceivedCount}`}
-          />
-        )}
-        {businessTotals.map(({ amountInr, label }) => (
-          <ListRow
-            key={label}
-            leading={<IconDisc {...ACTIVITY_ICONS.thankYouNote} />}
-            title={formatRupees(amountInr)}
-            subtitle={label}
-          />
-        ))}
+    <RowGroup>
+      {referralCount > 0 && (
         <ListRow
-          leading={<IconDisc {...ACTIVITY_ICONS.oneToOne} />}
-          title={lastOneToOneDate ? formatCount(activity.oneToOneCount, '1-to-1') : 'No 1-to-1 yet'}
-          subtitle={
-            lastOneToOneDate
-              ? `Last met ${formatDayDistance(lastOneToOneDate, today)}`
-              : `Meet ${firstName} to learn who to refer`
-          }
+          leading={<IconDisc {...ACTIVITY_ICONS.referral} />}
+          title={formatCount(referralCount, 'referral')}
+          subtitle={`You gave ${referralsGivenCount} and received ${referralsReceivedCount}`}
         />
-      </RowGroup>
-    </>
+      )}
+      {businessTotals.map(({ amountInr, label }) => (
+        <ListRow
+          key={label}
+          leading={<IconDisc {...ACTIVITY_ICONS.thankYouNote} />}
+          title={formatRupees(amountInr)}
+          subtitle={label}
+        />
+      ))}
+      <ListRow
+        leading={<IconDisc {...ACTIVITY_ICONS.oneToOne} />}
+        title={lastOneToOneDate ? formatCount(activity.oneToOneCount, 'meeting') : 'No 1-to-1 yet'}
+        subtitle={
+          lastOneToOneDate
+            ? `Last 1-to-1: ${formatDay(lastOneToOneDate, today)}`
+            : `Meet ${firstName} to learn who to refer`
+        }
+      />
+    </RowGroup>
   );
 }

@@ -1,57 +1,77 @@
 import { useState, type ReactNode } from 'react';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
+import { MemberRow } from '@/components/directory/MemberRow';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryList } from '@/components/ui/QueryList';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
-import { MEMBER_STATUS_PILLS } from '@/constants/members';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useIsOnline } from '@/hooks/useConnection';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
-import { useMemberOptions } from '@/hooks/useMembers';
+import { usePickerMembers } from '@/hooks/usePickerMembers';
 import { usePickerResult } from '@/hooks/usePickerResult';
 import type { Member } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { joinDetails, matchesSearch } from '@/utils/text';
+
+const EMPTY_CHAPTER: EmptyStateProps = {
+  icon: 'people',
+  title: 'No one else in your chapter yet',
+  message: 'Search above to find a member of another chapter.',
+};
 
 export function MemberPickerScreen({ route }: ScreenProps<'MemberPicker'>): ReactNode {
-  const { title, expiredMessage, isChapterOnly, callbackId } = route.params;
+  const { title, expiredMessage, isChapterOnly = false, callbackId } = route.params;
   const selectMember = usePickerResult<Member>(callbackId);
-  const currentMember = useCurrentMember();
-  const { data: options, error, isPaused, refetch } = useMemberOptions();
-  const [search, setSearch] = useState('');
-  const members = options?.chapter.filter(
-    ({ id, fullName, businessName, speciality }) =>
-      (isChapterOnly || id !== currentMember.id) && matchesSearch(search, [fullName, businessName, speciality]),
+  const isOnline = useIsOnline();
+  const [searchText, setSearchText] = useState('');
+  const search = searchText.trim();
+  const { recentMembers, query } = usePickerMembers(search, isChapterOnly);
+  const { chapterId } = useCurrentMember();
+
+  const renderMember = (member: Member) => (
+    <MemberRow
+      key={member.id}
+      member={member}
+      showsChapter={member.chapterId !== chapterId}
+      disabledReason={member.status === 'expired' ? expiredMessage : undefined}
+      onPress={() => selectMember(member)}
+    />
   );
+  const recentSection = recentMembers.length > 0 && (
+    <>
+      <SectionLabel>Recent</SectionLabel>
+      <RowGroup>{recentMembers.map(renderMember)}</RowGroup>
+      {Boolean(query.data?.length) && <SectionLabel>Your chapter</SectionLabel>}
+    </>
+  );
+  const noMatch: EmptyStateProps = {
+    icon: 'search',
+    title: 'No one matches',
+    message:
+      isOnline || isChapterOnly
+        ? 'Check the spelling, or try their business or speciality.'
+        : 'Searching other chapters needs a connection.',
+    action: { label: 'Show my chapter', onPress: () => setSearchText('') },
+  };
+  const empty = search === '' ? EMPTY_CHAPTER : noMatch;
+  const placeholder = isOnline && !isChapterOnly ? 'Search members of any chapter' : 'Search your chapter';
 
   return (
     <Screen
       header={<ScreenHeader title={title} />}
-      controls={<SearchField placeholder="Name, business or speciality" value={search} onChange={setSearch} />}
+      controls={<SearchField placeholder={placeholder} value={searchText} onChange={setSearchText} />}
     >
       <QueryList
+        // A search starts at the top of the list.
+        key={search === '' ? 'roster' : 'matches'}
         isGrouped
-        query={{ data: members, error, isPaused, refetch }}
+        query={query}
         getKey={({ id }) => id}
-        renderItem={(member) => {
-          const blockedMessage = member.status === 'expired' ? expiredMessage : undefined;
-          return (
-            <ListRow
-              title={member.fullName}
-              subtitle={blockedMessage ?? joinDetails(member.businessName, member.speciality)}
-              leading={<Avatar member={member} />}
-              trailing={member.status === 'active' ? null : <Pill {...MEMBER_STATUS_PILLS[member.status]} />}
-              onPress={blockedMessage ? undefined : () => selectMember(member)}
-            />
-          );
-        }}
-        empty={{
-          icon: 'search',
-          title: 'No one matches',
-          message: 'Check the spelling, or try their business or speciality.',
-        }}
+        header={recentSection}
+        renderItem={renderMember}
+        empty={recentSection ? null : empty}
       />
     </Screen>
   );

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { ContactTiles } from '@/components/profile/ContactTiles';
+import { OwnProfileActions } from '@/components/profile/OwnProfileActions';
 import { ProfileDetails } from '@/components/profile/ProfileDetails';
 import { ProfileHero } from '@/components/profile/ProfileHero';
+import { ProfileTestimonials } from '@/components/profile/ProfileTestimonials';
+import { SectionFallback } from '@/components/profile/SectionFallback';
 import { SharedActivitySection } from '@/components/profile/SharedActivitySection';
 import { UnlistedProfile } from '@/components/profile/UnlistedProfile';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
@@ -16,7 +16,7 @@ import { CardsSkeleton, HeroSkeleton } from '@/components/ui/Skeleton';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
-import { useMemberProfile } from '@/hooks/useMembers';
+import { useMemberProfile, type CachedProfile } from '@/hooks/useMembers';
 import type { ScreenProps } from '@/types/navigation';
 import { buildVCardFile } from '@/utils/vCard';
 
@@ -36,50 +36,31 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const listing = query.data?.listing ?? 'listed';
   const shareContact = useAsyncAction(async () => query.data && sharing.shareTextFile(buildVCardFile(query.data)));
 
-  const headerButton = isOwn ? (
-    <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
-  ) : (
-    query.data &&
-    listing === 'listed' && <IconButton icon="share-outline" label="Share contact" onPress={shareContact.run} />
-  );
-  const ownButtons = (
-    <Row>
-      <Button
-        label="Edit profile"
-        icon="create-outline"
-        size="small"
-        fill
-        onPress={() => navigation.navigate('EditProfile')}
-      />
-      <Button
-        label="Share contact"
-        icon="share-outline"
-        variant="secondary"
-        size="small"
-        fill
-        onPress={shareContact.run}
-      />
-    </Row>
-  );
+  function renderHeaderButton(): ReactNode {
+    if (isOwn)
+      return <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />;
+    if (!query.data || listing !== 'listed') return null;
+    return <IconButton icon="share-outline" label="Share contact" onPress={shareContact.run} />;
+  }
+
+  function renderProfile(profile: CachedProfile): ReactNode {
+    if (listing !== 'listed') return <UnlistedProfile fullName={profile.fullName} reason={listing} />;
+    const fallback = <SectionFallback query={query} />;
+    return (
+      <>
+        <ProfileHero profile={profile} />
+        {isOwn ? <OwnProfileActions onShare={shareContact.run} /> : <ContactTiles member={profile} />}
+        <ProfileDetails member={profile} />
+        {!isOwn && <SharedActivitySection profile={profile} fallback={fallback} />}
+        <ProfileTestimonials profile={profile} isOwn={isOwn} fallback={fallback} />
+      </>
+    );
+  }
 
   return (
-    <Screen header={<ScreenHeader title="Profile" trailing={headerButton} />}>
+    <Screen header={<ScreenHeader title="Profile" trailing={renderHeaderButton()} />}>
       <QueryContent query={query} skeleton={SKELETON}>
-        {(profile) =>
-          listing === 'listed' ? (
-            <>
-              <ProfileHero profile={profile} />
-              {isOwn ? ownButtons : <ContactTiles member={profile} />}
-              <ProfileDetails member={profile} />
-              {profile.sharedActivity && <SharedActivitySection member={profile} activity={profile.sharedActivity} />}
-              {!profile.testimonials && !query.isPaused && (
-                <QueryFallback query={query} skeleton={<CardsSkeleton count={1} />} />
-              )}
-            </>
-          ) : (
-            <UnlistedProfile fullName={profile.fullName} reason={listing} />
-          )
-        }
+        {renderProfile}
       </QueryContent>
     </Screen>
   );

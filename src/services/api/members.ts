@@ -1,4 +1,12 @@
-import type { CurrentMember, MemberOptions, MemberPage, MemberProfile, QueryOf } from '@/types/api';
+import type {
+  CurrentMember,
+  Member,
+  MemberOptions,
+  MemberPage,
+  MemberProfile,
+  QueryOf,
+  UpdateMember,
+} from '@/types/api';
 
 import { sendRequest } from './client';
 
@@ -16,4 +24,8 @@ export function searchMembers(params: QueryOf<'searchMembers'>): Promise<MemberP
 
 export function getMemberProfile(id: string): Promise<MemberProfile> {
   return sendRequest({ url: `/members/${id}` });
+}
+
+export function updateMember(id: string, changes: UpdateMember): Promise<Member> {
+  return sendRequest({ method: 'patch', url: `/members/${id}`, data: changes });
 }
