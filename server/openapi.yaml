@@ -212,6 +212,10 @@ components:
           items:
             type: object
             properties:
+              id:
+                type: string
+                format: uuid
+                description: Identifies the tap, so that a retry does not apply it twice.
               memberId:
                 type: string
                 format: uuid
@@ -281,6 +285,12 @@ components:
     AttendanceReport:
       type: object
       properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
         averagePercentage:
           type:
             - integer
@@ -327,6 +337,8 @@ components:
               - date
           description: Attendance was not taken.
       required:
+        - from
+        - to
         - averagePercentage
         - rows
         - heldMeetings

@@ -82,3 +82,17 @@ end
 $$;
 revoke all on function has_attendance from public;
 grant execute on function has_attendance to mandali_member, mandali_system;
+
+-- The mark changes in a leader's last request for a meeting. A phone that missed the response sends them
+-- again, and they must not then replace another leader's correction.
+create table attendance_receipts (
+  meeting_id uuid not null references chapter_meetings on delete cascade,
+  leader_id uuid not null references members,
+  change_ids uuid[] not null,
+  primary key (meeting_id, leader_id)
+);
+
+call enable_row_security('attendance_receipts');
+grant select, insert, update (change_ids) on attendance_receipts to mandali_member;
+create policy own_access on attendance_receipts to mandali_member
+  using (leader_id = (select get_current_member_id()) and can_mark_attendance(meeting_id));

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createChapterMembers, createMember, getDateFromToday, getPoints } from '../../../test/fixtures.js';
@@ -54,6 +56,18 @@ describe('PATCH /attendance/{meetingId}', () => {
     await Promise.all([patchMarks(president, meeting, marks.slice(0, 5)), patchMarks(vp, meeting, marks.slice(5))]);
 
     expect(await getMarks(president, meeting)).toEqual(Object.fromEntries(marks.map(([{ id }, mark]) => [id, mark])));
+  });
+
+  it('does not apply a replayed change over another leader’s correction', async () => {
+    const { leader, member, otherMember, meeting } = await createRollCallFixture();
+    const vp = await createMember({ chapterId: leader.chapterId, role: 'vp' });
+    const marks = [member, otherMember].map(({ id }) => ({ id: randomUUID(), memberId: id, mark: 'absent' }));
+    await patchMarks(leader, meeting, [], { marks: marks.slice(0, 1) });
+    await patchMarks(vp, meeting, [[member, 'present']]);
+
+    await patchMarks(leader, meeting, [], { marks }).expect(204);
+
+    expect(await getMarks(leader, meeting)).toEqual({ [member.id]: 'present', [otherMember.id]: 'absent' });
   });
 
   it('applies markRestPresent to unmarked members only', async () => {

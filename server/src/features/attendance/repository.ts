@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import type { AttendanceMark } from '../../database/schema.generated.js';
+import type { RequestContext } from '../../database/transactions.js';
 import { isListedMember } from '../members/expressions.js';
 import type { Attendee, MarksByMember } from './summary.js';
 
@@ -53,6 +54,27 @@ export async function getMarksByMember(
     marksByMember.set(memberId, marks);
   }
   return marksByMember;
+}
+
+/** Stores the ids of the caller's latest changes at `meetingId`, and returns those that were stored before. */
+export async function replaceReceipt(
+  { transaction, caller }: RequestContext,
+  meetingId: string,
+  changeIds: string[],
+): Promise<string[]> {
+  if (changeIds.length === 0) return [];
+  const key = { meetingId, leaderId: caller.id };
+  const previousReceipt = await transaction
+    .selectFrom('attendanceReceipts')
+    .select('changeIds')
+    .where((where) => where.and(key))
+    .executeTakeFirst();
+  await transaction
+    .insertInto('attendanceReceipts')
+    .values({ ...key, changeIds })
+    .onConflict((conflict) => conflict.columns(['meetingId', 'leaderId']).doUpdateSet({ changeIds }))
+    .execute();
+  return previousReceipt?.changeIds ?? [];
 }
 
 export async function upsertMarks(transaction: Database, meetingId: string, marks: MemberMark[]): Promise<void> {

@@ -33,7 +33,8 @@ export async function markAttendance(context: RequestContext, meetingId: string,
     throw createConflictError('meetingInFuture', 'Attendance can’t be marked before the day of the meeting');
   }
 
-  const changes = await listMarkChanges(context, meeting, input);
+  const marks = await omitReplayedMarks(context, meetingId, input.marks);
+  const changes = await listMarkChanges(context, meeting, { ...input, marks });
   if (changes.length === 0) return;
   const getMemberIds = (predicate: (mark: MarkChange['mark']) => boolean) =>
     changes.filter(({ mark }) => predicate(mark)).map(({ memberId }) => memberId);
@@ -49,6 +50,16 @@ export async function markAttendance(context: RequestContext, meetingId: string,
     await reversePoints(system, { kind: 'attendance', sourceId: meetingId }, otherIds);
     await meetingService.awardAttendancePoints(system, meeting, presentIds);
   });
+}
+
+async function omitReplayedMarks(
+  context: RequestContext,
+  meetingId: string,
+  marks: MarkChange[],
+): Promise<MarkChange[]> {
+  const changeIds = marks.flatMap(({ id }) => id ?? []);
+  const appliedIds = await repository.replaceReceipt(context, meetingId, changeIds);
+  return marks.filter(({ id }) => id === undefined || !appliedIds.includes(id));
 }
 
 /** The marks that `input` asks for and that differ from the stored ones. */

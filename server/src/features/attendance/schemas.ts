@@ -21,10 +21,16 @@ export const reportQuerySchema = chapterQuerySchema.extend(dateRangeShape).check
 export const meetingIdParamsSchema = z.object({ meetingId: idSchema });
 export const rollCallQuerySchema = chapterQuerySchema.extend({ meetingId: idSchema.optional() });
 
+const markChangeSchema = z.object({
+  id: idSchema.optional().describe('Identifies the tap, so that a retry does not apply it twice.'),
+  memberId: idSchema,
+  mark: optionalMarkSchema,
+});
+
 export const markAttendanceSchema = z
   .object({
     marks: z
-      .array(z.object({ memberId: idSchema, mark: optionalMarkSchema }))
+      .array(markChangeSchema)
       .max(MAX_MARK_COUNT, 'Mark at most 1,000 members at a time')
       .refine((marks) => new Set(marks.map(({ memberId }) => memberId)).size === marks.length, 'Mark each member once')
       .describe('Only the marks that changed. A null mark clears one.'),
@@ -78,6 +84,7 @@ const attendanceReportRowSchema = z
 
 export const attendanceReportSchema = z
   .object({
+    ...dateRangeShape,
     averagePercentage: percentageSchema,
     rows: z.array(attendanceReportRowSchema).describe('By name.'),
     heldMeetings: z.array(z.object({ id: idSchema, date: dateSchema, presentCount: z.int(), expectedCount: z.int() })),

@@ -22,6 +22,7 @@ export async function getAttendanceReport(
     ({ id, isOnRoster, membershipExpiry }) => marksByMember.has(id) || (isOnRoster && membershipExpiry >= range.from),
   );
   return {
+    ...range,
     ...summarizeAttendance(reportedAttendees, heldMeetings, marksByMember),
     unmarkedMeetings: meetings.filter(({ hasAttendance }) => !hasAttendance).map(({ id, date }) => ({ id, date })),
   };

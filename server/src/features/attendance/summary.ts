@@ -56,7 +56,7 @@ export function summarizeAttendance(
   attendees: Attendee[],
   meetings: { id: string; date: string }[],
   marksByMember: MarksByMember,
-): Omit<AttendanceReport, 'unmarkedMeetings'> {
+): Pick<AttendanceReport, 'averagePercentage' | 'rows' | 'heldMeetings'> {
   const heldMeetings = meetings.map(({ id, date }) => ({ id, date, presentCount: 0, expectedCount: 0 }));
   const rows: AttendanceReport['rows'] = [];
   for (const attendee of attendees) {

@@ -93,6 +93,14 @@ describe('direct SQL', () => {
       await expect(insert).rejects.toMatchObject(PRIVILEGE_ERROR);
     });
 
+    it('refuses a receipt in the leader’s name', async () => {
+      const statement = `insert into attendance_receipts values ($1, $2, '{}')`;
+
+      const insert = queryAsMember(fixture[callerName], statement, [fixture.meeting.id, fixture.leader.id]);
+
+      await expect(insert).rejects.toMatchObject(PRIVILEGE_ERROR);
+    });
+
     it('refuses a new meeting', async () => {
       const insert = queryAsMember(fixture[callerName], INSERT_MEETING, [fixture.leader.chapterId]);
 

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { ScreenFooter } from '@/components/ui/Screen';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useMarkAttendance, useRollCallProgress, useSaveAttendance } from '@/hooks/useAttendanceMarks';
+import { useRunIfActive } from '@/hooks/useCurrentMember';
+import type { RollCallMeeting, RollCallMember } from '@/types/api';
+
+export function RollCallFooter({
+  members,
+  meeting,
+}: {
+  members: RollCallMember[];
+  meeting: RollCallMeeting;
+}): ReactNode {
+  const navigation = useNavigation();
+  const runIfActive = useRunIfActive('admin');
+  const { unmarkedCount } = useRollCallProgress(members, meeting);
+  const markAttendance = useMarkAttendance(meeting.id, meeting.date);
+  const saveAttendance = useSaveAttendance(meeting.id, members);
+  const save = useAsyncAction(async () => {
+    await saveAttendance();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <ScreenFooter>
+      <Row align="stretch">
+        <Button
+          fill
+          label="Rest are present"
+          variant="secondary"
+          isDisabled={unmarkedCount === 0}
+          onPress={() => markAttendance({ marks: [], markRestPresent: true })}
+        />
+        <Button fill label="Save" isLoading={save.isRunning} onPress={() => runIfActive(save.run)} />
+      </Row>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { useReportExport, type ReportName } from '@/hooks/useReports';
+import type { DateRange } from '@/types/reports';
+
+export function ExportButton({ reportName, range }: { reportName: ReportName; range: DateRange }): ReactNode {
+  const { run, isRunning } = useReportExport(reportName, range);
+  return (
+    <Button fill label="Export CSV" icon="download-outline" variant="secondary" isLoading={isRunning} onPress={run} />
+  );
+}
