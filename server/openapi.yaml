@@ -1718,6 +1718,7 @@ components:
         - renew
         - remind
         - sendInvitation
+        - assignOffice
         - move
         - revoke
         - restore
@@ -3412,7 +3413,8 @@ paths:
                 $ref: "#/components/schemas/ErrorBody"
     post:
       operationId: createMember
-      summary: Invite a member to a chapter
+      summary: Invite a member to a chapter. A revoked or rejected invite to the same
+        email is reopened under its own id
       description: "Access: activeLeader."
       security:
         - accessToken: []

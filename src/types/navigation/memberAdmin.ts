@@ -1,5 +1,12 @@
+import type { ListFilter } from '@/constants/memberFilters';
+import type { AdminMember } from '@/types/api';
+
 export type MemberAdminParamList = {
-  AdminMembers: { filter?: 'all' | 'active' | 'expiring' | 'expired' | 'invited' } | undefined;
+  AdminMembers: { filter?: ListFilter } | undefined;
   AdminMember: { memberId: string };
   InviteMember: undefined;
+  EditMember: { member: AdminMember; emailRestriction?: string };
+  RenewMemberships: { members: AdminMember[]; callbackId?: string };
+  TransferRole: { holder: AdminMember };
+  MemberHistory: { memberId: string };
 };

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { getPoints } from '../../../test/fixtures.js';
+import { createInductionFixture, postInductionDecision } from '../../../test/inductionFixtures.js';
 import {
   createLeaderFixture,
   createSessionRefresher,
@@ -51,6 +53,19 @@ describe('revoking access', () => {
     await postMemberAction(leader, member, 'revoke');
 
     expect((await leader.api.get(`/referrals/${referral.id}`)).body.giver.fullName).toBe('Manoj Member');
+  });
+
+  it.each([
+    ['pending', false],
+    ['approved', true],
+  ])('reverses the inductor’s points for a %s induction’s invite', async (_state, isApproved) => {
+    const { member: inductor, leader, induction } = await createInductionFixture();
+    if (isApproved) await postInductionDecision(leader, induction, 'approve');
+    expect(await getPoints(inductor)).toBe(25);
+
+    await postMemberAction(leader, induction.newMember, 'revoke').expect(204);
+
+    expect(await getPoints(inductor)).toBe(0);
   });
 
   it('accepts a retry', async () => {

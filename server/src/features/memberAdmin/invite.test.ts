@@ -182,3 +182,33 @@ describe('an open invite', () => {
     expect(await deliverMail(invite.email)).toEqual([]);
   });
 });
+
+describe('a revoked invite', () => {
+  async function createRevokedInvite() {
+    const leader = await createLeader();
+    const { body: invite } = await postMember(leader, { sendInvitation: false });
+    await postMemberAction(leader, invite, 'revoke');
+    return { leader, invite };
+  }
+
+  it('is reopened by a new invite from any chapter', async () => {
+    const { invite } = await createRevokedInvite();
+    const otherLeader = await createLeader();
+
+    await postMember(otherLeader, { email: invite.email, fullName: 'Gauri S' }).expect(201);
+
+    expect(await getMemberRow(invite)).toMatchObject({
+      chapterId: otherLeader.chapterId,
+      fullName: 'Gauri S',
+      accessRevokedAt: null,
+    });
+  });
+
+  it('is not reopened by a replay of the request that created it', async () => {
+    const { leader, invite } = await createRevokedInvite();
+
+    await postMember(leader, { id: invite.id, email: invite.email }).expect(201);
+
+    expect((await getMemberRow(invite)).accessRevokedAt).not.toBeNull();
+  });
+});

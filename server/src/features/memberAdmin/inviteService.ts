@@ -5,7 +5,7 @@ import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import { recordAuditEvents } from '../audit/service.js';
 import type { Member } from '../members/schemas.js';
-import { getMemberForUpdate, guardUniqueEmail } from './changeService.js';
+import { getMemberForUpdate, guardUniqueEmail, writeMemberRows } from './changeService.js';
 import { insertMembers, markInvited } from './inviteRepository.js';
 import { sendInvitationJob } from './jobs.js';
 import { addTerm } from './membershipTerm.js';
@@ -50,6 +50,28 @@ export async function createInvites(
   await runAsSystem(context, async (system) => {
     await syncStatuses(system, ids);
     await recordAuditEvents(system, events);
+  });
+}
+
+/**
+ * Reuses the record of a revoked or rejected invite to `invite.email`, from any chapter, and returns its id.
+ * Returns undefined if there is none, or if that person has signed in or has private records.
+ */
+export function reopenInvite(context: RequestContext, chapterId: string, invite: Invite): Promise<string | undefined> {
+  return runAsSystem(context, async (system) => {
+    const [owner] = await findManagedMembersByEmail(system, [invite.email]);
+    // The same id is a replay of the request that created the invite, which must not undo its revocation.
+    if (!owner || owner.id === invite.id) return undefined;
+    const { id, accessRevokedAt, isEmailLocked } = await getMemberForUpdate(system, owner.id);
+    if (!accessRevokedAt || isEmailLocked) return undefined;
+
+    const defaults = await getInviteDefaults(system, chapterId);
+    await writeMemberRows(system, [
+      { ...defaults, ...invite, id, chapterId, accessRevokedAt: null, isPendingApproval: false },
+    ]);
+    await syncStatuses(system, [id]);
+    await recordAuditEvents(system, [{ memberId: id, actorId: context.caller.id, action: 'created' }]);
+    return id;
   });
 }
 

@@ -71,9 +71,9 @@ describe('GET /admin/members', () => {
 
 describe('the actions offered to a leader', () => {
   it.each([
-    ['an active member', {}, 'edit changeDates renew revoke'],
-    ['an expired member', { membershipExpiry: '2020-01-01' }, 'edit changeDates renew remind revoke'],
-    ['an invite', { authId: null }, 'edit changeEmail changeDates renew sendInvitation revoke'],
+    ['an active member', {}, 'edit changeDates renew assignOffice revoke'],
+    ['an expired member', { membershipExpiry: '2020-01-01' }, 'edit changeDates renew remind assignOffice revoke'],
+    ['an invite', { authId: null }, 'edit changeEmail changeDates renew sendInvitation assignOffice revoke'],
     ['a pending induction', { authId: null, isPendingApproval: true }, 'edit changeEmail changeDates revoke'],
     ['a revoked member', { accessRevokedAt: new Date() }, 'restore'],
     ['a Super Admin', { role: 'superAdmin' }, ''],

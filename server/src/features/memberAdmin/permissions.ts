@@ -52,6 +52,9 @@ export function findActionRefusal(caller: Caller, member: ManagedMember, action:
       return findFieldRefusal(caller, member, ['joinedOn', 'membershipExpiry']);
     case 'renew':
       return findFieldRefusal(caller, member, ['membershipExpiry']) ?? findPendingRefusal(member);
+    case 'assignOffice':
+      // The three offices follow the same rules.
+      return findChangeRefusal(caller, member, { role: 'president' });
     case 'move':
       return findFieldRefusal(caller, member, ['chapterId']);
     case 'remind':

@@ -13,7 +13,8 @@ import { createMember, updateMember } from './service.js';
 export const memberAdminRoutes = [
   defineRoute({
     operationId: 'createMember',
-    summary: 'Invite a member to a chapter',
+    summary:
+      'Invite a member to a chapter. A revoked or rejected invite to the same email is reopened under its own id',
     method: 'post',
     path: '/members',
     access: 'activeLeader',

@@ -67,7 +67,18 @@ export const adminMemberListQuerySchema = z.object({
 export const historyQuerySchema = z.object({ cursor: createCursorSchema(z.int()) });
 
 export const memberActionSchema = z
-  .enum(['edit', 'changeEmail', 'changeDates', 'renew', 'remind', 'sendInvitation', 'move', 'revoke', 'restore'])
+  .enum([
+    'edit',
+    'changeEmail',
+    'changeDates',
+    'renew',
+    'remind',
+    'sendInvitation',
+    'assignOffice',
+    'move',
+    'revoke',
+    'restore',
+  ])
   .meta({ id: 'MemberAction' });
 
 const adminMemberSchema = z

@@ -1,3 +1,4 @@
+import type { Database } from '../../database/connection.js';
 import { createOnce } from '../../database/createOnce.js';
 import { runAsSystem, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
@@ -8,25 +9,35 @@ import { memberSchema, type Member } from '../members/schemas.js';
 import { getManagedMember, getMemberForUpdate, saveMemberUpdates, type MemberUpdate } from './changeService.js';
 import type { ManagedMember } from './expressions.js';
 import { findMemberCreatedBy } from './inviteRepository.js';
-import { assertEmailAvailable, createInvites, sendInvitations } from './inviteService.js';
+import { assertEmailAvailable, createInvites, reopenInvite, sendInvitations } from './inviteService.js';
 import { assertChangeAllowed, pickChangedFields } from './permissions.js';
 import * as repository from './repository.js';
 import { isOffice } from './roles.js';
 import type { CreateMember, UpdateMember } from './schemas.js';
 
-export function createMember(context: RequestContext, input: CreateMember): Promise<Member> {
+export async function createMember(context: RequestContext, input: CreateMember): Promise<Member> {
+  const { transaction, caller } = context;
   const { chapterId, role, photoUrl, sendInvitation = true, ...invite } = input;
-  const { id } = invite;
-  assertChapterAccess(context.caller, chapterId);
+  assertChapterAccess(caller, chapterId);
+
+  async function completeInvite(id: string): Promise<void> {
+    if (role ?? photoUrl) await updateMember(context, id, { role, photoUrl });
+    if (sendInvitation) await runAsSystem(context, (system) => sendInvitations(system, caller.id, [id]));
+  }
+
+  const reopenedId = await reopenInvite(context, chapterId, invite);
+  if (reopenedId) {
+    await completeInvite(reopenedId);
+    return getMember(transaction, reopenedId);
+  }
   return createOnce(context, {
-    id,
+    id: invite.id,
     // As system, because a President who invites their successor can no longer read audit events.
-    findOwn: () => runAsSystem(context, (system) => findMemberCreatedBy(system, id, context.caller.id)),
+    findOwn: () => runAsSystem(context, (system) => findMemberCreatedBy(system, invite.id, caller.id)),
     create: async () => {
       await assertEmailAvailable(context, invite.email);
       await createInvites(context, chapterId, [invite], 'created');
-      if (role ?? photoUrl) await updateMember(context, id, { role, photoUrl });
-      if (sendInvitation) await runAsSystem(context, (system) => sendInvitations(system, context.caller.id, [id]));
+      await completeInvite(invite.id);
     },
   });
 }
@@ -45,6 +56,11 @@ export async function updateMember(context: RequestContext, id: string, input: U
   await saveMemberUpdates(context, [update, ...(await vacateOffice(context, update))]);
   if (changes.email) await resetSignIn(context, member);
   if (id === caller.id) await repository.markProfileCompleted(transaction, id);
+  return getMember(transaction, id);
+}
+
+/** Parsing drops the fields that only administration uses. */
+async function getMember(transaction: Database, id: string): Promise<Member> {
   return memberSchema.parse(await getManagedMember(transaction, id));
 }
 

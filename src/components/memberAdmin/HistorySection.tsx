@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { TextButton } from '@/components/ui/TextButton';
+import type { CachedAdminMember } from '@/hooks/useAdminMembers';
+import type { QueryState } from '@/types/query';
+
+import { AuditEventRow } from './AuditEventRow';
+
+const PREVIEW_COUNT = 3;
+
+interface HistorySectionProps {
+  member: CachedAdminMember;
+  /** Explains the wait while `member` comes from a cached list, which has no history. */
+  query: QueryState<unknown>;
+}
+
+export function HistorySection({ member, query }: HistorySectionProps): ReactNode {
+  const navigation = useNavigation();
+  const events = member.history?.items;
+  const hasMore = events !== undefined && events.length > PREVIEW_COUNT;
+  const openHistory = (): void => navigation.navigate('MemberHistory', { memberId: member.id });
+
+  return (
+    <>
+      <SectionLabel trailing={hasMore && <TextButton isInline label="Full history" onPress={openHistory} />}>
+        History
+      </SectionLabel>
+      {events ? (
+        <RowGroup>
+          {events.slice(0, PREVIEW_COUNT).map((event) => (
+            <AuditEventRow key={event.id} event={event} />
+          ))}
+          {events.length === 0 && (
+            <ListRow
+              title="No changes yet"
+              subtitle="Renewals and edits will show here."
+              leading={<IconDisc icon="time" tone="neutral" />}
+            />
+          )}
+        </RowGroup>
+      ) : (
+        <QueryFallback query={query} skeleton={<RowsSkeleton count={2} />} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+
+import { AdminMemberRow } from '@/components/memberAdmin/AdminMemberRow';
+import { MemberFilterChips } from '@/components/memberAdmin/MemberFilterChips';
+import { MembersHeader } from '@/components/memberAdmin/MembersHeader';
+import { PendingApprovals } from '@/components/memberAdmin/PendingApprovals';
+import { SelectionFooter } from '@/components/memberAdmin/SelectionFooter';
+import { Button } from '@/components/ui/Button';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
+import { QueryList } from '@/components/ui/QueryList';
+import { Screen, ScreenFooter } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { MEMBER_FILTERS, type ListFilter } from '@/constants/memberFilters';
+import { useAdminChapter } from '@/hooks/useAdminChapter';
+import { useAdminMembers } from '@/hooks/useAdminMembers';
+import { useRunIfActive } from '@/hooks/useCurrentMember';
+import { useLeaderGuard } from '@/hooks/useLeaderGuard';
+import { useMemberSelection } from '@/hooks/useMemberSelection';
+import type { AdminMember } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+
+export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMembers'>): ReactNode {
+  useLeaderGuard();
+  const { id: chapterId } = useAdminChapter();
+  const runIfActive = useRunIfActive('admin');
+  const filter = route.params?.filter ?? 'all';
+  const setFilter = (newFilter: ListFilter): void => navigation.setParams({ filter: newFilter });
+  const [search, setSearch] = useState('');
+  const query = useAdminMembers({ chapterId, filter, search });
+  const selection = useMemberSelection({ chapterId, filter, search });
+
+  const counts = query.firstPage?.counts;
+  const isSearching = search.trim() !== '';
+  const hasApprovals = filter === 'invited' && !isSearching && !selection.isActive && Boolean(counts?.pendingApproval);
+  const noMatches: EmptyStateProps = {
+    icon: 'search',
+    title: 'No one matches',
+    message: 'Search by name, business, speciality, email or phone.',
+    action: filter === 'all' ? undefined : { label: 'Search all members', onPress: () => setFilter('all') },
+  };
+
+  function pressMember(member: AdminMember): void {
+    if (selection.isActive) selection.toggle(member);
+    else navigation.navigate('AdminMember', { memberId: member.id });
+  }
+
+  return (
+    <Screen
+      header={
+        <MembersHeader selection={selection} matchCount={counts?.[filter]} onShowRevoked={() => setFilter('revoked')} />
+      }
+      controls={
+        <>
+          <SearchField placeholder="Search members" value={search} onChange={setSearch} />
+          <MemberFilterChips value={filter} counts={counts} onChange={setFilter} />
+        </>
+      }
+    >
+      <QueryList
+        key={filter}
+        isGrouped
+        query={query}
+        header={hasApprovals && <PendingApprovals chapterId={chapterId} />}
+        getKey={({ id }) => id}
+        renderItem={(member) => (
+          <AdminMemberRow
+            member={member}
+            isSelected={selection.isActive ? selection.members.some(({ id }) => id === member.id) : undefined}
+            onPress={() => pressMember(member)}
+            onLongPress={() => runIfActive(() => selection.toggle(member))}
+          />
+        )}
+        empty={isSearching ? noMatches : MEMBER_FILTERS[filter].empty}
+      />
+      {selection.isActive ? (
+        <SelectionFooter selection={selection} />
+      ) : (
+        <ScreenFooter>
+          <Row>
+            <Button
+              fill
+              variant="secondary"
+              icon="document-attach-outline"
+              label="Import roster"
+              onPress={() => runIfActive(() => navigation.navigate('RosterImport'))}
+            />
+            <Button
+              fill
+              icon="person-add"
+              label="Invite"
+              onPress={() => runIfActive(() => navigation.navigate('InviteMember'))}
+            />
+          </Row>
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}

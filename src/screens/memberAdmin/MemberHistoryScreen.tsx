@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { AuditEventRow } from '@/components/memberAdmin/AuditEventRow';
+import { QueryList } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useMemberHistory } from '@/hooks/useAdminMembers';
+import type { ScreenProps } from '@/types/navigation';
+
+export function MemberHistoryScreen({ route }: ScreenProps<'MemberHistory'>): ReactNode {
+  const query = useMemberHistory(route.params.memberId);
+  return (
+    <Screen header={<ScreenHeader title="History" />}>
+      <QueryList
+        isGrouped
+        query={query}
+        getKey={({ id }) => String(id)}
+        renderItem={(event) => <AuditEventRow event={event} />}
+        empty={{ icon: 'time', title: 'No changes yet', message: 'Renewals and edits will show here.' }}
+      />
+    </Screen>
+  );
+}
