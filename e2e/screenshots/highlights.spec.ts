@@ -1,4 +1,4 @@
-import { createMember } from '../../test/support/fixtures';
+import { createMember, getDateFromToday } from '../../test/support/fixtures';
 import { test } from '../support/test';
 
 async function openHighlights(app) {
@@ -25,13 +25,13 @@ test('the demo chapter’s highlights', async ({ app, page }) => {
   await app.capture('highlight-uploading');
 
   await app.pressButton('Cancel upload');
-  await app.setAirplaneMode(true);
+  await app.failRequests('/images');
   await app.pressButton('Gallery');
   await app.expectText('Retry upload');
   await app.capture('highlight-upload-failed');
 });
 
-test('a chapter’s first highlight', async ({ app }) => {
+test('a chapter’s first highlight', async ({ app, page }) => {
   await app.open((await createMember({ fullName: 'Zoya Merchant', role: 'president' })).email);
   await app.expectText('No chapter updates yet');
   await app.capture('home-leader-empty');
@@ -42,6 +42,11 @@ test('a chapter’s first highlight', async ({ app }) => {
 
   await app.fillField('Title', 'Nominations are open');
   await app.fillField('Caption', 'Stand for next year’s leadership team');
+  // Scrolling in a short window keeps the dates in view in every variant.
+  await page.setViewportSize({ width: 360, height: 500 });
+  await page.getByLabel('Active').scrollIntoViewIfNeeded();
+  await app.capture('highlight-new');
+
   await app.pressButton('Save highlight');
   await app.pressButton('highlight 1 of 1');
   await app.capture('highlight-detail-no-image');
@@ -59,4 +64,15 @@ test('highlight list states', async ({ app }) => {
   await app.failRequests('/highlights');
   await app.pressTab('Off');
   await app.capture('highlights-error');
+
+  await app.setAirplaneMode(true);
+  await app.pressTab('Scheduled');
+  await app.capture('highlights-offline');
+});
+
+test('an expired leader’s highlights', async ({ app }) => {
+  await app.open((await createMember({ role: 'president', membershipExpiry: getDateFromToday(-1) })).email);
+  await openHighlights(app);
+  await app.pressButton('New highlight');
+  await app.capture('highlights-expired');
 });

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { fillField, findScore, pressButton, pressTab, waitForPersistedCache } from '../support/actions';
+import { findScore, pressButton, waitForPersistedCache } from '../support/actions';
 import { interceptRequests, requestLog, setAirplaneMode } from '../support/fakeNetwork';
 import { createChapterMembers, createMember, getDateFromToday, giveReferral, runSql } from '../support/fixtures';
 import { addHighlight } from '../support/highlightFixtures';
+import { saveSelfReferral } from '../support/referralActions';
 import { renderApp, restartApp } from '../support/renderApp';
 
 const EXPIRY_MESSAGE = 'Membership expired – contact your chapter';
@@ -12,13 +13,12 @@ const DAY_MS = 86_400_000;
 
 const pullToRefresh = () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
-async function saveSelfReferral() {
-  await pressButton('Referral');
-  await pressTab('Self');
-  await fillField('Contact name', 'Sanjay');
-  await fillField('Phone or email', '90000 00501');
-  await fillField('What they need', 'Cartons');
-  await pressButton(/^Give referral/);
+async function renderPendingReferral() {
+  await renderApp(await createMember());
+  await findScore(0);
+  await setAirplaneMode(true);
+  await saveSelfReferral();
+  await screen.findByText('Pending');
 }
 
 describe('the order of the highlights', () => {
@@ -89,11 +89,7 @@ it.each(['1 referral is waiting', 'Referral from Asha Rao'])('opens the referral
 });
 
 it('replaces a Pending row with the saved record after reconnecting', async () => {
-  await renderApp(await createMember());
-  await findScore(0);
-  await setAirplaneMode(true);
-  await saveSelfReferral();
-  await screen.findByText('Pending');
+  await renderPendingReferral();
 
   await setAirplaneMode(false);
 
@@ -102,11 +98,7 @@ it('replaces a Pending row with the saved record after reconnecting', async () =
 });
 
 it('leads from a failed entry to the outbox', async () => {
-  await renderApp(await createMember());
-  await findScore(0);
-  await setAirplaneMode(true);
-  await saveSelfReferral();
-  await screen.findByText('Pending');
+  await renderPendingReferral();
   interceptRequests(() => Response.json({ code: 'conflict', message: 'This was refused' }, { status: 409 }));
 
   await setAirplaneMode(false);

@@ -32,6 +32,7 @@ async function renderCarousel(slideCount, isVisible = true) {
 
 /** The indexes of the slides to which the carousel scrolls in the next five seconds. */
 function listScrollTargets() {
+  scrollToOffset.mockClear();
   act(() => jest.advanceTimersByTime(5000));
   return scrollToOffset.mock.calls.map(([{ offset }]) => offset / getList().props.snapToInterval);
 }
@@ -49,7 +50,6 @@ function scrollToSlide(index) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  scrollToOffset.mockClear();
   jest.mocked(useIsFocused).mockReturnValue(true);
   focusManager.setFocused(true);
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
@@ -38,6 +38,14 @@ export function HighlightCarousel({ highlights, isVisible, onOpen }: HighlightCa
     const animated = currentIndex - nextIndex <= MAX_ANIMATED_SLIDES;
     listRef.current?.scrollToOffset({ offset: nextIndex * pageWidth, animated });
   });
+
+  // Unfolding the phone or splitting its screen changes pageWidth, which would leave the list between two slides.
+  const alignCurrentSlide = useEffectEvent((width: number) =>
+    listRef.current?.scrollToOffset({ offset: currentIndex * width, animated: false }),
+  );
+  useEffect(() => {
+    alignCurrentSlide(pageWidth);
+  }, [pageWidth]);
 
   const updateCurrentIndex = (offset: number) =>
     setCurrentIndex(Math.max(0, Math.min(Math.round(offset / pageWidth), slideCount - 1)));

@@ -10,7 +10,7 @@ import type { HighlightValues } from '@/schemas/highlight';
 import type { HighlightState } from '@/types/api';
 import { getHighlightState } from '@/utils/highlights';
 
-const DATE_PATTERN = 'EEE d MMM';
+const DATE_PATTERN = 'd MMM';
 
 const VISIBILITY_HINTS: Record<HighlightState, string> = {
   live: 'Shows on Home through its last day',

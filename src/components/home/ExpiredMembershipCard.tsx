@@ -28,7 +28,7 @@ export function ExpiredMembershipCard({ contact }: { contact: RenewalContact | n
             {MEMBERSHIP_EXPIRED_MESSAGE}
           </AppText>
           <AppText variant="caption" color="textTertiary">
-            {`It ended on ${formatDate(membershipExpiry)}. Your points are safe, and you can log activity again once you renew.`}
+            {`It ended on ${formatDate(membershipExpiry)}. Your points are safe. Renew to log activity again.`}
           </AppText>
         </Column>
       </Row>

@@ -10,29 +10,32 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useCurrentMember';
 import type { ChapterMeeting } from '@/types/api';
-import { formatDate, formatDayDistance, formatTime } from '@/utils/dates';
+import { formatDayDistance } from '@/utils/dates';
+import { describeMeetingChange, formatMeetingStart } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
 
 export function NextMeetingCard({ meeting }: { meeting: ChapterMeeting }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const { date, time, kind, originalDate, reason } = meeting;
+  const { date, kind } = meeting;
   // A cached meeting can be in the past.
   if (date < today) return null;
 
-  const change =
-    originalDate && originalDate !== date ? `Moved from ${formatDate(originalDate, 'EEE d MMM')}` : 'New time';
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('MeetingSchedule')}>
       <ListRow
-        title={`${date === today ? 'Today' : formatDate(date, 'EEEE')}, ${formatTime(time)}`}
+        title={formatMeetingStart(meeting, today)}
         subtitle={joinDetails('Next chapter meeting', date !== today && formatDayDistance(date, today))}
         leading={<DateBadge date={date} />}
         trailing={<Icon name="chevron-forward" size={18} color="textTertiary" />}
       />
       {kind !== 'regular' && (
         <View style={styles.change}>
-          <Banner tone="warning" icon="swap-horizontal" message={joinDetails(change, reason)} />
+          <Banner
+            tone="warning"
+            icon="swap-horizontal"
+            message={joinDetails('Moved', describeMeetingChange(meeting))}
+          />
         </View>
       )}
     </Card>

@@ -6,6 +6,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { ACTIVITY_ICONS, OUTBOX_ICONS, type ActivityIcon } from '@/constants/activity';
+import { ONE_TO_ONE_MODES } from '@/constants/oneToOnes';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useFilteredOutboxEntries } from '@/hooks/useOutbox';
@@ -82,13 +83,18 @@ function ActivityRow({ activity }: { activity: RecentActivity }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const member = useCurrentMember();
-  const { id, kind, date, counterpart, points, contactName, amountInr } = activity;
+  const { id, kind, date, counterpart, points, contactName, amountInr, mode } = activity;
   const { prefix, icon, route } = ACTIVITY_KINDS[kind];
   const selfTitle = kind === 'referralGiven' ? 'Self referral' : 'Business you closed';
   return (
     <ListRow
       title={counterpart.id === member.id ? selfTitle : `${prefix} ${counterpart.fullName}`}
-      subtitle={joinDetails(formatDay(date, today), contactName, amountInr && formatRupees(amountInr))}
+      subtitle={joinDetails(
+        formatDay(date, today),
+        contactName,
+        amountInr && formatRupees(amountInr),
+        mode && ONE_TO_ONE_MODES[mode].label,
+      )}
       leading={<IconDisc {...icon} />}
       trailing={points > 0 ? <Pill label={`+${points}`} tone="success" /> : undefined}
       onPress={() => navigation.navigate(route, { id })}

@@ -59,7 +59,6 @@ export function HighlightDetailScreen({ route, navigation }: ScreenProps<'Highli
             <Button label="Share text" variant="secondary" fill onPress={shareText.run} />
             <Button
               label="Share photo"
-              icon="share-outline"
               fill
               isLoading={shareImage.isRunning}
               onPress={() => shareImage.run(imageUri)}

@@ -9,9 +9,10 @@ import { Column } from '@/components/ui/Layout';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { HeroSkeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
-import { useRunIfActive } from '@/hooks/useCurrentMember';
+import { useCurrentMember, useRunIfActive } from '@/hooks/useCurrentMember';
 import { useHighlights } from '@/hooks/useHighlights';
 import type { HighlightState } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
@@ -32,7 +33,8 @@ const EMPTY_STATES: Record<HighlightState, EmptyStateProps> = {
 
 export function HighlightsScreen({ route, navigation }: ScreenProps<'Highlights'>): ReactNode {
   const state = route.params?.state ?? 'live';
-  const { id: chapterId } = useAdminChapter();
+  const { id: chapterId, name: chapterName } = useAdminChapter();
+  const isOwnChapter = useCurrentMember().chapterId === chapterId;
   const query = useHighlights(chapterId, state);
   const runIfActive = useRunIfActive('admin');
   const openForm = () => runIfActive(() => navigation.navigate('NewHighlight', { chapterId }));
@@ -54,6 +56,7 @@ export function HighlightsScreen({ route, navigation }: ScreenProps<'Highlights'
         query={query}
         getKey={({ id }) => id}
         renderItem={(highlight) => <HighlightCard highlight={highlight} />}
+        header={!isOwnChapter && <SectionLabel>{chapterName}</SectionLabel>}
         skeleton={<HighlightsSkeleton />}
         empty={{ ...EMPTY_STATES[state], action: { label: 'Add a highlight', onPress: openForm } }}
       />
