@@ -15,6 +15,7 @@ import {
 import type { CreateInduction, Induction, MemberSummary, Period, UpdateInduction } from '@/types/api';
 import type { WithOutboxEntry } from '@/types/outbox';
 import type { ListQuery, QueryState } from '@/types/query';
+import { getOutboxRecordFields } from '@/utils/activity';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
 import { formatPointsGain, getFirstName, joinDetails } from '@/utils/text';
 
@@ -101,14 +102,11 @@ function useOutboxInductions(): ListedInduction[] {
   return useOutboxEntries<InductionWrite>('createInduction').map((entry) => ({
     ...entry.body,
     ...entry.preview,
+    ...getOutboxRecordFields(entry),
     chapterId: author.chapterId,
     createdBy: author.id,
     newMemberId: '',
     newMember: { id: '', fullName: entry.body.fullName, businessName: '', photoUrl: null },
     status: 'pendingApproval',
-    points: 0,
-    createdAt: entry.savedAt,
-    editableUntil: entry.savedAt,
-    outboxEntry: entry,
   }));
 }

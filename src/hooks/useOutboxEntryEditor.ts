@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { InductionWrite } from '@/services/api/inductions';
 import type { OneToOneWrite } from '@/services/api/oneToOnes';
 import type { ReferralWrite } from '@/services/api/referrals';
 import type { ThankYouNoteWrite } from '@/services/api/thankYouNotes';
@@ -16,6 +17,10 @@ export function useOutboxEntryEditor(write: OutboxWrite): (() => void) | undefin
     case 'createThankYouNote': {
       const { body, preview } = write as ThankYouNoteWrite;
       return () => navigation.navigate('ThankYouNoteForm', { ...preview, draft: body });
+    }
+    case 'createInduction': {
+      const { body, preview } = write as InductionWrite;
+      return () => navigation.navigate('InductionForm', { ...preview, draft: body });
     }
     case 'createOneToOne': {
       const { body, preview } = write as OneToOneWrite;

@@ -7,7 +7,6 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { useMemberInduction } from '@/hooks/useInductions';
 import { formatDate } from '@/utils/dates';
-import { getFirstName } from '@/utils/text';
 
 import { InductionDecisionButtons } from './InductionDecisionButtons';
 
@@ -16,12 +15,12 @@ export function InductionApproval({ memberId }: { memberId: string }): ReactNode
   const query = useMemberInduction(memberId);
   if (!query.data) return <QueryFallback query={query} skeleton={<CardsSkeleton count={1} />} />;
 
-  const { inductedBy, newMember, date } = query.data;
+  const { inductedBy, newMember, email, date } = query.data;
   return (
     <Card>
       <SectionLabel>Induction to approve</SectionLabel>
       <AppText color="textSecondary">
-        {`${inductedBy.fullName} inducted ${getFirstName(newMember.fullName)} on ${formatDate(date)}. Approving emails the invitation and lets them sign in.`}
+        {`${inductedBy.fullName} inducted ${newMember.fullName} on ${formatDate(date)}. Approving sends the invitation to ${email}.`}
       </AppText>
       <InductionDecisionButtons induction={query.data} />
     </Card>

@@ -24,7 +24,7 @@ export function InductionCard({ induction }: { induction: ListedInduction }): Re
   return (
     <Card onPress={() => navigation.navigate('InductionDetail', { id })}>
       <Row gap="md">
-        <Avatar member={newMember} />
+        <Avatar member={newMember} size={40} />
         <Column fill>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {newMember.fullName}

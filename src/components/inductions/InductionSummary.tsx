@@ -1,54 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { MemberLinkRow } from '@/components/members/MemberLinkRow';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { Column } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { INDUCTION_STATUSES } from '@/constants/inductions';
 import type { ListedInduction } from '@/hooks/useInductions';
 import { formatDate } from '@/utils/dates';
-import { formatPointsGain } from '@/utils/text';
+import { formatCount } from '@/utils/text';
 
 export function InductionSummary({ induction }: { induction: ListedInduction }): ReactNode {
-  const navigation = useNavigation();
-  const { newMember, inductedBy, email, date, status, outboxEntry } = induction;
-  const pointsGain = formatPointsGain(induction.points);
+  const { newMember, inductedBy, email, date, points, status, outboxEntry } = induction;
   return (
     <>
-      <Card>
+      <HeroCard>
         <Column align="center" gap="sm">
-          <Avatar member={newMember} size={72} />
-          <AppText variant="heading" align="center" selectable>
+          <Avatar member={newMember} size={64} />
+          <AppText variant="heading" color="onHero" align="center" selectable>
             {newMember.fullName}
           </AppText>
           <OutboxPill entry={outboxEntry} fallback={<Pill {...INDUCTION_STATUSES[status]} />} />
           {!outboxEntry && (
-            <AppText variant="caption" color="textSecondary" align="center">
+            <AppText variant="caption" color="onHeroSecondary" align="center">
               {INDUCTION_STATUSES[status].message}
             </AppText>
           )}
         </Column>
-        {status === 'joined' && (
-          <Button
-            label="View profile"
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('Profile', { memberId: newMember.id })}
-          />
-        )}
-      </Card>
+      </HeroCard>
       <RowGroup>
+        {status === 'joined' && <MemberLinkRow member={newMember} title="View profile" />}
         <MemberLinkRow member={inductedBy} title={`Inducted by ${inductedBy.fullName}`} />
-        {email && <DetailRow label="Email" value={email} />}
+      </RowGroup>
+      <RowGroup>
+        {email !== null && <DetailRow label="Email" value={email} />}
         <DetailRow label="Date" value={formatDate(date, 'EEE d MMM yyyy')} />
-        {pointsGain && <DetailRow label="Earned" value={pointsGain} />}
+        {points > 0 && <DetailRow label="Earned" value={formatCount(points, 'point')} />}
       </RowGroup>
     </>
   );

@@ -6,6 +6,7 @@ export const inductionSections: ActivitySection[] = [
     value: 'inductions',
     label: 'Inductions',
     addLabel: 'New induction',
+    filterBy: 'period',
     openForm: (navigation) => navigation.navigate('InductionForm'),
     Content: InductionsSection,
   },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DetailSkeleton } from '@/components/activity/DetailSkeleton';
 import { EditActions } from '@/components/activity/EditActions';
 import { InductionDecisionButtons } from '@/components/inductions/InductionDecisionButtons';
 import { InductionSummary } from '@/components/inductions/InductionSummary';
@@ -7,7 +8,6 @@ import { OutboxEntryBanner } from '@/components/outbox/OutboxEntryBanner';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { useDeleteInduction, useInduction, type ListedInduction } from '@/hooks/useInductions';
 import type { CurrentMember, Induction } from '@/types/api';
@@ -20,7 +20,7 @@ export function InductionDetailScreen({ route, navigation }: ScreenProps<'Induct
 
   return (
     <Screen header={<ScreenHeader title="Induction" />}>
-      <QueryContent query={query} skeleton={<CardsSkeleton count={2} />}>
+      <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {(induction) => (
           <>
             <OutboxEntryBanner entry={induction.outboxEntry} />

@@ -13,7 +13,7 @@ import {
   updateMember,
 } from '../../../test/fixtures.js';
 import { createInductionFixture, postInduction, postInductionDecision } from '../../../test/inductionFixtures.js';
-import { postMemberAction } from '../../../test/memberAdminFixtures.js';
+import { postMember, postMemberAction } from '../../../test/memberAdminFixtures.js';
 import { postReferral } from '../../../test/referralFixtures.js';
 import { createClient, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
 
@@ -166,6 +166,15 @@ describe('reversal', () => {
     expect((await member.api.get('/inductions')).body.items).toMatchObject([{ status: 'rejected', points: 0 }]);
   });
 
+  it('follows revoking an approved invite', async () => {
+    const { member, leader, induction } = await createInductionFixture();
+    await postInductionDecision(leader, induction, 'approve');
+
+    await postMemberAction(leader, induction.newMember, 'revoke').expect(204);
+
+    expect(await getPoints(member)).toBe(0);
+  });
+
   it('does not follow revoking a member who has signed in', async () => {
     const { member, leader, induction } = await createInductionFixture();
     await updateMember(induction.newMember, { isPendingApproval: false, authId: randomUUID() });
@@ -182,6 +191,13 @@ describe('reversal', () => {
     const { body } = await postInduction(member, { email: induction.email });
 
     expect(body).toMatchObject({ status: 'pendingApproval', points: 25 });
+  });
+
+  it('lets the person be invited again', async () => {
+    const { leader, induction } = await createInductionFixture();
+    await postInductionDecision(leader, induction, 'reject');
+
+    await postMember(leader, { email: induction.email }).expect(201);
   });
 });
 

@@ -129,7 +129,7 @@ function describeEmailOwner(owner: ManagedMember | undefined): string {
 }
 
 function validateDate({ today }: Caller, date: string): void {
-  if (date > today) throw createFieldError('date', 'The date can’t be in the future');
+  if (date > today) throw createFieldError('date', 'Choose today or an earlier date');
 }
 
 function assertChangeable(caller: Caller, { createdBy, editableUntil, status }: Induction): void {

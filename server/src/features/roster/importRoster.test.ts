@@ -25,6 +25,8 @@ describe('a row', async () => {
     [{ Mobile: '919822000000' }, 'Mobile: Excel rounded this number'],
     [{ 'Due Date': '31/02/2027' }, 'Due Date: “31/02/2027” isn’t a valid date'],
     [{ Website: 'javascript:alert(1)' }, 'Enter a web address'],
+    [{ Name: 'Maria D&#39;Souza' }, 'web page code'],
+    [{ Name: 'Asha\0Rao' }, 'text encoding'],
     [{ Company: '#REF!' }, 'spreadsheet error'],
   ])('with %j is an error that names the cause', async (cells, expectedCause) => {
     expect(await previewRow(cells)).toMatchObject({ action: 'error', message: expect.stringContaining(expectedCause) });

@@ -8,8 +8,9 @@ const TEXT_MARKER = /^'(?=[=+\-@＝＋－＠\d])/;
 const TEXT_FORMULA = /^="(.*)"$/;
 const BLANK_PLACEHOLDER = /^([-–—]+|#?n\/a|n\.?a\.?|nil|none|null)$/i;
 const FORMULA_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|#+)$/;
-/** U+FFFD, the question marks that Excel saves for other scripts, UTF-8 read as Windows-1252, and HTML entities. */
-const UNDECODED_TEXT = /\uFFFD|\?\?|[ÂÃ][\u0080-\u00BF]|à[¤-·]|â€|&#?\w{2,8};/;
+/** U+FFFD, control characters, the question marks that Excel saves for other scripts, and UTF-8 read as Windows-1252. */
+const UNDECODED_TEXT = /[\uFFFD\p{Cc}]|\?\?|[ÂÃ][¡-¿]|à[¤-·]|â€/u;
+const HTML_ENTITY = /&(#x?[\da-f]+|[a-z]{2,8});/;
 /** 9.19822E+11, and the 919822000000 that it becomes when the file is saved again. */
 const ROUNDED_PHONE = /^(\d([.,]\d+)?E\+?\d+|91\d{4}0{6})$/i;
 const MAX_QUOTED_LENGTH = 40;
@@ -17,7 +18,7 @@ const MAX_QUOTED_LENGTH = 40;
 export function cleanText(cell: Cell = ''): string {
   return String(cell)
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .normalize()
     .replace(TEXT_FORMULA, '$1')
@@ -35,6 +36,7 @@ export function readText(cell: Cell | undefined): string {
   if (BLANK_PLACEHOLDER.test(text)) return '';
   if (FORMULA_ERROR.test(text)) throw new CellError('The cell shows a spreadsheet error. Type its value in.');
   if (UNDECODED_TEXT.test(text)) throw createEncodingError();
+  if (HTML_ENTITY.test(text)) throw new CellError(`${quoteText(text)} has web page code in it. Type it as plain text.`);
   return text;
 }
 

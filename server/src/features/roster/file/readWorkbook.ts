@@ -8,7 +8,7 @@ import { unzipArchive } from './unzip.js';
 
 const WORKER_URL = new URL('./workbookWorker.js', import.meta.url);
 const WORKER_TIMEOUT_MS = 10_000;
-const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 64, maxYoungGenerationSizeMb: 8 };
+const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 48, maxYoungGenerationSizeMb: 4 };
 /** Each queued request holds its upload and a database connection. */
 const MAX_QUEUE_LENGTH = 5;
 

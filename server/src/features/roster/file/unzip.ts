@@ -4,7 +4,7 @@ import { inflateRaw } from 'node:zlib';
 import { createReadError } from './errors.js';
 import type { ZipEntry } from './types.js';
 
-const MAX_EXPANDED_BYTES = 12 * 1024 * 1024;
+const MAX_EXPANDED_BYTES = 10 * 1024 * 1024;
 /** Each entry counts as at least this size, which also bounds the number of entries. */
 const MIN_ENTRY_BYTES = 16 * 1024;
 

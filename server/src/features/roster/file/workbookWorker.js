@@ -10,7 +10,9 @@ import { parse } from 'csv-parse/sync';
 /** Far enough past the limit on members that title rows and blank rows cannot hide an excess. */
 const MAX_SHEET_ROWS = 20_000;
 const MAX_COLUMNS = 256;
-const MAX_CELLS = 400_000;
+const MAX_CELLS = 300_000;
+/** A workbook stores a repeated string once, but the message to the main thread copies it for each cell. */
+const MAX_TOTAL_CHARACTERS = 5 * 1024 * 1024;
 /** Longer than any member field allows, so a truncated cell still fails its check. */
 const MAX_CELL_LENGTH = 1000;
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -26,8 +28,10 @@ const CSV_OPTIONS = {
 try {
   const input = /** @type {WorkerInput} */ (workerData);
   const workbook = input.format === 'csv' ? readCsv(toBuffer(input.content)) : await readSpreadsheet(input);
-  const cellCount = workbook.sheets.flatMap(({ rows }) => rows).reduce((sum, { cells }) => sum + cells.length, 0);
-  parentPort?.postMessage(cellCount > MAX_CELLS ? { failure: 'tooLarge' } : { workbook });
+  const cells = workbook.sheets.flatMap(({ rows }) => rows).flatMap((row) => row.cells);
+  const characterCount = cells.map((cell) => String(cell).length).reduce((sum, length) => sum + length, 0);
+  const isTooLarge = cells.length > MAX_CELLS || characterCount > MAX_TOTAL_CHARACTERS;
+  parentPort?.postMessage(isTooLarge ? { failure: 'tooLarge' } : { workbook });
 } catch (error) {
   parentPort?.postMessage({ failure: classifyError(/** @type {NodeJS.ErrnoException} */ (error)) });
 }
@@ -45,9 +49,16 @@ async function readSpreadsheet(input) {
     bytes = toBuffer(input.content);
   }
 
-  // `raw` keeps an HTML table's dates as text, which SheetJS would otherwise read month first.
-  const options = { raw: true, dense: true, sheetRows: MAX_SHEET_ROWS, cellHTML: false, cellText: false };
-  const { SheetNames, Sheets, Workbook } = read(bytes, options);
+  const { SheetNames, Sheets, Workbook } = read(bytes, {
+    // The default type copies the bytes into a JavaScript array, which exhausts the heap.
+    type: 'buffer',
+    // Keeps an HTML table's dates as text, which SheetJS would otherwise read month first.
+    raw: true,
+    dense: true,
+    sheetRows: MAX_SHEET_ROWS,
+    cellHTML: false,
+    cellText: false,
+  });
   const sheets = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) => {
     /** @type {import('@e965/xlsx').CellObject[][]} */
     const grid = Sheets[name]?.['!data'] ?? [];

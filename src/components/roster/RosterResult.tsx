@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenFooter } from '@/components/ui/Screen';
+import type { RosterImport } from '@/types/api';
+import { groupRowsByAction } from '@/utils/roster';
+import { formatCount, joinDetails } from '@/utils/text';
+
+import { RosterRowList } from './RosterRowList';
+
+export function RosterResult({ result }: { result: RosterImport }): ReactNode {
+  const navigation = useNavigation();
+  const groups = groupRowsByAction(result.rows);
+  const title = joinDetails(
+    groups.create.length > 0 && `${formatCount(groups.create.length, 'member')} added`,
+    groups.update.length > 0 && `${formatCount(groups.update.length, 'member')} updated`,
+  );
+
+  return (
+    <>
+      <RosterRowList rows={groups.error}>
+        <EmptyState
+          icon="checkmark"
+          tone="success"
+          title={title || 'The roster is up to date'}
+          message={describeNextStep(groups.create.length, result.invitationCount)}
+        />
+        {groups.error.length > 0 && (
+          <Banner
+            tone="warning"
+            icon="warning"
+            message={`${formatCount(groups.error.length, 'row was', 'rows were')} skipped. Fix the file and import it again; no one is added twice.`}
+          />
+        )}
+      </RosterRowList>
+      <ScreenFooter>
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function describeNextStep(createdCount: number, invitationCount: number): string {
+  if (invitationCount > 0)
+    return `${formatCount(invitationCount, 'invitation is', 'invitations are')} on the way by email.`;
+  if (createdCount > 0) return 'No invitations were sent. New members can already sign in with their email.';
+  return 'Each member’s history shows what changed.';
+}
