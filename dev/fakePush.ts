@@ -1,7 +1,7 @@
-import type { PushGateway, PushMessage, PushPermission, PushToken } from '@/types/push';
+import type { PushGateway, PushMessage, PushPermission } from '@/types/push';
 
 export interface FakePushGateway extends PushGateway {
-  registeredTokens: PushToken[];
+  registeredTokens: Set<string>;
   /** Keeps a message until `replay`. */
   record(message: PushMessage): void;
   /** Delivers the recorded messages. Those recorded before the app starts are delivered when it subscribes. */
@@ -11,7 +11,7 @@ export interface FakePushGateway extends PushGateway {
 export function createFakePushGateway(initialPermission: PushPermission = 'granted'): FakePushGateway {
   const handlers = new Set<(message: PushMessage) => void>();
   const messages: PushMessage[] = [];
-  const registeredTokens: PushToken[] = [];
+  const registeredTokens = new Set<string>();
   let permission = initialPermission;
 
   function replay(): void {
@@ -28,7 +28,8 @@ export function createFakePushGateway(initialPermission: PushPermission = 'grant
       return permission;
     },
     getToken: async () => ({ token: 'fake-push-token', platform: 'android' }),
-    register: async (token) => void registeredTokens.push(token),
+    register: async ({ token }) => void registeredTokens.add(token),
+    unregister: async () => registeredTokens.clear(),
     onMessage(handler) {
       handlers.add(handler);
       replay();

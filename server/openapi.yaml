@@ -481,6 +481,43 @@ components:
           type: string
           example: Asia/Kolkata
       additionalProperties: false
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        memberId:
+          type: string
+          format: uuid
+        member:
+          $ref: "#/components/schemas/MemberSummary"
+        requestedAt:
+          type: string
+          format: date-time
+        dueOn:
+          type: string
+          format: date
+          description: The day on which a job completes the request if no leader has.
+        state:
+          type: string
+          enum:
+            - open
+            - done
+            - cancelled
+        completionBlockedReason:
+          type:
+            - string
+            - "null"
+          description: Why the caller, as a leader, cannot complete it.
+      required:
+        - id
+        - memberId
+        - member
+        - requestedAt
+        - dueOn
+        - state
+        - completionBlockedReason
     MemberPage:
       type: object
       properties:
@@ -2140,6 +2177,61 @@ components:
       required:
         - unit
         - buckets
+    InboxNotification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        targetId:
+          type:
+            - string
+            - "null"
+          format: uuid
+          description: The record that the notification opens.
+        title:
+          type: string
+        body:
+          type: string
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - kind
+        - targetId
+        - title
+        - body
+        - isRead
+        - createdAt
+    NotificationKind:
+      type: string
+      enum:
+        - referralReceived
+        - referralStatusChanged
+        - referralReminder
+        - thankYouReceived
+        - oneToOneLogged
+        - recordVoided
+        - inductionPending
+        - inductionApproved
+        - inductionRejected
+        - testimonialRequested
+        - testimonialRequestWithdrawn
+        - testimonialDeclined
+        - testimonialWritten
+        - testimonialApproved
+        - testimonialHidden
+        - chapterMeetingChanged
+        - membershipExpiring
+        - membershipExpired
+        - membershipRenewed
+        - roleChanged
+        - deletionRequested
     OneToOne:
       type: object
       properties:
@@ -3358,6 +3450,160 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorBody"
+  /deletion-requests:
+    post:
+      operationId: createDeletionRequest
+      summary: Request the deletion of the caller’s data
+      description: "Access: member."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+              required:
+                - id
+      responses:
+        "201":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionRequest"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+    get:
+      operationId: listDeletionRequests
+      summary: List a chapter’s open deletion requests, the earliest due first
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: The caller’s chapter by default.
+          required: false
+          description: The caller’s chapter by default.
+          name: chapterId
+          in: query
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/DeletionRequest"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /deletion-requests/me:
+    get:
+      operationId: getOwnDeletionRequest
+      summary: Get the caller’s open deletion request
+      description: "Access: member."
+      security:
+        - accessToken: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  request:
+                    anyOf:
+                      - $ref: "#/components/schemas/DeletionRequest"
+                      - type: "null"
+                required:
+                  - request
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /deletion-requests/{id}:
+    delete:
+      operationId: cancelDeletionRequest
+      summary: Cancel the caller’s own deletion request
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /deletion-requests/{id}/complete:
+    post:
+      operationId: completeDeletionRequest
+      summary: Anonymise the member who made the request
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionRequest"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
   /members:
     get:
       operationId: searchMembers
@@ -4492,6 +4738,151 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Metrics"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the caller’s notifications, newest first
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+          required: false
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/InboxNotification"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsAsRead
+      summary: Mark all the caller’s notifications as read
+      description: "Access: member."
+      security:
+        - accessToken: []
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationAsRead
+      summary: Mark one notification as read
+      description: "Access: member."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /push-tokens:
+    put:
+      operationId: registerPushToken
+      summary: Send the caller’s notifications to a phone
+      description: "Access: member."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                  minLength: 1
+                  maxLength: 512
+                platform:
+                  type: string
+                  enum:
+                    - ios
+                    - android
+                bundleId:
+                  type: string
+                  minLength: 0
+                  maxLength: 155
+              required:
+                - token
+                - platform
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /push-tokens/unregister:
+    post:
+      operationId: unregisterPushToken
+      summary: Stop sending notifications to a phone. It needs no access token, so
+        that it works after sign-out
+      description: "Access: public."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                  minLength: 1
+                  maxLength: 512
+              required:
+                - token
+      responses:
+        "204":
+          description: Success
         default:
           description: Error
           content:

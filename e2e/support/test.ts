@@ -42,6 +42,8 @@ function createAppDriver(page) {
           json: { code: 'internalError', message: 'Something went wrong on our side. Please try again.' },
         }),
       ),
+    restoreRequests: () => page.unrouteAll(),
+    dismissToast: () => page.getByRole('alert').last().dispatchEvent('click'),
     capture: (name, options = {}) => captureScreen(page, name, options),
   };
 }

@@ -36,7 +36,12 @@ create table push_tokens (
   token text primary key,
   member_id uuid not null references members,
   platform push_platform not null,
+  -- APNs addresses an app by its bundle id.
+  bundle_id text,
   created_at timestamptz(3) not null default now()
 );
 create index push_tokens_member_index on push_tokens (member_id);
 call enable_row_security('push_tokens');
+
+-- For the job that reminds receivers.
+create index referrals_uncontacted_age_index on referrals (created_at) where status = 'given' and deleted_at is null;

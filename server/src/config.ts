@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -9,6 +11,11 @@ const createUrlSchema = (protocol: RegExp, example: string) =>
     (value) => URL.canParse(value) && protocol.test(new URL(value).protocol),
     `must be a URL such as ${example}`,
   );
+
+function isProxyAddress(text: string): boolean {
+  const address = text.trim().replace(/\/\d+$/, '');
+  return isIP(address) !== 0 || ['loopback', 'linklocal', 'uniquelocal'].includes(address);
+}
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:$/, 'postgres://user:password@host:5432/mandali'),
@@ -25,7 +32,13 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .refine((port) => /^\d+$/.test(port) && Number(port) <= 65_535, 'must be a port number')
     .transform(Number),
   HOST: z.string().optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isProxyAddress),
+      'must list the proxy’s addresses or subnets, such as "loopback, 10.0.0.0/8"',
+    )
+    .default('loopback'),
   PUSH_RELAY_URL: createUrlSchema(/^https?:$/, 'http://127.0.0.1:8088').optional(),
 });
 

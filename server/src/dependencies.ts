@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from './config.js';
 import { createDatabase, createPool, type Database } from './database/connection.js';
 import { createMailSender, type MailSender } from './gateways/mailSender.js';
+import { createPushSender, type PushSender } from './gateways/pushSender.js';
 import { createTokenSigner, type TokenSigner } from './http/tokenSigner.js';
 
 export interface Dependencies {
@@ -13,6 +14,8 @@ export interface Dependencies {
   /** Connected as the schema owner. Query it through `runMemberTransaction` or `runSystemTransaction`. */
   database: Database;
   mailSender: MailSender;
+  /** Undefined when no push relay is configured. */
+  pushSender: PushSender | undefined;
   tokenSigner: TokenSigner;
 }
 
@@ -24,6 +27,7 @@ export function createDependencies(config: ServerConfig, logger: Logger): Depend
     pool,
     database: createDatabase(pool),
     mailSender: createMailSender(config.SMTP_URL, config.MAIL_FROM),
+    pushSender: config.PUSH_RELAY_URL ? createPushSender(config.PUSH_RELAY_URL) : undefined,
     tokenSigner: createTokenSigner(config.JWT_SECRET),
   };
 }

@@ -8,16 +8,26 @@ import { jobs } from './features/index.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
 
+/** Longer than a proxy's own idle timeout, so that it never sends on a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 const config = loadConfig(serverConfigSchema);
 const logger = createLogger('info');
 const dependencies = createDependencies(config, logger);
 
 const worker = await startWorker(jobs, dependencies);
-const server = createServer(createApp(dependencies)).listen({ port: config.PORT, host: config.HOST });
+const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies)).listen({
+  port: config.PORT,
+  host: config.HOST,
+});
 await once(server, 'listening');
 logger.info({ address: server.address() }, 'server listening');
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 logger.info('shutting down after in-flight requests and jobs');
+// close() waits for every connection, and the proxy would keep reusing its own.
+server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
 await Promise.all([once(server.close(), 'close'), worker.stop()]);
 await dependencies.pool.end();

@@ -48,11 +48,11 @@ export async function grantPoints(member, points, occurredOn = getDateFromToday(
     .execute();
 }
 
-/** Moves a row's `createdAt` back by a PostgreSQL interval, such as `8 days`. */
-export async function backdateRow(tableName, id, interval) {
+/** Moves a row's timestamp back by a PostgreSQL interval, such as `8 days`. */
+export async function backdateRow(tableName, id, interval, columnName = 'createdAt') {
   await database
     .updateTable(tableName)
-    .set({ createdAt: sql`now() - ${interval}::interval` })
+    .set({ [columnName]: sql`now() - ${interval}::interval` })
     .where('id', '=', id)
     .execute();
 }

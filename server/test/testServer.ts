@@ -63,3 +63,11 @@ export function runQueuedJobs() {
 export function listSentMail(email) {
   return sentMail.filter((mail) => mail.to === email);
 }
+
+/** Runs the jobs that are waiting out their backoff. */
+export async function retryFailedJobs() {
+  await dependencies.pool.query(
+    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
+  );
+  await runQueuedJobs();
+}

@@ -15,16 +15,16 @@ type DehydratedQuery = DehydratedState['queries'][number];
 
 const getCacheKey = (memberId: string): string => `mandali.cache.${memberId}`;
 
-/** `isSignedIn` stops a throttled write from restoring the cache after sign-out has cleared it. */
+/** `isActive` stops a throttled write from restoring the cache after sign-out or a crash has cleared it. */
 export function createPersistOptions(
   memberId: string,
-  isSignedIn: () => boolean,
+  isActive: () => boolean,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   const storage = {
     getItem: (key: string) => AsyncStorage.getItem(key),
     removeItem: (key: string) => AsyncStorage.removeItem(key),
     setItem: async (key: string, value: string) => {
-      if (isSignedIn()) await AsyncStorage.setItem(key, value);
+      if (isActive()) await AsyncStorage.setItem(key, value);
     },
   };
   return {

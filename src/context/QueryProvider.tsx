@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
@@ -6,18 +6,22 @@ import { AppState } from 'react-native';
 import { createQueryClient } from '@/config/queryClient';
 import { createPersistOptions } from '@/config/queryPersister';
 
-import { useAuthStore } from './AuthContext';
 import { useDependencies } from './DependenciesContext';
+
+const mountedClients = new Set<QueryClient>();
 
 /** Holds one member's query cache. Give it `key={memberId}`, so that no data outlives a sign-out. */
 export function QueryProvider({ memberId, children }: PropsWithChildren<{ memberId: string | undefined }>): ReactNode {
   const { networkMonitor } = useDependencies();
-  const authStore = useAuthStore();
   const [client] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
-    memberId ? createPersistOptions(memberId, () => authStore.getState().session?.memberId === memberId) : undefined,
+    memberId ? createPersistOptions(memberId, () => mountedClients.has(client)) : undefined,
   );
 
+  useEffect(() => {
+    mountedClients.add(client);
+    return () => void mountedClients.delete(client);
+  }, [client]);
   useEffect(() => networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [networkMonitor]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CurrentMemberLoader } from '@/components/auth/CurrentMemberLoader';
+import { PushListener } from '@/components/notifications/PushListener';
 import { OfflinePrefetcher } from '@/components/outbox/OfflinePrefetcher';
 import { OutboxProvider } from '@/context/OutboxContext';
 import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
@@ -44,6 +45,7 @@ export function MemberNavigator({ memberId }: { memberId: string }): ReactNode {
           {scoreScreens}
         </Stack.Navigator>
         <OfflinePrefetcher />
+        <PushListener />
       </CurrentMemberLoader>
     </OutboxProvider>
   );

@@ -19,6 +19,8 @@ export interface PushGateway {
   getToken(): Promise<PushToken>;
   /** Tells the server to send the signed-in member's messages to `token`. */
   register(token: PushToken): Promise<void>;
+  /** `token` is undefined when the app has been offline since it started. */
+  unregister(token: PushToken | undefined): Promise<void>;
   /** Also delivers the tap that started the app. Returns the unsubscribe function. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }

@@ -17,6 +17,8 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** The name of a member whose data has been deleted. */
+const FORMER_MEMBER_NAME = 'Former member';
 const NAME_PREFIX = /^(dr|mr|mrs|ms|ca|cs|adv|ar|er|prof|shri|smt)\.?\s+/i;
 
 function splitName(fullName: string): string[] {
@@ -25,6 +27,7 @@ function splitName(fullName: string): string[] {
 
 /** The name to address a member by: the first word that is neither a title nor an initial. */
 export function getFirstName(fullName: string): string {
+  if (fullName === FORMER_MEMBER_NAME) return fullName;
   return splitName(fullName).find((word) => !/^([A-Z]\.?){1,2}$/.test(word)) ?? fullName;
 }
 

@@ -36,3 +36,16 @@ export function waitForPersistedCache(member, ...texts) {
     for (const text of texts) expect(cache).toContain(text);
   });
 }
+
+/** From Home. */
+export async function openSettings() {
+  await pressButton('Your profile');
+  await pressButton('Settings');
+}
+
+/** From Home. */
+export async function signOut() {
+  await openSettings();
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Send code' });
+}

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Loaded first, so that it keeps the real fetch, which fakeNetwork replaces.
+import './fixtures';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 

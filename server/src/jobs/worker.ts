@@ -5,21 +5,26 @@ import type { Job } from './defineJob.js';
 
 const CONCURRENCY = 4;
 
+/** The queue stores a failed job's error text, and an SMTP error quotes the address, so the error is replaced. */
+async function runJob(job: Job, dependencies: Dependencies, payload: unknown): Promise<void> {
+  try {
+    await job.run(dependencies, payload as object);
+  } catch (error) {
+    dependencies.logger.error({ err: error, job: job.name }, 'job failed');
+    throw new Error(`Job ${job.name} failed; the server log has the cause`);
+  }
+}
+
 export function createWorkerOptions(jobs: Job[], dependencies: Dependencies): RunnerOptions {
   return {
     pgPool: dependencies.pool,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload as object)]),
+      jobs.map((job) => [job.name, (payload: unknown) => runJob(job, dependencies, payload)]),
     ),
-    // The queue's own messages quote error text, which can hold an email address.
     logger: new Logger((scope) => (level, _message, metadata) => {
-      if (level !== 'error') return;
-      const job = metadata?.job as { task_identifier: string } | undefined;
-      dependencies.logger.error(
-        { err: metadata?.error, source: job?.task_identifier ?? scope.label },
-        'job queue error',
-      );
+      const isQueueError = level === 'error' && !metadata?.job;
+      if (isQueueError) dependencies.logger.error({ err: metadata?.error, source: scope.label }, 'job queue error');
     }),
   };
 }

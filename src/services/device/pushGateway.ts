@@ -1,8 +1,12 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { sendRequest } from '@/services/api/client';
+import { registerPushToken, unregisterPushToken } from '@/services/api/notifications';
 import type { PushGateway, PushMessage, PushPermission } from '@/types/push';
+
+/** Also named in app.json, as the channel of messages that arrive while the app is closed. */
+const ANDROID_CHANNEL_ID = 'default';
 
 function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
   if (granted) return 'granted';
@@ -10,25 +14,56 @@ function toPermission({ granted, canAskAgain }: Notifications.NotificationPermis
 }
 
 function toMessage({ request }: Notifications.Notification, wasTapped: boolean): PushMessage {
-  const { notificationId = '', kind = '', targetId } = (request.content.data ?? {}) as Record<string, string>;
-  return { notificationId, kind, targetId: targetId || null, wasTapped };
+  const { notificationId = '', kind = '', targetId = null } = (request.content.data ?? {}) as Partial<PushMessage>;
+  return { notificationId, kind, targetId, wasTapped };
+}
+
+/** Android shows its permission prompt only once a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: 'Referrals and chapter news',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 export const pushGateway: PushGateway = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-  requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+  async requestPermission() {
+    await createChannel();
+    return toPermission(await Notifications.requestPermissionsAsync());
+  },
   async getToken() {
+    await createChannel();
     const { data } = await Notifications.getDevicePushTokenAsync();
     return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
-  register: (token) => sendRequest({ method: 'put', url: '/push-tokens', data: token }),
+  register: (token) => registerPushToken(token, Constants.expoConfig?.ios?.bundleIdentifier),
+  async unregister(token) {
+    // Either one stops the messages, and the phone may be offline.
+    await Promise.allSettled([token && unregisterPushToken(token), Notifications.unregisterForNotificationsAsync()]);
+  },
   onMessage(handler) {
+    // Without a handler, a message that arrives in the foreground is not shown.
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+    });
+
+    function handleTap({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      handler(toMessage(notification, true));
+    }
     const subscriptions = [
       Notifications.addNotificationReceivedListener((notification) => handler(toMessage(notification, false))),
-      Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-        handler(toMessage(notification, true)),
-      ),
+      Notifications.addNotificationResponseReceivedListener(handleTap),
     ];
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleTap(launchResponse);
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

@@ -1,3 +1,12 @@
-import type { SeedStep } from '../context.js';
+import { randomUUID } from 'node:crypto';
 
-export const inboxSteps: SeedStep[] = [];
+import { createDeletionRequest } from '../../../src/features/deletion/service.js';
+import { getDemoMember, runAsMember, type DemoContext, type SeedStep } from '../context.js';
+
+async function seedDeletionRequest(demo: DemoContext): Promise<void> {
+  await runAsMember(demo, getDemoMember(demo, 'tarun@example.com'), demo.today, (context) =>
+    createDeletionRequest(context, randomUUID()),
+  );
+}
+
+export const inboxSteps: SeedStep[] = [seedDeletionRequest];

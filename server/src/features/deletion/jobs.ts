@@ -1,3 +1,21 @@
-import type { Job } from '../../jobs/defineJob.js';
+import { runSystemTransaction } from '../../database/transactions.js';
+import { defineJob, enqueueJobs } from '../../jobs/defineJob.js';
+import { listDueRequests } from './repository.js';
+import { eraseRequester } from './service.js';
 
-export const deletionJobs: Job[] = [];
+const completeDeletionJob = defineJob<{ id: string; memberId: string }>({
+  name: 'completeDeletion',
+  run: ({ database }, request) => runSystemTransaction(database, (system) => eraseRequester(system, request)),
+});
+
+/** Each request gets its own job, so one that fails holds up no other. */
+export const queueDueDeletionsJob = defineJob({
+  name: 'queueDueDeletions',
+  schedule: '10 21 * * *',
+  run: ({ database }) =>
+    runSystemTransaction(database, async (system) =>
+      enqueueJobs(system, completeDeletionJob, await listDueRequests(system)),
+    ),
+});
+
+export const deletionJobs = [completeDeletionJob, queueDueDeletionsJob];

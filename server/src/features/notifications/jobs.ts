@@ -1,3 +1,24 @@
-import type { Job } from '../../jobs/defineJob.js';
+import { runSystemTransaction } from '../../database/transactions.js';
+import { defineJob } from '../../jobs/defineJob.js';
+import { listPushDevices } from './pushTokenRepository.js';
+import { findNotification } from './repository.js';
 
-export const notificationJobs: Job[] = [];
+export const sendPushJob = defineJob<{ notificationId: string }>({
+  name: 'sendPush',
+  // Eight attempts span about half an hour. After that the inbox alone carries the notification.
+  maxAttempts: 8,
+  async run({ database, pushSender }, { notificationId }) {
+    if (!pushSender) return;
+    const push = await runSystemTransaction(database, async (system) => {
+      const notification = await findNotification(system, notificationId);
+      return notification && { ...notification, devices: await listPushDevices(system, notification.memberId) };
+    });
+    if (!push || push.devices.length === 0) return;
+    await pushSender.send(push.devices, {
+      text: push.title,
+      data: { notificationId, kind: push.kind, targetId: push.targetId },
+    });
+  },
+});
+
+export const notificationJobs = [sendPushJob];

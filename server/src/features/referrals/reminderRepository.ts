@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+
+import type { SystemTransaction } from '../../database/transactions.js';
+
+/** Lists the referrals still "given" whose age in days is within the bounds. */
+export function listUncontactedReferrals(
+  system: SystemTransaction,
+  minAgeDays: number,
+  maxAgeDays: number,
+): Promise<{ id: string; giverId: string; receiverId: string }[]> {
+  return system
+    .selectFrom('referrals')
+    .select(['id', 'giverId', 'receiverId'])
+    .where('status', '=', sql.lit('given' as const))
+    .where('deletedAt', 'is', null)
+    .where('createdAt', '<=', sql<string>`now() - make_interval(days => ${minAgeDays})`)
+    .where('createdAt', '>', sql<string>`now() - make_interval(days => ${maxAgeDays})`)
+    .where(
+      sql<boolean>`not exists (select from notifications where target_id = referrals.id and kind = 'referralReminder')`,
+    )
+    .execute();
+}

@@ -1,0 +1,23 @@
+import { useAuth } from '@/context/AuthContext';
+import { useDependencies } from '@/context/DependenciesContext';
+
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useUnsentEntries } from './useOutbox';
+
+function describeSignOut(unsentCount: number): string {
+  if (unsentCount === 0) return 'You will need a new code from your email to sign in again.';
+  return unsentCount === 1
+    ? '1 entry hasn’t been sent. It stays on this phone, and won’t count until you sign in here again.'
+    : `${unsentCount} entries haven’t been sent. They stay on this phone, and won’t count until you sign in here again.`;
+}
+
+/** Signs out after a confirmation that warns about unsent entries. */
+export function useSignOut(): AsyncAction<[]> {
+  const { dialogs } = useDependencies();
+  const signOut = useAuth((state) => state.signOut);
+  const message = describeSignOut(useUnsentEntries().length);
+  return useAsyncAction(async () => {
+    if (await dialogs.confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true }))
+      await signOut();
+  });
+}

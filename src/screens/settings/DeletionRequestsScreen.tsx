@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { DeletionRequestCard } from '@/components/settings/DeletionRequestCard';
+import { AppText } from '@/components/ui/AppText';
+import { QueryList } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAdminChapter } from '@/hooks/useAdminChapter';
+import { useDeletionQueue } from '@/hooks/useDeletionRequests';
+import type { ScreenProps } from '@/types/navigation';
+
+export function DeletionRequestsScreen({ navigation }: ScreenProps<'DeletionRequests'>): ReactNode {
+  const query = useDeletionQueue(useAdminChapter().id);
+  return (
+    <Screen header={<ScreenHeader title="Deletion requests" />}>
+      <QueryList
+        query={query}
+        getKey={({ id }) => id}
+        renderItem={(request) => <DeletionRequestCard request={request} />}
+        header={
+          Boolean(query.data?.length) && (
+            <AppText color="textSecondary">
+              A request that is still open on its due date is completed automatically.
+            </AppText>
+          )
+        }
+        empty={{
+          icon: 'shield-checkmark',
+          title: 'No open requests',
+          message: 'When a member asks for their data to be deleted, it shows here with its due date.',
+          action: { label: 'Done', onPress: navigation.goBack },
+        }}
+      />
+    </Screen>
+  );
+}

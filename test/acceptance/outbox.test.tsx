@@ -1,0 +1,138 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import {
+  fillField,
+  findScore,
+  openSettings,
+  pickMember,
+  pressButton,
+  pressTab,
+  signOut,
+  waitForPersistedCache,
+} from '../support/actions';
+import { interceptRequests, requestLog, setAirplaneMode } from '../support/fakeNetwork';
+import { createChapterMembers, giveReferral } from '../support/fixtures';
+import { renderApp, restartApp } from '../support/renderApp';
+
+async function startAsGiver() {
+  const [giver, receiver] = await createChapterMembers({ fullName: 'Asha Rao' }, { fullName: 'Bala Nair' });
+  await giveReferral(receiver, giver, { need: 'A cached need' });
+  const dependencies = await renderApp(giver);
+  await waitForPersistedCache(giver, receiver.email, 'unreadNotificationCount', 'A cached need');
+  return { giver, receiver, dependencies };
+}
+
+async function saveReferral(contactInfo = '90000 00601') {
+  await pressButton('Referral');
+  await pickMember('Give to', 'Bala Nair');
+  await fillField('Contact name', 'Sanjay');
+  await fillField('Phone or email', contactInfo);
+  await fillField('What they need', 'Cartons');
+  await pressButton(/^Give referral/);
+  await screen.findByText('Pending');
+}
+
+/** An outside contact who is a member passes the form, and is refused by the server. */
+async function openFailedEntry() {
+  const { giver, receiver } = await startAsGiver();
+  await setAirplaneMode(true);
+  await saveReferral(receiver.email);
+  await setAirplaneMode(false);
+  await openSettings();
+  await pressButton('1 failed');
+  await screen.findByText(/This contact is a member/);
+  return giver;
+}
+
+it('keeps cached lists and pending entries across an offline restart', async () => {
+  const { dependencies } = await startAsGiver();
+  await setAirplaneMode(true);
+  await saveReferral();
+
+  restartApp(dependencies);
+
+  await pressTab('Activity');
+  expect(await screen.findByRole('button', { name: 'Cartons' })).toHaveTextContent(/Pending/);
+  await pressTab('Received');
+  expect(await screen.findByText('A cached need')).toBeOnTheScreen();
+});
+
+it('drops a corrupt cache and still sends the outbox', async () => {
+  const { giver, dependencies } = await startAsGiver();
+  await setAirplaneMode(true);
+  await saveReferral();
+  screen.unmount();
+  await AsyncStorage.setItem(`mandali.cache.${giver.id}`, '{"clientState":{"quer');
+  await setAirplaneMode(false);
+  // TanStack Query reports the discarded cache on the console.
+  const consoleSpies = ['error', 'warn'].map((method) => jest.spyOn(console, method).mockImplementation());
+
+  await renderApp(undefined, dependencies);
+
+  expect(await findScore(10)).toBeOnTheScreen();
+  consoleSpies.forEach((spy) => spy.mockRestore());
+});
+
+it('keeps an entry pending while a Wi-Fi login page answers', async () => {
+  const { dependencies } = await startAsGiver();
+  interceptRequests(async () => new Response('<html>Log in</html>', { headers: { 'Content-Type': 'text/html' } }));
+  await saveReferral();
+
+  interceptRequests();
+  restartApp(dependencies);
+
+  expect(await findScore(10)).toBeOnTheScreen();
+});
+
+describe('a failed entry', () => {
+  it('can be edited and sent', async () => {
+    const giver = await openFailedEntry();
+
+    await pressButton('Edit');
+    await fillField('Phone or email', '90000 00602');
+    await pressButton(/^Give referral/);
+
+    await screen.findByText('Everything is sent');
+    expect((await giver.api.get('/referrals?direction=given')).items).toMatchObject([
+      { need: 'Cartons', contactInfo: '+919000000602' },
+    ]);
+  });
+
+  it('can be discarded', async () => {
+    await openFailedEntry();
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out with an unsent entry', () => {
+  it('warns first', async () => {
+    const { dependencies } = await startAsGiver();
+    await setAirplaneMode(true);
+    await saveReferral();
+
+    await signOut();
+
+    expect(dependencies.dialogs.confirm.mock.lastCall[0].message).toMatch(/^1 entry hasn’t been sent/);
+  });
+
+  it('sends it when its author returns, and never as another member', async () => {
+    const { giver, receiver } = await startAsGiver();
+    await setAirplaneMode(true);
+    await saveReferral();
+    await signOut();
+    await setAirplaneMode(false);
+
+    screen.unmount();
+    await renderApp(receiver);
+    await findScore(10);
+    expect(requestLog).not.toContain('POST /referrals');
+
+    screen.unmount();
+    await renderApp(giver);
+    expect(await findScore(10)).toBeOnTheScreen();
+  });
+});
