@@ -1,7 +1,7 @@
 import { createMember } from '../../test/support/fixtures';
 import { test } from '../support/test';
 
-const DIRECTORY_SEARCH = 'Name, business, speciality or city';
+const DIRECTORY_SEARCH = 'Name, business or city';
 
 test('directory', async ({ app }) => {
   await app.open('meera@example.com');
@@ -44,7 +44,7 @@ test('member picker', async ({ app }) => {
   await app.pressButton('Give to:');
   await app.capture('member-picker-recent');
 
-  await app.fillField('Search members of any chapter', 'ani');
+  await app.fillField('Search all chapters', 'ani');
   await app.expectText('Chennai Marina');
   await app.capture('member-picker-worldwide');
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { InductionWrite } from '@/services/api/inductions';
 import type { OneToOneWrite } from '@/services/api/oneToOnes';
 import type { ReferralWrite } from '@/services/api/referrals';
+import type { TestimonialWrite } from '@/services/api/testimonials';
 import type { ThankYouNoteWrite } from '@/services/api/thankYouNotes';
 import type { OutboxWrite } from '@/types/outbox';
 
@@ -14,6 +15,8 @@ export function useOutboxEntryEditor(write: OutboxWrite): (() => void) | undefin
       const { body, preview } = write as ReferralWrite;
       return () => navigation.navigate('ReferralForm', { ...preview, draft: body });
     }
+    case 'writeTestimonial':
+      return () => navigation.navigate('TestimonialForm', (write as TestimonialWrite).preview);
     case 'createThankYouNote': {
       const { body, preview } = write as ThankYouNoteWrite;
       return () => navigation.navigate('ThankYouNoteForm', { ...preview, draft: body });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressTab } from '../support/actions';
 import { setAirplaneMode } from '../support/fakeNetwork';
-import { createChapterMembers, getDateFromToday } from '../support/fixtures';
+import { createChapterMembers, getDateFromToday, runSql } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { requestTestimonial, TESTIMONIAL_TEXT, writeTestimonial } from '../support/testimonialFixtures';
 
@@ -18,8 +18,7 @@ async function openSegment(member, segment) {
   await pressTab(segment);
 }
 
-async function answerRequestOffline(author, subject) {
-  await requestTestimonial(subject, author);
+async function answerRequestOffline(author) {
   await openSegment(author, 'Requests');
   await pressButton('Write it');
   await setAirplaneMode(true);
@@ -66,12 +65,25 @@ it('requests a testimonial and withdraws the request', async () => {
 
 it('shows an answer written offline as Pending, and sends it after reconnecting', async () => {
   const [author, subject] = await createPair();
-  await answerRequestOffline(author, subject);
+  await requestTestimonial(subject, author);
+  await answerRequestOffline(author);
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
 
   await setAirplaneMode(false);
 
   expect(await screen.findByText('In review')).toBeOnTheScreen();
+});
+
+it('reopens a failed entry with its text', async () => {
+  const [author, subject] = await createPair();
+  await requestTestimonial(subject, author);
+  await runSql('update members set access_revoked_at = now() where id = $1', [subject.id]);
+  await answerRequestOffline(author);
+  await setAirplaneMode(false);
+
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Your testimonial')).toHaveDisplayValue(TESTIMONIAL_TEXT);
 });
 
 it('sends an edited testimonial back for approval', async () => {

@@ -5,45 +5,47 @@ import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryList } from '@/components/ui/QueryList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { Member } from '@/types/api';
 import type { ListQuery } from '@/types/query';
 import { buildCallUrl } from '@/utils/contactLinks';
 
-import { MemberRow } from './MemberRow';
+import { MemberRow, type MemberRowProps } from './MemberRow';
 
-interface DirectoryListProps {
+type RowOptions = Pick<MemberRowProps, 'showsChapter' | 'search'>;
+
+interface DirectoryListProps extends RowOptions {
   query: ListQuery<Member>;
   label: string;
-  showsChapter?: boolean;
   empty: EmptyStateProps;
 }
 
-export function DirectoryList({ query, label, showsChapter = false, empty }: DirectoryListProps): ReactNode {
+export function DirectoryList({ query, label, empty, ...rowOptions }: DirectoryListProps): ReactNode {
   return (
     <QueryList
       isGrouped
       query={query}
       getKey={({ id }) => id}
       header={Boolean(query.data?.length) && <SectionLabel>{label}</SectionLabel>}
-      renderItem={(member) => <DirectoryRow member={member} showsChapter={showsChapter} />}
+      renderItem={(member) => <DirectoryRow {...rowOptions} member={member} />}
       empty={empty}
     />
   );
 }
 
-function DirectoryRow({ member, showsChapter }: { member: Member; showsChapter: boolean }): ReactNode {
+function DirectoryRow({ member, ...rowOptions }: RowOptions & { member: Member }): ReactNode {
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const { id, fullName, phone, status } = member;
+  const isCallable = id !== useCurrentMember().id && status === 'active' && phone !== null;
   return (
     <MemberRow
+      {...rowOptions}
       member={member}
-      showsChapter={showsChapter}
       onPress={() => navigation.navigate('Profile', { memberId: id })}
       control={
-        phone !== null &&
-        status === 'active' && (
+        isCallable && (
           <IconButton
             icon="call-outline"
             variant="tinted"

@@ -9,11 +9,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MEMBER_STATUS_PILLS } from '@/constants/members';
 import { SPACING } from '@/constants/theme';
 import type { Member } from '@/types/api';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, matchesSearch } from '@/utils/text';
 
-interface MemberRowProps {
+export interface MemberRowProps {
   member: Member;
-  showsChapter: boolean;
+  showsChapter?: boolean;
+  search?: string;
   /** Disables the row, and takes the place of the member's business. */
   disabledReason?: string;
   /** A button beside the row, outside its touch target. */
@@ -21,9 +22,23 @@ interface MemberRowProps {
   onPress(): void;
 }
 
+/** The business name, or the speciality when that is what explains the match. */
+function getDescription({ fullName, businessName, speciality, city }: Member, search = ''): string {
+  return matchesSearch(search, [fullName, businessName, city])
+    ? businessName || speciality
+    : speciality || businessName;
+}
+
 /** A member in the directory or the picker. Each detail keeps to one line, so that the list is quick to scan. */
-export function MemberRow({ member, showsChapter, disabledReason, control, onPress }: MemberRowProps): ReactNode {
-  const description = disabledReason ?? joinDetails(member.businessName, member.speciality);
+export function MemberRow({
+  member,
+  showsChapter,
+  search,
+  disabledReason,
+  control,
+  onPress,
+}: MemberRowProps): ReactNode {
+  const description = disabledReason ?? getDescription(member, search);
   return (
     <Row>
       <Touchable onPress={onPress} disabled={disabledReason !== undefined} style={styles.target}>

@@ -43,6 +43,7 @@ export function SearchResults({ filter, empty, onShowChapter }: SearchResultsPro
       query={query}
       label={getResultLabel(query.firstPage)}
       showsChapter={filter.scope === 'worldwide'}
+      search={filter.search}
       empty={empty}
     />
   );

@@ -39,7 +39,7 @@ export function MemberDetailsFields(): ReactNode {
         {...textProps}
         name="speciality"
         label="Speciality"
-        hint="What members will search for, such as “Chartered accountant”."
+        hint="What members will search for, such as “Architect”."
         onSubmitEditing={() => setFocus('city')}
       />
       <SelectField

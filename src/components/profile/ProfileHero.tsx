@@ -13,29 +13,37 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import type { CachedProfile } from '@/hooks/useMembers';
 import { joinDetails } from '@/utils/text';
 
-/** A longer name is set in the smaller heading type. */
-const MAX_TITLE_LENGTH = 20;
+/** A longer name takes the card's full width, below the photo. */
+const MAX_INLINE_NAME_LENGTH = 24;
+/** In the title type, a word of this length would break across lines. */
+const LONG_WORD = /\S{11,}/;
 
 export function ProfileHero({ profile }: { profile: CachedProfile }): ReactNode {
   const styles = useStyles();
   const { fullName, role, tier, tierIndex = 0 } = profile;
+  const isLongName = fullName.length > MAX_INLINE_NAME_LENGTH;
+  const NameLayout = isLongName ? Column : Row;
   return (
     <HeroCard style={styles.card}>
-      <Row gap="md">
+      <NameLayout gap="md">
         <View style={styles.avatarRing}>
           <Avatar member={profile} size={72} />
         </View>
-        <Column fill gap="xs">
-          <AppText variant={fullName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} color="onHero" role="heading">
+        <Column fill={!isLongName}>
+          {role !== 'member' && (
+            <AppText variant="label" color="onHeroSecondary">
+              {ROLE_LABELS[role]}
+            </AppText>
+          )}
+          <AppText variant={isLongName || LONG_WORD.test(fullName) ? 'heading' : 'title'} color="onHero" role="heading">
             {fullName}
           </AppText>
           <AppText variant="caption" color="onHeroSecondary">
             {joinDetails(profile.businessName, profile.city)}
           </AppText>
         </Column>
-      </Row>
+      </NameLayout>
       <Row wrap>
-        {role !== 'member' && <Pill label={ROLE_LABELS[role]} tone="warning" icon="star" />}
         <Pill label={CATEGORY_LABELS[profile.category]} tone="primary" />
         <Pill {...MEMBER_STATUS_PILLS[profile.status]} icon={profile.status === 'active' ? 'checkmark' : undefined} />
         {tier !== undefined && <TierBadge tier={tier} tierIndex={tierIndex} />}
@@ -46,5 +54,5 @@ export function ProfileHero({ profile }: { profile: CachedProfile }): ReactNode 
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md },
-  avatarRing: { padding: 3, borderRadius: RADII.pill, backgroundColor: colors.heroTrack },
+  avatarRing: { alignSelf: 'flex-start', padding: 3, borderRadius: RADII.pill, backgroundColor: colors.heroTrack },
 }));

@@ -44,6 +44,7 @@ function ActivityRows({ activity, firstName }: { activity: SharedActivity; first
   const today = useToday();
   const { referralsGivenCount, referralsReceivedCount, lastOneToOneDate } = activity;
   const referralCount = referralsGivenCount + referralsReceivedCount;
+  const meetingTotal = activity.oneToOneCount === 1 ? 'Met once' : `Met ${activity.oneToOneCount} times`;
   const businessTotals = [
     { amountInr: activity.businessGeneratedInr, label: `Business you generated for ${firstName}` },
     { amountInr: activity.businessClosedInr, label: `Business you closed through ${firstName}` },
@@ -68,7 +69,7 @@ function ActivityRows({ activity, firstName }: { activity: SharedActivity; first
       ))}
       <ListRow
         leading={<IconDisc {...ACTIVITY_ICONS.oneToOne} />}
-        title={lastOneToOneDate ? formatCount(activity.oneToOneCount, 'meeting') : 'No 1-to-1 yet'}
+        title={lastOneToOneDate ? meetingTotal : 'No 1-to-1 yet'}
         subtitle={
           lastOneToOneDate
             ? `Last 1-to-1: ${formatDay(lastOneToOneDate, today)}`

@@ -54,7 +54,7 @@ export function DirectoryScreen(): ReactNode {
   const controls = (
     <>
       <SegmentedControl<Scope> options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
-      <SearchField placeholder="Name, business, speciality or city" value={searchText} onChange={setSearchText} />
+      <SearchField placeholder="Name, business or city" value={searchText} onChange={setSearchText} />
       <ChipTabs<CategoryOption> options={CATEGORY_OPTIONS} value={categoryOption} onChange={setCategoryOption} />
     </>
   );

@@ -34,6 +34,7 @@ export function MemberPickerScreen({ route }: ScreenProps<'MemberPicker'>): Reac
     <MemberRow
       key={member.id}
       member={member}
+      search={search}
       showsChapter={member.chapterId !== chapterId}
       disabledReason={member.status === 'expired' ? expiredMessage : undefined}
       onPress={() => selectMember(member)}
@@ -56,7 +57,7 @@ export function MemberPickerScreen({ route }: ScreenProps<'MemberPicker'>): Reac
     action: { label: 'Show my chapter', onPress: () => setSearchText('') },
   };
   const empty = search === '' ? EMPTY_CHAPTER : noMatch;
-  const placeholder = isOnline && !isChapterOnly ? 'Search members of any chapter' : 'Search your chapter';
+  const placeholder = isOnline && !isChapterOnly ? 'Search all chapters' : 'Search your chapter';
 
   return (
     <Screen

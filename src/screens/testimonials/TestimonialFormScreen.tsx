@@ -57,7 +57,7 @@ export function TestimonialFormScreen({ route }: ScreenProps<'TestimonialForm'>)
         name="text"
         label="Your testimonial"
         placeholder="What did they do for you, and what was the result?"
-        hint={`${MIN_TESTIMONIAL_LENGTH} to ${MAX_TESTIMONIAL_LENGTH} characters. One specific result says more than praise.`}
+        hint={`${MIN_TESTIMONIAL_LENGTH} to ${MAX_TESTIMONIAL_LENGTH} characters. Name one specific result.`}
         multiline
         characterLimit={MAX_TESTIMONIAL_LENGTH}
       />
