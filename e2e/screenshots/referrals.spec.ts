@@ -1,12 +1,17 @@
-import { createChapterMembers, createMember, giveReferral } from '../../test/support/fixtures';
+import {
+  createChapterMembers,
+  createMember,
+  getDateFromToday,
+  giveReferral,
+  runSql,
+} from '../../test/support/fixtures';
+import { createLongNameFixture } from '../support/longNameFixture';
 import { test } from '../support/test';
 
 test('referral form', async ({ app }) => {
   await app.open('meera@example.com');
   await app.pressButton(/^Referral$/);
   await app.pressButton('Give to:');
-  await app.capture('member-picker');
-
   await app.pressButton('Dev Patel');
   await app.fillField('Contact name', 'Sanjay Bhosale');
   await app.fillField('Phone or email', '98220 123');
@@ -15,29 +20,67 @@ test('referral form', async ({ app }) => {
   await app.capture('referral-form-error');
 });
 
-test('referral list and detail', async ({ app }) => {
-  const [giver, receiver] = await createChapterMembers(
-    { fullName: 'Arjun Rao', businessName: 'Rao Cloud Systems' },
-    {},
-  );
-  const referral = await giveReferral(giver, receiver);
-  await receiver.api.put(`/referrals/${referral.id}/status`, { status: 'inProgress' });
-  await giveReferral(giver, receiver, {
-    contactName: 'Kavita Joshi',
-    heat: 'hot',
-    need: 'Interiors for a 12-chair dental clinic',
-  });
-  await app.open(receiver.email);
+test('received referrals', async ({ app }) => {
+  await app.open('meera@example.com');
   await app.pressTab('Activity');
   await app.pressTab('Received');
   await app.capture('referrals-received');
 
+  const contactsByState = { new: 'Kavita Joshi', open: 'Rohit Deshmukh', won: 'Aniket Sabnis', thanked: 'Leela Menon' };
+  for (const [state, contactName] of Object.entries(contactsByState)) {
+    await app.pressButton(contactName);
+    await app.capture(`referral-detail-${state}`);
+    await app.pressButton(/^Back$/);
+  }
+
   await app.pressButton('Filter by status');
   await app.capture('referrals-filter');
 
-  await app.pressControl('radio', 'In progress');
+  await app.pressControl('radio', 'Won');
+  await app.capture('referrals-won');
+});
+
+test('given referrals', async ({ app }) => {
+  await app.open('meera@example.com');
+  await app.pressTab('Activity');
+  await app.capture('referrals-given');
+
+  await app.pressButton('Radhika Oak');
+  await app.capture('referral-detail-locked');
+
+  await app.pressButton(/^Back$/);
+  await app.pressButton('Sanjay Bhosale');
+  await app.capture('referral-detail-giver');
+
+  await app.pressButton(/^Edit$/);
+  await app.capture('referral-edit');
+});
+
+test('referrals with long names, and pending', async ({ app }) => {
+  const { member } = await createLongNameFixture();
+  await app.open(member.email);
+  await app.pressTab('Activity');
+  await app.pressTab('Received');
+  await app.capture('referrals-long-names');
+
+  await app.setAirplaneMode(true);
+  await app.pressButton('Mark contacted');
+  await app.capture('referrals-pending');
+
+  await app.pressButton('Dr. Annapoorneshwari');
+  await app.capture('referral-detail-pending');
+});
+
+test('an expired member’s referral', async ({ app }) => {
+  const [giver, receiver] = await createChapterMembers({ fullName: 'Arjun Rao' }, {});
+  await giveReferral(giver, receiver);
+  await runSql('update members set membership_expiry = $1 where id = $2', [getDateFromToday(-1), receiver.id]);
+  await app.open(receiver.email);
+  await app.pressTab('Activity');
+  await app.pressTab('Received');
   await app.pressButton('Rohit Deshmukh');
-  await app.capture('referral-detail');
+  await app.pressButton('Won · thank Arjun');
+  await app.capture('referral-detail-expired');
 });
 
 test('referral list states', async ({ app }) => {

@@ -18,7 +18,7 @@ import { useCurrentMember, useRunIfActive } from '@/hooks/useCurrentMember';
 import type { ListedReferral } from '@/hooks/useOutboxReferrals';
 import { useReferralStatusAction } from '@/hooks/useReferrals';
 import { formatRupees } from '@/utils/money';
-import { isReferralOpen, isReferralThankable } from '@/utils/referrals';
+import { isReferralOpen, isReferralThankable, toLinkedReferral } from '@/utils/referrals';
 
 export function ReferralCard({ referral }: { referral: ListedReferral }): ReactNode {
   const navigation = useNavigation();
@@ -65,6 +65,8 @@ function NextStepButton({ referral, openDetail }: { referral: ListedReferral; op
   const statusAction = useReferralStatusAction(referral);
   const nextStep = NEXT_REFERRAL_STEPS[referral.status];
   const appearance = { variant: 'secondary', size: 'small' } as const;
+  const openNoteForm = () =>
+    navigation.navigate('ThankYouNoteForm', { toMember: referral.giver, referral: toLinkedReferral(referral) });
 
   if (nextStep)
     return <Button {...appearance} label={nextStep.label} onPress={() => statusAction.run(nextStep.status)} />;
@@ -76,7 +78,7 @@ function NextStepButton({ referral, openDetail }: { referral: ListedReferral; op
     <Button
       {...appearance}
       label={referral.type === 'self' ? 'Add value' : 'Say thanks'}
-      onPress={() => runIfActive(() => navigation.navigate('ThankYouNoteForm', { toMember: referral.giver, referral }))}
+      onPress={() => runIfActive(openNoteForm)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { NEXT_REFERRAL_STEPS } from '@/constants/referrals';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
 import { useReferralStatusAction } from '@/hooks/useReferrals';
 import type { Referral } from '@/types/api';
+import { toLinkedReferral } from '@/utils/referrals';
 import { getFirstName } from '@/utils/text';
 
 /** The receiver's next steps: move the status forward, then thank the giver. */
@@ -21,7 +22,8 @@ export function ReferralStatusFooter({ referral }: { referral: Referral }): Reac
   const giverName = getFirstName(giver.fullName);
 
   function openLinkedNoteForm(): void {
-    navigation.navigate('ThankYouNoteForm', { toMember: giver, referral: { ...referral, status: 'closedWon' } });
+    const wonReferral = toLinkedReferral({ ...referral, status: 'closedWon' });
+    navigation.navigate('ThankYouNoteForm', { toMember: giver, referral: wonReferral });
   }
 
   function openRepeatNoteForm(): void {

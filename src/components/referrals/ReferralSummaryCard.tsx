@@ -11,6 +11,9 @@ import type { Referral } from '@/types/api';
 import type { IconName } from '@/types/ui';
 import { buildCallUrl, buildEmailUrl, buildWhatsAppUrl, formatPhone, isEmailAddress } from '@/utils/contactLinks';
 
+/** A longer contact name takes a smaller font, so that it does not fill the screen. */
+const MAX_TITLE_LENGTH = 24;
+
 function listContactLinks(contactInfo: string): { label: string; icon: IconName; url: string }[] {
   // The contact is blank once a member's data has been deleted.
   if (contactInfo === '') return [];
@@ -32,7 +35,7 @@ export function ReferralSummaryCard({ referral }: { referral: Referral }): React
         <Pill label={REFERRAL_TYPES[referral.type].label} />
       </Row>
       <Column gap="xs">
-        <AppText variant="title" selectable>
+        <AppText variant={referral.contactName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} selectable>
           {referral.contactName}
         </AppText>
         <AppText color="textSecondary" selectable>

@@ -34,7 +34,7 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
 
   return (
     <Column gap="sm">
-      <AmountCard label="Business closed" caption={amountInWords ?? 'The value of the order, in rupees'}>
+      <AmountCard label="Business closed" caption={amountInWords ?? 'Type the value of the order'}>
         <TextInput
           ref={ref}
           aria-label="Amount in rupees"
@@ -46,6 +46,7 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
           keyboardAppearance={scheme}
           maxLength={MAX_TEXT_LENGTH}
           allowFontScaling={false}
+          testID="fixed-size-text"
           selectionColor={colors.accent}
           style={[styles.input, { fontSize, color: colors.onHero }]}
         />
@@ -57,6 +58,7 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
 
 const styles = StyleSheet.create({
   input: {
+    zIndex: 1,
     alignSelf: 'stretch',
     height: 56,
     padding: 0,

@@ -8,6 +8,7 @@ import { useCurrentMember } from '@/hooks/useCurrentMember';
 import type { ThankYouNoteValues } from '@/schemas/thankYouNote';
 import { registerPickerCallback } from '@/stores/pickerCallbacks';
 import type { MemberSummary, Referral } from '@/types/api';
+import { toLinkedReferral } from '@/utils/referrals';
 
 interface LinkedReferralFieldProps {
   form: UseFormReturn<ThankYouNoteValues>;
@@ -24,7 +25,7 @@ export function LinkedReferralField({ form, toMember }: LinkedReferralFieldProps
   const outcome = referral?.status === 'closedWon' ? 'Marked as won' : 'Will be marked as won';
 
   function selectReferral(selectedReferral: Referral): void {
-    field.onChange(selectedReferral);
+    field.onChange(toLinkedReferral(selectedReferral));
     form.setValue('toMember', selectedReferral.giver, { shouldDirty: true, shouldValidate: true });
   }
 

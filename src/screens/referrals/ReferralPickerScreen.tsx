@@ -4,6 +4,7 @@ import { Byline } from '@/components/activity/Byline';
 import { TextPreview } from '@/components/activity/TextPreview';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { QueryList } from '@/components/ui/QueryList';
@@ -22,6 +23,12 @@ export function ReferralPickerScreen({ route, navigation }: ScreenProps<'Referra
   const query = useThankableReferrals();
   // Filtered on the phone, so that one cached list serves every giver offline.
   const referrals = query.data?.filter(({ giverId }) => !giver || giverId === giver.id);
+  const emptyState: EmptyStateProps = {
+    icon: 'link',
+    title: 'No referral to link',
+    message: `None${giver ? ` from ${giver.fullName}` : ''} is waiting for your thanks. You can send the note without one.`,
+    action: { label: 'Back to the note', onPress: () => navigation.goBack() },
+  };
 
   return (
     <Screen header={<ScreenHeader title="Link a referral" />}>
@@ -40,12 +47,7 @@ export function ReferralPickerScreen({ route, navigation }: ScreenProps<'Referra
             </Row>
           </Card>
         )}
-        empty={{
-          icon: 'link',
-          title: 'No referral to link',
-          message: `None${giver ? ` from ${giver.fullName}` : ''} is waiting for a thank-you. You can send yours without one.`,
-          action: { label: 'Back to the note', onPress: () => navigation.goBack() },
-        }}
+        empty={query.nextPage ? null : emptyState}
       />
     </Screen>
   );

@@ -68,10 +68,7 @@ function NoteDetail({ note }: { note: ListedThankYouNote }): ReactNode {
       <RowGroup>
         <DetailRow label="Date" value={formatDate(note.occurredOn)} />
         {!isSelfNote && !outboxEntry && (
-          <DetailRow
-            label={`${isAuthor ? getFirstName(toMember.fullName) : 'You'} earned`}
-            value={formatCount(note.points, 'point')}
-          />
+          <DetailRow label={isAuthor ? 'They earned' : 'You earned'} value={formatCount(note.points, 'point')} />
         )}
       </RowGroup>
       {isAuthor && !outboxEntry && (

@@ -21,7 +21,7 @@ const REFERRALS: ScriptedReferral[] = [
   { event: ['farhan', 'meera', 1], contactName: 'Kavita Joshi', heat: 'hot', need: 'Interiors for a 12-chair dental clinic in Baner' },
   { event: ['zoya', 'meera', 5], contactName: 'Nilofer Contractor', heat: 'warm', need: 'A weekend home in Lonavala, furniture included' },
   {
-    event: ['arjun', 'meera', 16], contactName: 'Rohit Deshmukh', heat: 'warm', need: 'Office fit-out, 4,000 sq ft, within three months',
+    event: ['arjun', 'meera', 16], contactName: 'Rohit Deshmukh', heat: 'warm', need: 'Office fit-out, 4,000 sq ft, in Hinjewadi',
     statuses: [['contacted', 15], ['inProgress', 5]],
   },
   {
@@ -52,7 +52,7 @@ const REFERRALS: ScriptedReferral[] = [
     thankYou: { daysAgo: 2, amountInr: '125000', note: 'The purchase order came in today. Thank you, Meera!' },
   },
   {
-    event: ['meera', 'shreya', 140], contactName: 'Radhika Oak', heat: 'warm', need: 'Photographs of a boutique hotel for its website',
+    event: ['meera', 'shreya', 139], contactName: 'Radhika Oak', heat: 'warm', need: 'Photographs of a boutique hotel for its website',
     statuses: [['contacted', 138]],
     thankYou: { daysAgo: 118, amountInr: '48500', note: 'Two days of shooting in a beautiful place. Thank you!' },
   },

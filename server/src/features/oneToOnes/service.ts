@@ -39,10 +39,10 @@ export function createOneToOne(context: RequestContext, input: CreateOneToOne): 
     create: async () => {
       if (withMemberId === caller.id) throw createFieldError('withMemberId', 'Choose another member');
       validateDate(caller, date);
-      const partner = await getSelectableMember(context, withMemberId, 'withMemberId');
+      await getSelectableMember(context, withMemberId, 'withMemberId');
 
       const insertion = repository.insertOneToOne(transaction, { ...input, fromMemberId: caller.id });
-      await mapDuplicateError(insertion, partner.fullName, date);
+      await mapDuplicateError(insertion, date);
       await runAsSystem(context, async (system) => {
         const recipients = [
           { memberId: caller.id, counterpartId: withMemberId },
@@ -66,7 +66,7 @@ export async function updateOneToOne(context: RequestContext, id: string, change
   validateDate(caller, date);
 
   const update = repository.updateOneToOne(transaction, id, { date, mode, topics });
-  await mapDuplicateError(update, current.withMember.fullName, date);
+  await mapDuplicateError(update, date);
   if (date !== current.date) {
     await runAsSystem(context, (system) => movePointsToDate(system, { kind: 'meeting', sourceId: id }, date));
   }
@@ -98,9 +98,9 @@ function validateDate({ today }: Caller, date: string): void {
   if (date > today) throw createFieldError('date', 'Choose today or an earlier date');
 }
 
-function mapDuplicateError(write: Promise<void>, partnerName: string, date: string): Promise<void> {
+function mapDuplicateError(write: Promise<void>, date: string): Promise<void> {
   return mapConstraintViolation(write, 'one_to_ones_one_per_pair_and_date', () => {
-    const message = `Your 1-to-1 with ${partnerName} on ${formatDate(date)} is already logged, and it counts for both of you`;
+    const message = `Your 1-to-1 on ${formatDate(date)} is already logged, and it counts for both of you`;
     return createConflictError('duplicateOneToOne', message, 'date');
   });
 }
