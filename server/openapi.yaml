@@ -96,6 +96,94 @@ components:
       required:
         - code
         - message
+    AdminOverview:
+      type: object
+      properties:
+        defaultWeekday:
+          type: integer
+        defaultTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        totals:
+          type: object
+          properties:
+            businessClosedInr:
+              type: string
+              example: "250000.00"
+            referralsGivenCount:
+              type: integer
+            oneToOneCount:
+              type: integer
+            attendancePercentage:
+              type:
+                - integer
+                - "null"
+              description: From 0 to 100, or null when there is nothing to count.
+          required:
+            - businessClosedInr
+            - referralsGivenCount
+            - oneToOneCount
+            - attendancePercentage
+          description: The last 30 days, today included.
+        memberCounts:
+          type: object
+          properties:
+            active:
+              type: integer
+            expiring:
+              type: integer
+            expired:
+              type: integer
+            invited:
+              type: integer
+            pendingApproval:
+              type: integer
+          required:
+            - active
+            - expiring
+            - expired
+            - invited
+            - pendingApproval
+        highlightCounts:
+          $ref: "#/components/schemas/HighlightCounts"
+        unmarkedMeeting:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              format: uuid
+            date:
+              type: string
+              format: date
+            hasAttendance:
+              type: boolean
+            unmarkedCount:
+              type: integer
+          required:
+            - id
+            - date
+            - hasAttendance
+            - unmarkedCount
+          description: The latest meeting, while a member has no mark there.
+      required:
+        - defaultWeekday
+        - defaultTime
+        - totals
+        - memberCounts
+        - highlightCounts
+        - unmarkedMeeting
+    HighlightCounts:
+      type: object
+      properties:
+        live:
+          type: integer
+        scheduled:
+          type: integer
+      required:
+        - live
+        - scheduled
     RollCall:
       type: object
       properties:
@@ -3043,6 +3131,33 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ActivityRecord"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/overview:
+    get:
+      operationId: getAdminOverview
+      summary: Get all that the Admin tab shows for a chapter
+      description: "Access: leader."
+      security:
+        - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: chapterId
+          in: query
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminOverview"
         default:
           description: Error
           content:

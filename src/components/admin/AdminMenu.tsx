@@ -5,8 +5,15 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { AdminArea } from '@/constants/adminAreas';
+import type { AdminAreaSubtitles } from '@/utils/adminOverview';
 
-export function AdminMenu({ areas }: { areas: readonly AdminArea[] }): ReactNode {
+interface AdminMenuProps {
+  areas: readonly AdminArea[];
+  /** An area without one shows its fixed description. */
+  subtitles?: AdminAreaSubtitles;
+}
+
+export function AdminMenu({ areas, subtitles }: AdminMenuProps): ReactNode {
   const navigation = useNavigation();
   return (
     <RowGroup>
@@ -14,7 +21,7 @@ export function AdminMenu({ areas }: { areas: readonly AdminArea[] }): ReactNode
         <ListRow
           key={screen}
           title={title}
-          subtitle={description}
+          subtitle={subtitles?.[screen] ?? description}
           leading={<IconDisc icon={icon} tone={tone} />}
           onPress={() => navigation.navigate(screen)}
         />

@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryList } from '@/components/ui/QueryList';
 import { SCORE_KINDS } from '@/constants/scoring';
-import { useToday } from '@/hooks/useCurrentMember';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useScoreEvents } from '@/hooks/useScoring';
 import type { Period, ScoreEvent, ScoreKind } from '@/types/api';
 import type { Action } from '@/types/ui';
-import { formatDay } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
+import { DatedValue } from './DatedValue';
 import { PointsGain } from './PointsGain';
 
 export function PointsHistorySection({ period, emptyAction }: { period: Period; emptyAction: Action }): ReactNode {
@@ -38,7 +35,6 @@ export function PointsHistorySection({ period, emptyAction }: { period: Period; 
 function ScoreEventRow({ event }: { event: ScoreEvent }): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const today = useToday();
   const { kind, sourceId: id, counterpart, amountInr } = event;
   const { label, description, icon, tone } = SCORE_KINDS[kind];
   const recordOpeners: Record<ScoreKind, () => void> = {
@@ -47,7 +43,7 @@ function ScoreEventRow({ event }: { event: ScoreEvent }): ReactNode {
     thankYouReceived: () => navigation.navigate('ThankYouNoteDetail', { id }),
     induction: () => navigation.navigate('InductionDetail', { id }),
     testimonialWritten: () => openTab({ screen: 'Activity', params: { section: 'testimonials', segment: 'written' } }),
-    attendance: () => navigation.navigate('MeetingSchedule'),
+    attendance: () => navigation.navigate('MeetingSchedule', { section: 'attendance' }),
   };
 
   return (
@@ -56,12 +52,9 @@ function ScoreEventRow({ event }: { event: ScoreEvent }): ReactNode {
       subtitle={counterpart ? joinDetails(amountInr && formatRupees(amountInr), counterpart.fullName) : description}
       leading={<IconDisc icon={icon} tone={tone} />}
       trailing={
-        <Column align="flex-end">
+        <DatedValue date={event.occurredOn}>
           <PointsGain points={event.points} />
-          <AppText variant="caption" color="textTertiary">
-            {formatDay(event.occurredOn, today)}
-          </AppText>
-        </Column>
+        </DatedValue>
       }
       onPress={recordOpeners[kind]}
     />

@@ -8,10 +8,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { useHome } from '@/hooks/useHome';
 import { useScoringTable } from '@/hooks/useScoring';
 
 export function HowPointsWorkScreen(): ReactNode {
   const scoringTable = useScoringTable();
+  const currentTier = useHome().data?.standing.tier;
   return (
     <Screen header={<ScreenHeader title="How points work" />}>
       <QueryContent query={scoringTable} skeleton={<RowsSkeleton />}>
@@ -21,7 +23,7 @@ export function HowPointsWorkScreen(): ReactNode {
             <ScoringRuleList rules={rules} />
             <NoteExamples rules={rules} />
             <SectionLabel>Tiers</SectionLabel>
-            <TierList tiers={tiers} />
+            <TierList tiers={tiers} currentTier={currentTier} />
             <AppText variant="caption" color="textTertiary">
               Your lifetime points decide your tier, and they never expire. If a record is deleted or voided, its points
               go with it.

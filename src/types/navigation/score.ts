@@ -1,3 +1,6 @@
+import type { Standing } from '@/types/api';
+
 export type ScoreParamList = {
   HowPointsWork: undefined;
+  TierCelebration: { standing: Standing };
 };

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createOneToOneFixture, postLinkedNote } from '../../../test/activityFixtures.js';
 import { createMember, expireMember, getPoints, listNotifications, updateMember } from '../../../test/fixtures.js';
+import { postInduction } from '../../../test/inductionFixtures.js';
 import { createReferralFixture } from '../../../test/referralFixtures.js';
 
 const createLeader = ({ chapterId }) => createMember({ chapterId, role: 'president', fullName: 'Meera Leader' });
@@ -59,6 +60,15 @@ describe('voiding a record', () => {
     await postVoid(await createLeader(author), oneToOne);
 
     expect([await getPoints(author), await getPoints(partner)]).toEqual([0, 0]);
+  });
+
+  it('reverses the points of an induction', async () => {
+    const member = await createMember();
+    const { body: induction } = await postInduction(member).expect(201);
+
+    await postVoid(await createLeader(member), induction);
+
+    expect(await getPoints(member)).toBe(0);
   });
 
   it('tells each party the reason once, even for concurrent requests', async () => {

@@ -1,3 +1,16 @@
-import type { Route } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
+import { adminOverviewQuerySchema, adminOverviewSchema } from './schemas.js';
+import { getAdminOverview } from './service.js';
 
-export const adminOverviewRoutes: Route[] = [];
+export const adminOverviewRoutes = [
+  defineRoute({
+    operationId: 'getAdminOverview',
+    summary: 'Get all that the Admin tab shows for a chapter',
+    method: 'get',
+    path: '/admin/overview',
+    access: 'leader',
+    query: adminOverviewQuerySchema,
+    response: adminOverviewSchema,
+    handler: ({ context, query }) => getAdminOverview(context, query.chapterId),
+  }),
+];

@@ -1,0 +1,93 @@
+import { writeThankYouNote } from '../../test/support/activityFixtures';
+import { createChapterMembers, createMember, getDateFromToday, giveReferral } from '../../test/support/fixtures';
+import { test } from '../support/test';
+
+test('admin home and activity review', async ({ app }) => {
+  await app.open('meera@example.com');
+  await app.pressTab('Admin');
+  await app.capture('admin-home');
+  await app.pressButton('Activity review');
+  await app.capture('activity-review');
+});
+
+test('admin home states', async ({ app, page }) => {
+  const leader = await createMember({ role: 'treasury', membershipExpiry: getDateFromToday(-1) });
+  const openAdmin = async () => {
+    await app.open(leader.email);
+    await app.pressTab('Admin');
+  };
+  await app.stallRequests('/admin/overview');
+  await openAdmin();
+  await app.capture('admin-home-loading', { isLoading: true });
+  await app.failRequests('/admin/overview');
+  await openAdmin();
+  await app.capture('admin-home-error');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.pressButton('Retry');
+  await app.capture('admin-home-expired');
+  await app.pressButton('Activity review');
+  await app.capture('activity-review-empty');
+  await app.setAirplaneMode(true);
+  await app.pressButton(/^Back$/);
+  await app.capture('admin-home-offline');
+});
+
+test('voiding a record', async ({ app }) => {
+  const [leader, giver, receiver] = await createChapterMembers(
+    { role: 'president', fullName: 'Meera Kulkarni' },
+    { fullName: 'Venkatanarasimharajuvaripeta Subramanian Iyer' },
+    { fullName: 'अनन्या देशपांडे' },
+  );
+  await giveReferral(leader, receiver);
+  await writeThankYouNote(receiver, giver, { amountInr: '100000000' });
+  await app.open(leader.email);
+  await app.pressTab('Admin');
+  await app.pressButton('Activity review');
+  await app.pressButton('Meera Kulkarni to');
+  await app.capture('activity-record-own');
+  await app.pressButton('Close');
+  await app.pressButton('₹10,00,00,000');
+  await app.pressButton('Void and notify');
+  await app.capture('activity-record-void');
+  await app.fillField('Reason for voiding', 'Two extra zeros. Please log it again as ₹10,00,000.');
+  await app.pressButton('Void and notify');
+  await app.expectText(/^Voided$/);
+  await app.capture('activity-review-voided');
+  await app.pressButton('₹10,00,00,000');
+  await app.capture('activity-record-voided');
+});
+
+test('chapters', async ({ app }) => {
+  await app.open('lakshmi@example.com');
+  await app.pressTab('Admin');
+  await app.capture('admin-home-super-admin');
+  await app.pressButton('Create or edit a chapter');
+  await app.capture('chapters');
+  await app.pressButton('Pune Pioneers');
+  await app.capture('chapter-edit');
+  await app.pressButton('Close');
+  await app.fillField('Chapter or city', 'Atlantis');
+  await app.expectText('No chapter matches');
+  await app.capture('chapters-no-match');
+  await app.pressButton('New chapter');
+  await app.fillField('Chapter name', 'Nashik Navigators');
+  await app.pressButton('Create chapter');
+  await app.capture('chapter-form');
+  await app.pressButton('Time zone:');
+  await app.capture('chapter-time-zone');
+});
+
+test('points and tiers', async ({ app }) => {
+  await app.open('lakshmi@example.com');
+  await app.pressTab('Admin');
+  await app.pressButton('Points and tiers');
+  await app.capture('scoring-settings');
+  await app.pressButton('Edit tiers');
+  await app.fillField('Tier 3', 'Silver');
+  await app.pressButton('Save tiers');
+  await app.expectText('Another tier has this name');
+  await app.capture('tiers-form');
+  await app.pressButton('Close');
+  await app.pressButton('Thank-you received');
+  await app.capture('scoring-rule-form');
+});

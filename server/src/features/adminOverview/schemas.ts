@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { amountSchema, dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
+import { percentageSchema } from '../attendance/schemas.js';
+import { highlightCountsSchema } from '../highlights/schemas.js';
+
+export const adminOverviewQuerySchema = z.object({ chapterId: idSchema });
+
+export const adminOverviewSchema = z
+  .object({
+    defaultWeekday: z.int(),
+    defaultTime: timeSchema,
+    totals: z
+      .object({
+        businessClosedInr: amountSchema,
+        referralsGivenCount: z.int(),
+        oneToOneCount: z.int(),
+        attendancePercentage: percentageSchema,
+      })
+      .describe('The last 30 days, today included.'),
+    memberCounts: z.object({
+      active: z.int(),
+      expiring: z.int(),
+      expired: z.int(),
+      invited: z.int(),
+      pendingApproval: z.int(),
+    }),
+    highlightCounts: highlightCountsSchema,
+    unmarkedMeeting: z
+      .object({ id: idSchema, date: dateSchema, hasAttendance: z.boolean(), unmarkedCount: z.int() })
+      .nullable()
+      .describe('The latest meeting, while a member has no mark there.'),
+  })
+  .meta({ id: 'AdminOverview' });
+
+export type AdminOverview = z.output<typeof adminOverviewSchema>;

@@ -1,0 +1,26 @@
+import type { RequestContext } from '../../database/transactions.js';
+import { assertChapterAccess } from '../../http/access.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { addToDate } from '../../utils/dates.js';
+import { findUnmarkedMeeting } from '../attendance/service.js';
+import { countMembersByFilter } from '../memberAdmin/listService.js';
+import { getChapterTotals } from '../reports/service.js';
+import { findChapterSummary } from './repository.js';
+import { adminOverviewSchema, type AdminOverview } from './schemas.js';
+
+const TOTALS_DAY_COUNT = 30;
+
+export async function getAdminOverview(context: RequestContext, chapterId: string): Promise<AdminOverview> {
+  assertChapterAccess(context.caller, chapterId);
+  const chapter = await findChapterSummary(context.transaction, chapterId);
+  if (!chapter) throw createNotFoundError('chapter');
+
+  const from = addToDate(chapter.today, { days: 1 - TOTALS_DAY_COUNT });
+  // Parsing drops the figures that these services return for other screens.
+  return adminOverviewSchema.parse({
+    ...chapter,
+    totals: await getChapterTotals(context, { chapterId, from, to: chapter.today }),
+    memberCounts: await countMembersByFilter(context, chapterId),
+    unmarkedMeeting: (await findUnmarkedMeeting(context, chapterId)) ?? null,
+  } satisfies AdminOverview);
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+
+import { DatedValue } from '@/components/score/DatedValue';
+import { PointsGain } from '@/components/score/PointsGain';
+import { ChipTabs } from '@/components/ui/Chips';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { QueryList } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ACTIVITY_ICONS } from '@/constants/activity';
+import { RECORD_KIND_LABELS } from '@/constants/activityReview';
+import { useActivityRecords } from '@/hooks/useAdmin';
+import type { RecordKind } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+import { describeParties } from '@/utils/activityReview';
+import { formatRupees } from '@/utils/money';
+import { toOptions } from '@/utils/options';
+import { joinDetails } from '@/utils/text';
+
+type KindFilter = RecordKind | 'all';
+
+const FILTER_OPTIONS = toOptions<KindFilter>({
+  all: 'All',
+  referral: 'Referrals',
+  thankYouNote: 'Thank-yous',
+  oneToOne: '1-to-1s',
+  induction: 'Inductions',
+});
+
+export function ActivityReviewScreen({ navigation }: ScreenProps<'ActivityReview'>): ReactNode {
+  const [filter, setFilter] = useState<KindFilter>('all');
+  const records = useActivityRecords(filter === 'all' ? undefined : filter);
+  return (
+    <Screen
+      header={<ScreenHeader title="Activity review" />}
+      controls={<ChipTabs<KindFilter> options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
+    >
+      <QueryList
+        key={filter}
+        isGrouped
+        query={records}
+        getKey={({ id }) => id}
+        renderItem={(record) => (
+          <ListRow
+            title={joinDetails(RECORD_KIND_LABELS[record.kind], record.amountInr && formatRupees(record.amountInr))}
+            subtitle={describeParties(record)}
+            leading={<IconDisc {...ACTIVITY_ICONS[record.kind]} />}
+            trailing={
+              <DatedValue date={record.occurredOn}>
+                {record.voidedByName ? <Pill label="Voided" tone="danger" /> : <PointsGain points={record.points} />}
+              </DatedValue>
+            }
+            onPress={() => navigation.navigate('ActivityRecord', { record })}
+          />
+        )}
+        empty={{
+          icon: 'shield-checkmark',
+          title: 'Nothing to review',
+          message: 'What members log shows here, without their private notes.',
+          action: filter === 'all' ? undefined : { label: 'Show all activity', onPress: () => setFilter('all') },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { ScoringRuleList, TierList } from '@/components/score/ScoringTableLists';
+import { Banner } from '@/components/ui/Banner';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { QueryContent } from '@/components/ui/ScrollContent';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { TextButton } from '@/components/ui/TextButton';
+import { useScoringTable } from '@/hooks/useScoring';
+import type { ScreenProps } from '@/types/navigation';
+
+export function ScoringSettingsScreen({ navigation }: ScreenProps<'ScoringSettings'>): ReactNode {
+  const scoringTable = useScoringTable();
+  return (
+    <Screen header={<ScreenHeader title="Points and tiers" />}>
+      <QueryContent query={scoringTable} skeleton={<RowsSkeleton />}>
+        {({ rules, tiers }) => (
+          <>
+            <Banner icon="globe-outline" message="Changes here apply to every chapter." />
+            <SectionLabel>Points</SectionLabel>
+            <ScoringRuleList rules={rules} onEdit={(rule) => navigation.navigate('EditScoringRule', { rule })} />
+            <SectionLabel
+              trailing={
+                <TextButton label="Edit tiers" isInline onPress={() => navigation.navigate('EditTiers', { tiers })} />
+              }
+            >
+              Tiers
+            </SectionLabel>
+            <TierList tiers={tiers} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

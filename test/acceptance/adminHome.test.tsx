@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, pressControl, pressTab } from '../support/actions';
+import { createChapter, createChapterMembers, createMember, getDateFromToday, giveReferral } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+
+async function openAdmin(member) {
+  await renderApp(member);
+  await pressTab('Admin');
+}
+
+it('tells a leader what needs attention', async () => {
+  const [leader] = await createChapterMembers(
+    { role: 'vp' },
+    { membershipExpiry: getDateFromToday(12) },
+    { authId: null },
+  );
+
+  await openAdmin(leader);
+
+  expect(await screen.findByText('1 membership expires in the next 30 days')).toBeOnTheScreen();
+  expect(screen.getByText('2 active · 1 invited')).toBeOnTheScreen();
+});
+
+it('lets a leader void a record, which stays in the list as voided', async () => {
+  const [leader, giver, receiver] = await createChapterMembers(
+    { role: 'president' },
+    { fullName: 'Asha Rao' },
+    { fullName: 'Bala Nair' },
+  );
+  await giveReferral(giver, receiver);
+  await openAdmin(leader);
+  await pressButton('Activity review');
+  await pressButton('Asha Rao to Bala Nair');
+
+  await fillField('Reason for voiding', 'Logged twice');
+  await pressButton('Void and notify');
+
+  expect(await screen.findByText('Referral voided · 10 points reversed')).toBeOnTheScreen();
+  expect(await screen.findByText('Voided')).toBeOnTheScreen();
+});
+
+describe('a Super Admin', () => {
+  beforeEach(async () => openAdmin(await createMember({ role: 'superAdmin' })));
+
+  it('creates a chapter, which Admin then shows', async () => {
+    await pressButton('Chapters');
+    await pressButton('New chapter');
+    await fillField('Chapter name', 'Nashik Navigators');
+    await fillField('City', 'Nashik');
+    await pressButton(/^Meeting day:/);
+    await pressControl('radio', 'Tuesday');
+
+    await pressButton('Create chapter');
+
+    expect(await screen.findByText('Nashik Navigators · Last 30 days')).toBeOnTheScreen();
+    expect(screen.getByText('Tuesdays, 7:30 am')).toBeOnTheScreen();
+  });
+
+  it('chooses which chapter Admin shows', async () => {
+    const chapter = await createChapter({ name: `Titans ${crypto.randomUUID()}`, defaultWeekday: 1 });
+    await pressButton(/^Chapter:/);
+
+    await fillField('Chapter or city', chapter.name);
+    await pressButton(chapter.name);
+
+    expect(await screen.findByText('Mondays, 7:30 am')).toBeOnTheScreen();
+  });
+
+  it('sees why a rule is refused', async () => {
+    await pressButton('Points and tiers');
+    await pressButton('Thank-you received');
+
+    await fillField('For each full amount (₹)', '0');
+    await pressButton('Save points');
+
+    expect(await screen.findByText('Enter an amount from ₹1 to ₹9,99,99,999')).toBeOnTheScreen();
+  });
+
+  it('sees why tiers are refused', async () => {
+    await pressButton('Points and tiers');
+    await pressButton('Edit tiers');
+
+    await fillField('Tier 3', 'Silver');
+    await pressButton('Save tiers');
+
+    expect(await screen.findByText('Another tier has this name')).toBeOnTheScreen();
+  });
+});
