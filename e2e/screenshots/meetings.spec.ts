@@ -110,8 +110,8 @@ test('attendance report', async ({ app, page }) => {
   await app.capture('attendance-report');
 
   await app.pressButton('Sort:');
-  await app.pressControl('radio', 'Lowest attendance');
-  await app.expectText('Sort: Lowest attendance');
+  await app.pressControl('radio', 'Lowest first');
+  await app.expectText('Sort: Lowest first');
   await scrollDown(page, 460);
   await app.capture('attendance-report-members');
 
@@ -125,7 +125,7 @@ test('chapter report', async ({ app, page }) => {
 
   await app.pressTab('12 months');
   await app.expectText('Sort: Points');
-  await scrollDown(page, 380);
+  await scrollDown(page, 360);
   await app.capture('chapter-report-members');
 });
 

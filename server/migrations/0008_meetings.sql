@@ -54,24 +54,22 @@ create policy own_or_leader_select on attendance for select to mandali_member
     or (select is_super_admin())
   );
 
--- Whether the caller may write the marks of target_meeting_id.
-create function can_mark_attendance(target_meeting_id uuid) returns boolean language plpgsql stable as $$
-begin
-  return exists (
-    select from public.chapter_meetings as meeting
-    join public.chapters on chapters.id = meeting.chapter_id
-    where meeting.id = target_meeting_id and kind <> 'cancelled' and date <= public.get_local_date(time_zone)
-      and public.can_manage_chapter(chapter_id)
-  );
-end
-$$;
+-- The meetings whose marks the caller may write. As a view, it checks the caller once a statement, not once a row.
+create view markable_meetings with (security_invoker) as
+select id, chapter_id from chapter_meetings
+where kind <> 'cancelled'
+  and date <= (select get_local_date(time_zone) from chapters where chapters.id = chapter_id)
+  and (chapter_id = (select chapter_id from get_current_member() where can_manage_chapter(chapter_id)) or (select is_super_admin()));
+grant select on markable_meetings to mandali_member;
+
 create policy leader_insert on attendance for insert to mandali_member
   with check (
-    can_mark_attendance(meeting_id)
-    and (select chapter_id from members where id = member_id) = (select chapter_id from chapter_meetings where id = meeting_id)
+    (select chapter_id from markable_meetings where id = meeting_id) = (select chapter_id from members where id = member_id)
   );
-create policy leader_update on attendance for update to mandali_member using (can_mark_attendance(meeting_id));
-create policy leader_delete on attendance for delete to mandali_member using (can_mark_attendance(meeting_id));
+create policy leader_update on attendance for update to mandali_member
+  using (exists (select from markable_meetings where id = meeting_id));
+create policy leader_delete on attendance for delete to mandali_member
+  using (exists (select from markable_meetings where id = meeting_id));
 
 -- A member may know that attendance was taken, although they cannot read the other members' marks.
 create function has_attendance(target_meeting_id uuid) returns boolean
@@ -95,4 +93,4 @@ create table attendance_receipts (
 call enable_row_security('attendance_receipts');
 grant select, insert, update (change_ids) on attendance_receipts to mandali_member;
 create policy own_access on attendance_receipts to mandali_member
-  using (leader_id = (select get_current_member_id()) and can_mark_attendance(meeting_id));
+  using (leader_id = (select get_current_member_id()) and exists (select from markable_meetings where id = meeting_id));

@@ -26,8 +26,8 @@ function createDescendingOrder<Row>(label: string, getValue: (row: Row) => numbe
 
 export const ATTENDANCE_SORT_ORDERS: SortOrder<AttendanceReportRow>[] = [
   BY_NAME,
-  createDescendingOrder('Lowest attendance', ({ percentage }) => (percentage === null ? null : -percentage)),
-  createDescendingOrder('Highest attendance', (row) => row.percentage),
+  createDescendingOrder('Lowest first', ({ percentage }) => (percentage === null ? null : -percentage)),
+  createDescendingOrder('Highest first', (row) => row.percentage),
   createDescendingOrder('Most absences', (row) => row.absentCount),
 ];
 
@@ -35,6 +35,6 @@ export const CHAPTER_SORT_ORDERS: SortOrder<ChapterReportRow>[] = [
   createDescendingOrder('Points', (row) => row.points),
   createDescendingOrder('Referrals given', (row) => row.referralsGivenCount),
   createDescendingOrder('1-to-1s', (row) => row.oneToOneCount),
-  createDescendingOrder('Business generated', (row) => Number(row.businessGeneratedInr)),
+  createDescendingOrder('Business', (row) => Number(row.businessGeneratedInr)),
   BY_NAME,
 ];

@@ -29,6 +29,8 @@ export function useOutboxEntryEditor(write: OutboxWrite): (() => void) | undefin
       const { body, preview } = write as OneToOneWrite;
       return () => navigation.navigate('OneToOneForm', { ...preview, draft: body });
     }
+    case 'markAttendance':
+      return () => navigation.navigate('RollCall', { meetingId: write.id });
     default:
       return undefined;
   }

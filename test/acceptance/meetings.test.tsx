@@ -157,9 +157,9 @@ describe('the attendance report', () => {
     await openReport(leader);
 
     await pressButton('Sort: Name');
-    await pressControl('radio', 'Highest attendance');
+    await pressControl('radio', 'Highest first');
 
-    await screen.findByRole('button', { name: 'Sort: Highest attendance' });
+    await screen.findByRole('button', { name: 'Sort: Highest first' });
     expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(/Zoya Merchant/);
   });
 

@@ -1,28 +1,30 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AdminExpiryBanner } from '@/components/meetings/AdminExpiryBanner';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useAttendanceSync } from '@/hooks/useAttendanceMarks';
-import type { RollCallMeeting, RollCallMember } from '@/types/api';
 import { isExpectedOn } from '@/utils/rollCall';
 import { matchesSearch } from '@/utils/text';
 
 import { RollCallFooter } from './RollCallFooter';
 import { RollCallRow } from './RollCallRow';
-import { RollCallSummary } from './RollCallSummary';
+import { RollCallCounts, RollCallMeetingCard, type RollCallProps } from './RollCallSummary';
 
-interface AttendanceFormProps {
+/** On a shorter screen the meeting's card scrolls with the list, which leaves room for the rows. */
+const MIN_HEIGHT_FOR_PINNED_CARD = 800;
+
+interface AttendanceFormProps extends RollCallProps {
   header: ReactNode;
-  members: RollCallMember[];
-  meeting: RollCallMeeting;
   refetch(): Promise<unknown>;
 }
 
 /** The roll call of one meeting. It does not read the outbox, so a tap never re-renders its list. */
 export function AttendanceForm({ header, members, meeting, refetch }: AttendanceFormProps): ReactNode {
   const [search, setSearch] = useState('');
+  const isCardPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_CARD;
   useAttendanceSync(meeting.id);
 
   const matches = members.filter(({ fullName }) => matchesSearch(search, [fullName]));
@@ -30,10 +32,19 @@ export function AttendanceForm({ header, members, meeting, refetch }: Attendance
     ...matches.filter((member) => isExpectedOn(member, meeting.date)),
     ...matches.filter((member) => !isExpectedOn(member, meeting.date)),
   ];
+  // Search results need the card's space above the keyboard.
+  const meetingCard = search === '' && <RollCallMeetingCard members={members} meeting={meeting} />;
+  const listHeader = (
+    <>
+      {!isCardPinned && meetingCard}
+      <SearchField placeholder="Search members" value={search} onChange={setSearch} />
+    </>
+  );
   const controls = (
     <>
       <AdminExpiryBanner />
-      <RollCallSummary members={members} meeting={meeting} isCompact={search !== ''} />
+      {isCardPinned && meetingCard}
+      <RollCallCounts members={members} meeting={meeting} />
     </>
   );
 
@@ -43,7 +54,7 @@ export function AttendanceForm({ header, members, meeting, refetch }: Attendance
         isGrouped
         query={{ data: expectedFirst, error: null, isPaused: false, refetch }}
         getKey={({ id }) => id}
-        header={<SearchField placeholder="Search members" value={search} onChange={setSearch} />}
+        header={listHeader}
         renderItem={(member) => (
           <RollCallRow
             member={member}

@@ -7,15 +7,10 @@ import { ScreenFooter } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMarkAttendance, useRollCallProgress, useSaveAttendance } from '@/hooks/useAttendanceMarks';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
-import type { RollCallMeeting, RollCallMember } from '@/types/api';
 
-export function RollCallFooter({
-  members,
-  meeting,
-}: {
-  members: RollCallMember[];
-  meeting: RollCallMeeting;
-}): ReactNode {
+import type { RollCallProps } from './RollCallSummary';
+
+export function RollCallFooter({ members, meeting }: RollCallProps): ReactNode {
   const navigation = useNavigation();
   const runIfActive = useRunIfActive('admin');
   const { unmarkedCount } = useRollCallProgress(members, meeting);

@@ -17,14 +17,13 @@ import { joinDetails } from '@/utils/text';
 
 import { MarkCountPills } from './MarkCountPills';
 
-interface RollCallSummaryProps {
+export interface RollCallProps {
   members: RollCallMember[];
   meeting: RollCallMeeting;
-  /** Shows the counts alone, to leave room for search results above the keyboard. */
-  isCompact: boolean;
 }
 
-export function RollCallSummary({ members, meeting, isCompact }: RollCallSummaryProps): ReactNode {
+/** The meeting and how far its roll call has got. It opens the list of other meetings. */
+export function RollCallMeetingCard({ members, meeting }: RollCallProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { marks, unmarkedCount, entry } = useRollCallProgress(members, meeting);
@@ -32,24 +31,25 @@ export function RollCallSummary({ members, meeting, isCompact }: RollCallSummary
   const progress = `${marks.length} of ${totalCount} marked`;
 
   return (
+    <Card style={styles.card}>
+      <ListRow
+        title={formatMeetingStart(meeting, today)}
+        subtitle={joinDetails(progress, entry?.status === 'pending' ? 'Pending' : formatOtherYear(meeting.date, today))}
+        leading={<DateBadge date={meeting.date} />}
+        trailing={<Icon name="chevron-down" size={18} />}
+        onPress={() => navigation.navigate('MeetingPicker')}
+      />
+      <ProgressBar fraction={marks.length / Math.max(1, totalCount)} label="Members marked" />
+    </Card>
+  );
+}
+
+/** The running counts, below the server's reason if it refused the marks. */
+export function RollCallCounts({ members, meeting }: RollCallProps): ReactNode {
+  const { marks, entry } = useRollCallProgress(members, meeting);
+  return (
     <>
       {entry?.status === 'failed' && <OutboxEntryBanner entry={entry} />}
-      {!isCompact && (
-        <Card style={styles.card}>
-          <ListRow
-            title={formatMeetingStart(meeting, today)}
-            subtitle={joinDetails(
-              formatOtherYear(meeting.date, today),
-              progress,
-              entry?.status === 'pending' && 'Pending',
-            )}
-            leading={<DateBadge date={meeting.date} />}
-            trailing={<Icon name="chevron-down" size={18} />}
-            onPress={() => navigation.navigate('MeetingPicker')}
-          />
-          <ProgressBar fraction={marks.length / Math.max(1, totalCount)} label="Members marked" />
-        </Card>
-      )}
       <MarkCountPills marks={marks} />
     </>
   );

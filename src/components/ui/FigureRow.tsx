@@ -15,7 +15,7 @@ interface FigureRowProps {
 /** Figures side by side, each above its label. They wrap when large text leaves too little room. */
 export function FigureRow({ figures, isOnHero }: FigureRowProps): ReactNode {
   return (
-    <Row wrap gap="xs" justify="space-between" style={isOnHero && styles.heroRow}>
+    <Row wrap gap="xs" align="flex-start" justify="space-between" style={isOnHero && styles.heroRow}>
       {figures.map(({ label, value, color = isOnHero ? 'onHero' : 'text' }) => {
         const text = typeof value === 'number' ? formatNumber(value) : value;
         return (

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
 import { useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useUpdateMeeting } from '@/hooks/useMeetings';
 import { MAX_REASON_LENGTH, meetingChangeSchema, type MeetingChangeValues } from '@/schemas/meeting';
 import type { ChapterMeetingKind } from '@/types/api';
@@ -28,6 +29,7 @@ const SHEET_TEXTS: Record<ChapterMeetingKind, { title: string; verb: string }> =
 export function ChangeMeetingScreen({ route }: ScreenProps<'ChangeMeeting'>): ReactNode {
   const { meeting, kind, recipientCount } = route.params;
   const today = useToday();
+  const datePattern = useIsNarrowScreen() ? 'd MMM' : 'EEE d MMM';
   const { mutateAsync: updateMeeting } = useUpdateMeeting(meeting);
   const form = useForm<MeetingChangeValues>({
     resolver: yupResolver(meetingChangeSchema),
@@ -64,7 +66,7 @@ export function ChangeMeetingScreen({ route }: ScreenProps<'ChangeMeeting'>): Re
               control={form.control}
               name="date"
               label="New date"
-              pattern="EEE d MMM"
+              pattern={datePattern}
               minimumDate={isPast ? undefined : today}
             />
           </Column>

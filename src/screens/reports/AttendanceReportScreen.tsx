@@ -76,7 +76,7 @@ function MemberAttendance({ row }: { row: AttendanceReportRow }): ReactNode {
       figures={[
         { label: 'Present', value: presentCount },
         { label: 'Absent', value: row.absentCount, color: hasFrequentAbsences ? 'danger' : undefined },
-        { label: 'Substitute', value: row.substituteCount },
+        { label: 'Sub', value: row.substituteCount },
         { label: 'Excused', value: row.excusedCount },
         { label: 'Unmarked', value: row.unmarkedCount },
       ]}

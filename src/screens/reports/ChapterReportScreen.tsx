@@ -55,7 +55,8 @@ export function ChapterReportScreen({ navigation }: ScreenProps<'ChapterReport'>
             <ExportButton reportName="chapter" range={report} />
             <Button
               fill
-              label="Share summary"
+              label="Share"
+              accessibilityLabel="Share summary"
               icon="share-social-outline"
               onPress={() => share.run(formatChapterSummary(chapterName, report))}
             />

@@ -4,7 +4,7 @@ import { formatDate } from '@/utils/dates';
 
 import { sendRequest } from './client';
 
-export type AttendanceWrite = OutboxWrite<'markAttendance', MarkAttendance, { meetingId: string }>;
+export type AttendanceWrite = OutboxWrite<'markAttendance', MarkAttendance, null>;
 
 export function getRollCall(params: QueryOf<'getRollCall'>): Promise<RollCall> {
   return sendRequest({ url: '/attendance/roll-call', params });
@@ -22,7 +22,7 @@ export function buildAttendanceWrite(meetingId: string, meetingDate: string, bod
     method: 'patch',
     path: `/attendance/${meetingId}`,
     body,
-    preview: { meetingId },
+    preview: null,
     title: `Attendance for ${formatDate(meetingDate, 'd MMM')}`,
   };
 }

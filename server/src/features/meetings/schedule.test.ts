@@ -141,6 +141,14 @@ describe('PUT /chapters/{id}/meeting-defaults', () => {
     expect([getWeekday(restored.date), restored.time]).toEqual([defaultWeekday, '08:00']);
   });
 
+  it('fills an empty schedule although the defaults are unchanged', async () => {
+    const [leader] = await createChapterMembers({ role: 'president' });
+
+    await putDefaults(leader, { defaultWeekday: 4, defaultTime: '07:30', venue: '' });
+
+    expect(await listComingMeetings(leader)).toHaveLength(26);
+  });
+
   it('tells members once, however often it is repeated', async () => {
     const { leader, member } = await createScheduleFixture();
 

@@ -66,15 +66,13 @@ export async function getSchedule(
   return { ...defaults, recipientCount: recipientIds.length, meetings };
 }
 
-/** Sets the default weekday, time and venue, moves the future regular meetings to them, and tells the members. */
+/** Sets the default weekday, time and venue, moves the future regular meetings to them, and announces any change. */
 export async function updateMeetingDefaults(
   context: RequestContext,
   chapterId: string,
   defaults: MeetingDefaults,
 ): Promise<void> {
   const { today, ...currentDefaults } = await getScheduleForUpdate(context, chapterId);
-  if (isDeepStrictEqual(currentDefaults, defaults)) return;
-
   await scheduleRepository.updateDefaults(context.transaction, chapterId, defaults);
   await runAsSystem(context, async (system) => {
     if (defaults.defaultWeekday !== currentDefaults.defaultWeekday) {
@@ -82,6 +80,7 @@ export async function updateMeetingDefaults(
     }
     await scheduleRepository.moveMeetingsToDefaults(system, chapterId);
     await scheduleRepository.generateRegularMeetings(system, chapterId);
+    if (isDeepStrictEqual(currentDefaults, defaults)) return;
     await announceChange(system, context.caller.id, { chapterId }, describeDefaults(defaults));
   });
 }
