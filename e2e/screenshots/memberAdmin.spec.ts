@@ -82,6 +82,21 @@ test('admin member page', async ({ app, page }) => {
   await app.capture('admin-member-edit');
 });
 
+test('admin member page states', async ({ app, page }) => {
+  const [leader, member] = await createChapterMembers(PRESIDENT, { fullName: 'Bala Nair', email: 'nair@example.org' });
+  await openMembers(app, leader.email);
+  await app.stallRequests(`/admin/members/${member.id}`);
+  await app.pressButton('Bala Nair');
+  await page.getByRole('button', { name: 'Revoke access' }).scrollIntoViewIfNeeded();
+  await app.capture('admin-member-loading', { isLoading: true });
+
+  await app.failRequests(`/admin/members/${leader.id}`);
+  await app.pressButton('Back');
+  await app.pressButton(leader.fullName);
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await app.capture('admin-member-error');
+});
+
 test('admin hand over', async ({ app }) => {
   await openMembers(app);
   await openMember(app, 'Meera Kulkarni');
@@ -107,7 +122,7 @@ test('admin invites', async ({ app }) => {
   await member.api.post('/inductions', {
     id: crypto.randomUUID(),
     fullName: 'Kiran Apte',
-    email: `inducted-${member.email}`,
+    email: 'kiran.apte@example.org',
     inductedByMemberId: member.id,
     date: getDateFromToday(),
   });
@@ -135,7 +150,10 @@ test('admin invites', async ({ app }) => {
 });
 
 test('admin revoked member', async ({ app }) => {
-  const [leader, member] = await createChapterMembers(PRESIDENT, { fullName: 'Bala Nair' });
+  const [leader, member] = await createChapterMembers(PRESIDENT, {
+    fullName: 'Bala Nair',
+    email: 'bala.nair@example.org',
+  });
   await leader.api.post(`/admin/members/${member.id}/revoke`);
   await openMembers(app, leader.email);
   await app.pressTab('Revoked');
@@ -148,7 +166,7 @@ test('admin revoked member', async ({ app }) => {
 test('admin members for an expired leader', async ({ app }) => {
   const [leader] = await createChapterMembers(
     { ...PRESIDENT, membershipExpiry: getDateFromToday(-3) },
-    { fullName: 'Bala Nair' },
+    { fullName: 'Bala Nair', email: 'b.nair@example.org' },
   );
   await openMembers(app, leader.email);
   await app.pressButton('Bala Nair');

@@ -34,7 +34,7 @@ export function formatInvitation({ invitedAt }: AdminMember, today: string): str
 /** The line under a member's name in a list, such as "VP · until 30 Sep 2027". */
 export function formatMembership(member: AdminMember, today: string): string {
   if (member.accessRevokedAt) return `Access revoked ${formatDate(member.accessRevokedAt)}`;
-  if (member.isPendingApproval) return 'Induction awaiting approval';
+  if (member.isPendingApproval) return 'New induction';
   if (member.status === 'invited' && member.role === 'member') return formatInvitation(member, today);
 
   const prefix = member.status === 'expired' ? 'Expired' : 'Until';

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addToDate, formatDate } from '@/utils/dates';
 
 import { fillField, pickDateOrTime, pressButton, pressControl, pressTab } from '../support/actions';
-import { createChapterMembers, getDateFromToday, listSentMail } from '../support/fixtures';
+import { createChapter, createChapterMembers, getDateFromToday, listSentMail } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 
 const NEXT_WEEK = getDateFromToday(7);
@@ -154,6 +154,29 @@ describe('roles', () => {
 
     expect(await screen.findByRole('tab', { name: 'Admin' })).toBeOnTheScreen();
   });
+});
+
+it('corrects an invite’s email and shows the change in History', async () => {
+  const [leader, member] = await createLeaderFixture({ authId: null });
+  await openMember(leader);
+
+  await pressButton('Correct email');
+  await fillField('Email', `new-${member.email}`);
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(`Email: from ${member.email} to new-${member.email}`)).toBeOnTheScreen();
+});
+
+it('lets a Super Admin move a member to another chapter', async () => {
+  const [superAdmin, member] = await createChapterMembers({ role: 'superAdmin' }, { fullName: 'Dev Patel' });
+  const chapter = await createChapter({ name: `Agra ${member.id}` });
+  await openMember(superAdmin);
+
+  await pressButton('Move to another chapter');
+  await pressButton(chapter.name);
+
+  await screen.findByText(`Moved to ${chapter.name}`);
+  expect((await getCurrentRecord(member)).chapterId).toBe(chapter.id);
 });
 
 it('finds a revoked member under Revoked and restores them', async () => {

@@ -21,10 +21,13 @@ export function InviteCard({ member, onEdit }: { member: AdminMember; onEdit(): 
         <Column fill>
           <AppText variant="bodyStrong">{formatInvitation(member, today)}</AppText>
           <AppText variant="caption" color="textTertiary">
-            {`${getFirstName(member.fullName)} hasn’t signed in with ${member.email} yet`}
+            {`${getFirstName(member.fullName)} hasn’t signed in yet`}
           </AppText>
         </Column>
       </Row>
+      <AppText variant="captionStrong" color="textSecondary" selectable>
+        {member.email}
+      </AppText>
       <Row>
         <Button
           fill

@@ -77,7 +77,7 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
         <SelectionFooter selection={selection} />
       ) : (
         <ScreenFooter>
-          <Row>
+          <Row align="stretch">
             <Button
               fill
               variant="secondary"

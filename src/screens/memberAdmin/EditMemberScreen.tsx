@@ -27,8 +27,8 @@ export function EditMemberScreen({ route }: ScreenProps<'EditMember'>): ReactNod
           emailHint={emailRestriction ?? getEmailHint(member)}
           isEmailLocked={!isAllowed(member, 'changeEmail')}
         />
-        <MemberDetailsFields />
         {isAllowed(member, 'changeDates') && <MembershipDateFields />}
+        <MemberDetailsFields />
       </FormScreen>
     </FormProvider>
   );

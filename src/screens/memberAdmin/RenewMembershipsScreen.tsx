@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DateField } from '@/components/ui/DateTimeFields';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRenewMemberships } from '@/hooks/useMemberAdminActions';
@@ -32,10 +31,11 @@ export function RenewMembershipsScreen({ route, navigation }: ScreenProps<'Renew
   const submitLabel = members.length === 1 ? 'Confirm renewal' : `Confirm ${formatCount(members.length, 'renewal')}`;
 
   return (
-    <Sheet
+    <FormSheet
+      {...formSubmit}
       title="Renew until"
-      subtitle="12 months have been added. Tap a date to change it."
-      footer={<Button label={submitLabel} isLoading={formSubmit.isSubmitting} onPress={formSubmit.submit} />}
+      subtitle="This adds 12 months. Tap a date to change it."
+      submitLabel={submitLabel}
     >
       {members.map(({ id, fullName, status, membershipExpiry }, index) => (
         <DateField
@@ -43,10 +43,10 @@ export function RenewMembershipsScreen({ route, navigation }: ScreenProps<'Renew
           control={form.control}
           name={`renewals.${index}.membershipExpiry`}
           label={fullName}
-          hint={`${status === 'expired' ? 'Expired on' : 'Now ends on'} ${formatDate(membershipExpiry)}`}
+          hint={`${status === 'expired' ? 'Expired on' : 'Currently ends on'} ${formatDate(membershipExpiry)}`}
           minimumDate={status === 'expired' ? today : addToDate(membershipExpiry, { days: 1 })}
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

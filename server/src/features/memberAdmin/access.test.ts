@@ -96,6 +96,15 @@ describe('restoring access', () => {
     expect((await requestCode(member)).ok).toBe(true);
   });
 
+  it('returns the member to the directory’s search', async () => {
+    const { leader, member } = await createRevokedFixture();
+
+    await postMemberAction(leader, member, 'restore');
+
+    const { body } = await leader.api.get('/members?scope=chapter&search=manoj');
+    expect(body.items).toMatchObject([{ id: member.id }]);
+  });
+
   it('does not bring back an earlier session', async () => {
     const { leader, member } = await createLeaderFixture();
     const refreshSession = await createSessionRefresher(member);

@@ -96,7 +96,7 @@ describe('the actions offered to a leader', () => {
     expect(await getAdminMember(leader, member)).toMatchObject({
       allowedActions: [],
       assignableRoles: [],
-      restriction: 'Membership expired – contact your chapter',
+      restriction: 'Your own membership has expired, so you can’t manage members',
     });
   });
 });

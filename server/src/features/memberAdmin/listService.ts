@@ -42,7 +42,7 @@ export async function getAdminMember(context: RequestContext, id: string): Promi
   return {
     ...toAdminMember(caller, member),
     assignableRoles: await listAssignableRoles(context, member),
-    restriction: findActionRefusal(caller, member, 'changeDates')?.message ?? null,
+    restriction: getRestriction(caller, member),
     emailRestriction: findActionRefusal(caller, member, 'changeEmail')?.message ?? null,
     reminder: createReminderMessage(member, caller),
     history: await listAuditEvents(transaction, id),
@@ -75,6 +75,13 @@ function toAdminMember(caller: Caller, member: ManagedMember): AdminMember {
       (action) => action !== redundantAction && !findActionRefusal(caller, member, action),
     ),
   };
+}
+
+function getRestriction(caller: Caller, member: ManagedMember): string | null {
+  const refusal = findActionRefusal(caller, member, 'changeDates');
+  // Beside another member's record, the usual message would read as if their membership had expired.
+  if (refusal?.code === 'membershipExpired') return 'Your own membership has expired, so you can’t manage members';
+  return refusal?.message ?? null;
 }
 
 async function listAssignableRoles(

@@ -9,7 +9,8 @@ export interface Message {
   text: string;
 }
 
-type Sender = Pick<ManagedMember, 'fullName' | 'role'>;
+/** Mail that the server sends cannot be replied to, so its signature carries the sender's `email`. */
+type Sender = Pick<ManagedMember, 'fullName' | 'role'> & { email?: string | null };
 
 export function createInvitationMessage(member: ManagedMember, sender: Sender): Message {
   return {
@@ -68,6 +69,7 @@ export function createChangeNotifications(
   return notifications;
 }
 
-function createSignature({ chapterName }: ManagedMember, { fullName, role }: Sender): string {
-  return `${fullName}\n${isOffice(role) ? `${ROLE_LABELS[role]}, ` : 'For '}${chapterName}`;
+function createSignature({ chapterName }: ManagedMember, { fullName, role, email }: Sender): string {
+  const title = isOffice(role) ? `${ROLE_LABELS[role]}, ${chapterName}` : `For ${chapterName}`;
+  return [fullName, title, email].filter(Boolean).join('\n');
 }
