@@ -118,11 +118,11 @@ describe('offline', () => {
   it('links a cached referral, which shows as won while the note is pending', async () => {
     const { receiver } = await createReferralFixture();
     await renderApp(receiver);
-    await waitForPersistedCache(receiver, '{"direction":"received"}');
-    await pressButton('Thank-you');
-    await linkReferral();
+    await waitForPersistedCache(receiver, 'thankable', '["referrals","list",{"direction":"received"}]');
     await setAirplaneMode(true);
 
+    await pressButton('Thank-you');
+    await linkReferral();
     await fillNote();
     await pressButton('Send thank-you');
     await pressTab('Activity');

@@ -1,5 +1,5 @@
 import type { Caller } from '../../database/transactions.js';
-import { createConflictError, createForbiddenError } from '../../http/errors.js';
+import { createConflictError, createFieldError, createForbiddenError } from '../../http/errors.js';
 import { addToDate } from '../../utils/dates.js';
 import type { Period } from './schemas.js';
 
@@ -14,6 +14,11 @@ export function clampOccurredOn(today: string, occurredOn: string = today): stri
   const earliestDate = addToDate(today, { days: -MAX_BACKDATE_DAYS });
   if (occurredOn < earliestDate) return earliestDate;
   return occurredOn > today ? today : occurredOn;
+}
+
+/** Refuses, on the `date` field, a date after today in the caller's chapter. */
+export function assertNotFuture({ today }: Caller, date: string): void {
+  if (date > today) throw createFieldError('date', 'Choose today or an earlier date');
 }
 
 /** Refuses an edit or a deletion by anyone but the author, or after the record's edit deadline. */

@@ -1,6 +1,6 @@
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type Caller, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { formatDate } from '../../utils/dates.js';
@@ -11,7 +11,7 @@ import {
   markRecordVoided,
   type VoidDetails,
 } from '../activity/records.js';
-import { assertEditable } from '../activity/rules.js';
+import { assertEditable, assertNotFuture } from '../activity/rules.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { getSelectableMember } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -38,7 +38,7 @@ export function createOneToOne(context: RequestContext, input: CreateOneToOne): 
     findOwn: () => repository.findOwnOneToOne(context, id),
     create: async () => {
       if (withMemberId === caller.id) throw createFieldError('withMemberId', 'Choose another member');
-      validateDate(caller, date);
+      assertNotFuture(caller, date);
       await getSelectableMember(context, withMemberId, 'withMemberId');
 
       const insertion = repository.insertOneToOne(transaction, { ...input, fromMemberId: caller.id });
@@ -63,7 +63,7 @@ export async function updateOneToOne(context: RequestContext, id: string, change
   await lockRecord(transaction, 'oneToOnes', id);
   const current = await getEditableOneToOne(context, id);
   const { date, mode, topics } = { ...current, ...changes };
-  validateDate(caller, date);
+  assertNotFuture(caller, date);
 
   const update = repository.updateOneToOne(transaction, id, { date, mode, topics });
   await mapDuplicateError(update, date);
@@ -92,10 +92,6 @@ async function getEditableOneToOne(context: RequestContext, id: string): Promise
   const oneToOne = await getOneToOne(context, id);
   assertEditable(context.caller, oneToOne.fromMemberId, oneToOne.editableUntil);
   return oneToOne;
-}
-
-function validateDate({ today }: Caller, date: string): void {
-  if (date > today) throw createFieldError('date', 'Choose today or an earlier date');
 }
 
 function mapDuplicateError(write: Promise<void>, date: string): Promise<void> {
