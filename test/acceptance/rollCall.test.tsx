@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as attendanceMarkHooks from '@/hooks/useAttendanceMarks';
 
 import { fillField, pickDateOrTime, pressButton, pressTab, waitForPersistedCache } from '../support/actions';
-import { createMember, getDateFromToday, runSql } from '../support/fixtures';
 import { interceptRequests, setAirplaneMode } from '../support/fakeNetwork';
+import { createMember, getDateFromToday, runSql } from '../support/fixtures';
 import { createMeetingLeader, getSavedMarks, listMeetings, markMembers } from '../support/meetingFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -132,7 +132,7 @@ it('keeps offline taps through a restart, as one outbox entry, and sends them on
 
 it('opens on today’s meeting with no signal, days after the app was last online', async () => {
   const { leader } = await createRoom(4);
-  const dependencies = await openRollCall(leader);
+  const dependencies = await renderApp(leader);
   await waitForPersistedCache(leader, 'rollCall');
   await setAirplaneMode(true);
   const getRealTime = Date.now;

@@ -31,6 +31,19 @@ describe('announcing a change', () => {
     expect(listSentMail(member.email)).toMatchObject([{ text: expect.stringContaining(emergency.reason) }]);
   });
 
+  it('queues one push for a member’s phone, although the request is repeated', async () => {
+    const { leader, member, meeting } = await createScheduleFixture();
+    await database
+      .insertInto('pushTokens')
+      .values({ token: randomUUID(), memberId: member.id, platform: 'ios' })
+      .execute();
+
+    await Promise.all([1, 2].map(() => patchMeeting(leader, meeting, emergency).expect(200)));
+
+    const pushJobs = database.selectFrom('graphile_worker.jobs').select('id').where('taskIdentifier', '=', 'sendPush');
+    expect(await pushJobs.execute()).toHaveLength(1);
+  });
+
   it('leaves out the leader, expired members and other chapters', async () => {
     const { leader, member, meeting } = await createScheduleFixture();
     const outsider = await createMember();
