@@ -126,7 +126,12 @@ grant select, insert, update (name, city, default_weekday, default_time, time_zo
   on chapters to mandali_member;
 create policy member_select on chapters for select to mandali_member using (true);
 create policy super_admin_insert on chapters for insert to mandali_member with check ((select is_super_admin()));
-create policy leader_update on chapters for update to mandali_member using (can_manage_chapter(id));
+-- A leader sets the schedule and the venue. The subquery reads the row as it was before the update.
+create policy leader_update on chapters for update to mandali_member using (can_manage_chapter(id))
+  with check (
+    (select is_super_admin())
+    or (name, city, time_zone) = (select name, city, time_zone from chapters as stored where stored.id = chapters.id)
+  );
 
 call enable_row_security('members');
 grant

@@ -107,6 +107,15 @@ describe('direct SQL by a leader', () => {
     await expect(insertRow(leader, (await createChapter()).id)).rejects.toMatchObject(PRIVILEGE_ERROR);
   });
 
+  it.each([`name = 'Renamed'`, `city = 'Nashik'`, `time_zone = 'UTC'`])(
+    'cannot set their chapter’s %s',
+    async (assignment) => {
+      const { leader } = await createLeaderFixture();
+
+      await expect(queryAsMember(leader, `update chapters set ${assignment}`)).rejects.toMatchObject(PRIVILEGE_ERROR);
+    },
+  );
+
   it('cannot delete a member', async () => {
     const { leader, member } = await createLeaderFixture();
 
