@@ -167,6 +167,19 @@ components:
             - hasAttendance
             - unmarkedCount
           description: The latest meeting, while a member has no mark there.
+        deletionRequests:
+          type: object
+          properties:
+            openCount:
+              type: integer
+            nextDueOn:
+              type:
+                - string
+                - "null"
+              format: date
+          required:
+            - openCount
+            - nextDueOn
       required:
         - defaultWeekday
         - defaultTime
@@ -174,6 +187,7 @@ components:
         - memberCounts
         - highlightCounts
         - unmarkedMeeting
+        - deletionRequests
     HighlightCounts:
       type: object
       properties:

@@ -2,7 +2,7 @@ import type { AdminArea } from '@/constants/adminAreas';
 import { WEEKDAY_NAMES } from '@/constants/meetings';
 import type { AdminOverview } from '@/types/api';
 
-import { formatDay, formatTime } from './dates';
+import { formatDay, formatDayDistance, formatTime } from './dates';
 import { joinDetails } from './text';
 
 export type AdminAreaSubtitles = Partial<Record<AdminArea['screen'], string>>;
@@ -11,6 +11,7 @@ export type AdminAreaSubtitles = Partial<Record<AdminArea['screen'], string>>;
 export function describeAdminAreas(overview: AdminOverview, today: string): AdminAreaSubtitles {
   const { active, invited, expired } = overview.memberCounts;
   const { live, scheduled } = overview.highlightCounts;
+  const { openCount, nextDueOn } = overview.deletionRequests;
   return {
     AdminMembers: joinDetails(
       `${active} active`,
@@ -20,6 +21,10 @@ export function describeAdminAreas(overview: AdminOverview, today: string): Admi
     RollCall: describeRollCall(overview.unmarkedMeeting, today),
     Highlights: joinDetails(`${live || 'None'} live`, scheduled > 0 && `${scheduled} scheduled`),
     MeetingSettings: `${WEEKDAY_NAMES[overview.defaultWeekday]}s, ${formatTime(overview.defaultTime)}`,
+    DeletionRequests: joinDetails(
+      `${openCount || 'None'} open`,
+      nextDueOn && `due ${formatDayDistance(nextDueOn, today)}`,
+    ),
   };
 }
 

@@ -37,7 +37,7 @@ export function MetricsSection({ period, emptyAction, onOpenHistory }: MetricsSe
           <EmptyState
             icon="stats-chart"
             title="No activity in this period"
-            message="Your referrals, 1-to-1s and business add up here."
+            message="Your referrals, 1-to-1s and closed business will add up here."
             action={emptyAction}
           />
         )

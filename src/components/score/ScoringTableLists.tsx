@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Icon } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -29,11 +31,10 @@ export function ScoringRuleList({
             subtitle={describeRule(rule)}
             leading={<IconDisc icon={icon} tone={tone} />}
             trailing={
-              onEdit ? (
-                <Pill label={formatNumber(rule.points)} icon="pencil" tone="primary" />
-              ) : (
+              <Row gap="xs">
                 <PointsGain points={rule.points} />
-              )
+                {onEdit && <Icon name="chevron-forward" size={18} color="textTertiary" />}
+              </Row>
             }
             onPress={onEdit && (() => onEdit(rule))}
           />

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
+const LABEL_CHARACTER_WIDTH = 8;
 
 export interface Bar {
   key: string;
@@ -31,6 +32,9 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
   const styles = useStyles();
   const scrollerRef = useRef<ScrollView>(null);
   const fullHeightValue = maxValue ?? Math.max(1, ...bars.map(({ value }) => value));
+  // Every column starts from the width of the longest label, which keeps the bars equally wide.
+  const labelLength = Math.max(...bars.flatMap(({ label, valueLabel }) => [label.length, valueLabel.length]));
+  const labelStyle = { minWidth: labelLength * LABEL_CHARACTER_WIDTH };
 
   return (
     <ScrollView
@@ -50,7 +54,7 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
               {valueLabel}
             </AppText>
             <View style={[styles.bar, isLast && styles.lastBar, { height }]} />
-            <AppText variant="tab" color={isLast ? 'text' : 'textTertiary'} align="center">
+            <AppText variant="tab" color={isLast ? 'text' : 'textTertiary'} align="center" style={labelStyle}>
               {label}
             </AppText>
           </View>
@@ -61,8 +65,8 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-around', gap: SPACING.xs },
-  column: { flexGrow: 1, minWidth: 18, maxWidth: 72, gap: SPACING.xs },
-  bar: { borderRadius: 6, backgroundColor: colors.chartMuted },
+  content: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-around', gap: 1 },
+  column: { flexGrow: 1, maxWidth: 72, gap: SPACING.xs },
+  bar: { marginHorizontal: 3, borderRadius: 6, backgroundColor: colors.chartMuted },
   lastBar: { backgroundColor: colors.primary },
 }));

@@ -27,7 +27,10 @@ export function EditTiersScreen({ route }: ScreenProps<'EditTiers'>): ReactNode 
 
   return (
     <FormScreen {...formSubmit} title="Edit tiers" submitLabel="Save tiers">
-      <Banner icon="information-circle-outline" message="Members move to their new tier as soon as you save." />
+      <Banner
+        icon="information-circle-outline"
+        message="Set the points at which each tier starts. Members move as soon as you save."
+      />
       {fields.map(({ id }, index) => {
         const isLowest = index === 0;
         return (
@@ -47,6 +50,7 @@ export function EditTiersScreen({ route }: ScreenProps<'EditTiers'>): ReactNode 
                 control={control}
                 name={`tiers.${index}.minPoints`}
                 label="Points"
+                accessibilityHint={`Where tier ${index + 1} starts`}
                 labelTrailing={
                   !isLowest && <TextButton label="Remove" color="danger" isInline onPress={() => remove(index)} />
                 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { LEADER_ACCESS_CASES } from '../../../test/accessCases.js';
 import { postLinkedNote, postOneToOne } from '../../../test/activityFixtures.js';
 import { createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
 import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
@@ -14,18 +15,15 @@ async function createReviewFixture() {
 }
 
 describe('GET /activity-records', () => {
-  it.each([
-    ['member', 403, 403],
-    ['president', 200, 403],
-    ['vp', 200, 403],
-    ['treasury', 200, 403],
-    ['superAdmin', 200, 200],
-  ])('answers a %s with %i for their chapter and %i for another', async (role, ownStatus, otherStatus) => {
-    const [reader, outsider] = [await createMember({ role }), await createMember()];
+  it.each(LEADER_ACCESS_CASES)(
+    'answers a %s with %i for their chapter and %i for another',
+    async (role, ownStatus, otherStatus) => {
+      const [reader, outsider] = [await createMember({ role }), await createMember()];
 
-    expect((await getRecords(reader)).status).toBe(ownStatus);
-    expect((await getRecords(reader, { chapterId: outsider.chapterId })).status).toBe(otherStatus);
-  });
+      expect((await getRecords(reader)).status).toBe(ownStatus);
+      expect((await getRecords(reader, { chapterId: outsider.chapterId })).status).toBe(otherStatus);
+    },
+  );
 
   it('lists each record once, with its parties, amount and points', async () => {
     const fixture = await createReviewFixture();

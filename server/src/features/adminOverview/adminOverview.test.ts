@@ -2,24 +2,22 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { LEADER_ACCESS_CASES } from '../../../test/accessCases.js';
 import { postOneToOne, postThankYouNote } from '../../../test/activityFixtures.js';
 import { createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
 
 const getOverview = (reader, chapterId = reader.chapterId) => reader.api.get('/admin/overview').query({ chapterId });
 
 describe('GET /admin/overview', () => {
-  it.each([
-    ['member', 403, 403],
-    ['president', 200, 403],
-    ['vp', 200, 403],
-    ['treasury', 200, 403],
-    ['superAdmin', 200, 200],
-  ])('answers a %s with %i for their chapter and %i for another', async (role, ownStatus, otherStatus) => {
-    const [reader, outsider] = [await createMember({ role }), await createMember()];
+  it.each(LEADER_ACCESS_CASES)(
+    'answers a %s with %i for their chapter and %i for another',
+    async (role, ownStatus, otherStatus) => {
+      const [reader, outsider] = [await createMember({ role }), await createMember()];
 
-    expect((await getOverview(reader)).status).toBe(ownStatus);
-    expect((await getOverview(reader, outsider.chapterId)).status).toBe(otherStatus);
-  });
+      expect((await getOverview(reader)).status).toBe(ownStatus);
+      expect((await getOverview(reader, outsider.chapterId)).status).toBe(otherStatus);
+    },
+  );
 
   it('answers 404 for an unknown chapter', async () => {
     expect((await getOverview(await createMember({ role: 'superAdmin' }), randomUUID())).status).toBe(404);
@@ -40,14 +38,19 @@ describe('GET /admin/overview', () => {
   });
 
   it('reports what needs attention', async () => {
-    const [leader] = await createChapterMembers({ role: 'vp' }, { membershipExpiry: getDateFromToday({ days: 10 }) });
+    const [leader, member] = await createChapterMembers(
+      { role: 'vp' },
+      { membershipExpiry: getDateFromToday({ days: 10 }) },
+    );
     const date = getDateFromToday({ days: -1 });
     await leader.api.post('/meetings').send({ id: randomUUID(), chapterId: leader.chapterId, date, time: '07:30' });
+    await member.api.post('/deletion-requests').send({ id: randomUUID() });
     await createMember({ chapterId: leader.chapterId, authId: null, isPendingApproval: true });
 
     expect((await getOverview(leader)).body).toMatchObject({
       memberCounts: { expiring: 1, pendingApproval: 1 },
       unmarkedMeeting: { date },
+      deletionRequests: { openCount: 1, nextDueOn: getDateFromToday({ days: 30 }) },
     });
   });
 });

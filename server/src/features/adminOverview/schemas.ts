@@ -30,6 +30,7 @@ export const adminOverviewSchema = z
       .object({ id: idSchema, date: dateSchema, hasAttendance: z.boolean(), unmarkedCount: z.int() })
       .nullable()
       .describe('The latest meeting, while a member has no mark there.'),
+    deletionRequests: z.object({ openCount: z.int(), nextDueOn: dateSchema.nullable() }),
   })
   .meta({ id: 'AdminOverview' });
 

@@ -3,6 +3,7 @@ import { assertChapterAccess } from '../../http/access.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { addToDate } from '../../utils/dates.js';
 import { findUnmarkedMeeting } from '../attendance/service.js';
+import { getQueueSummary } from '../deletion/service.js';
 import { countMembersByFilter } from '../memberAdmin/listService.js';
 import { getChapterTotals } from '../reports/service.js';
 import { findChapterSummary } from './repository.js';
@@ -22,5 +23,6 @@ export async function getAdminOverview(context: RequestContext, chapterId: strin
     totals: await getChapterTotals(context, { chapterId, from, to: chapter.today }),
     memberCounts: await countMembersByFilter(context, chapterId),
     unmarkedMeeting: (await findUnmarkedMeeting(context, chapterId)) ?? null,
+    deletionRequests: await getQueueSummary(context.transaction, chapterId),
   } satisfies AdminOverview);
 }
