@@ -198,6 +198,303 @@ components:
       required:
         - live
         - scheduled
+    ChatResponse:
+      type: object
+      properties:
+        reply:
+          type: string
+          description: A complete answer, even without the cards.
+        shortReply:
+          type: string
+          description: Replaces `reply` for a client that shows the cards.
+        outcome:
+          type: string
+          enum:
+            - answered
+            - ambiguous
+            - declined
+        cards:
+          type: array
+          items:
+            $ref: "#/components/schemas/AssistantCard"
+        suggestions:
+          type: array
+          items:
+            type: string
+          description: Messages to send next. For an ambiguous outcome, the choices.
+        intent:
+          type:
+            - string
+            - "null"
+          description: What the message was taken to ask. Null when that is unclear.
+        period:
+          type: object
+          properties:
+            from:
+              type: string
+              format: date
+            to:
+              type: string
+              format: date
+          required:
+            - from
+            - to
+          description: The dates that the answer covers.
+      required:
+        - reply
+        - outcome
+        - cards
+        - suggestions
+        - intent
+    AssistantCard:
+      anyOf:
+        - $ref: "#/components/schemas/AssistantMemberCard"
+        - $ref: "#/components/schemas/AssistantFiguresCard"
+        - type: object
+          properties:
+            type:
+              type: string
+              enum:
+                - thankYouNoteDraft
+            member:
+              $ref: "#/components/schemas/MemberSummary"
+            detail:
+              type: string
+              description: What saving it earns.
+            draft:
+              type: object
+              properties:
+                amountInr:
+                  type: string
+                  example: "250000.00"
+                note:
+                  type: string
+          required:
+            - type
+            - detail
+            - draft
+        - type: object
+          properties:
+            type:
+              type: string
+              enum:
+                - referralDraft
+            member:
+              $ref: "#/components/schemas/MemberSummary"
+            detail:
+              type: string
+              description: What saving it earns.
+            draft:
+              type: object
+              properties:
+                type:
+                  $ref: "#/components/schemas/ReferralType"
+                contactName:
+                  type: string
+                contactInfo:
+                  type: string
+                  description: An E.164 phone number or an email address.
+                need:
+                  type: string
+                heat:
+                  $ref: "#/components/schemas/ReferralHeat"
+          required:
+            - type
+            - detail
+            - draft
+        - type: object
+          properties:
+            type:
+              type: string
+              enum:
+                - oneToOneDraft
+            member:
+              $ref: "#/components/schemas/MemberSummary"
+            detail:
+              type: string
+              description: What saving it earns.
+            draft:
+              type: object
+              properties:
+                date:
+                  type: string
+                  format: date
+                mode:
+                  $ref: "#/components/schemas/OneToOneMode"
+                topics:
+                  type: string
+          required:
+            - type
+            - detail
+            - draft
+        - type: object
+          properties:
+            type:
+              type: string
+              enum:
+                - referral
+            id:
+              type: string
+              format: uuid
+            title:
+              type: string
+            detail:
+              type: string
+          required:
+            - type
+            - id
+            - title
+            - detail
+        - type: object
+          properties:
+            type:
+              type: string
+              enum:
+                - link
+            screen:
+              $ref: "#/components/schemas/AssistantScreen"
+          required:
+            - type
+            - screen
+    AssistantMemberCard:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+            - member
+        member:
+          $ref: "#/components/schemas/MemberSummary"
+        detail:
+          type: string
+        phone:
+          type:
+            - string
+            - "null"
+        action:
+          type:
+            - string
+            - "null"
+          enum:
+            - refer
+            - logOneToOne
+            - manage
+            - null
+      required:
+        - type
+        - member
+        - detail
+        - phone
+        - action
+    AssistantFiguresCard:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+            - figures
+        figures:
+          type: array
+          items:
+            type: object
+            properties:
+              label:
+                type: string
+              value:
+                type: string
+            required:
+              - label
+              - value
+      required:
+        - type
+        - figures
+    ReferralType:
+      type: string
+      enum:
+        - inside
+        - outside
+        - self
+    ReferralHeat:
+      type: string
+      enum:
+        - cold
+        - warm
+        - hot
+    OneToOneMode:
+      type: string
+      enum:
+        - inPerson
+        - virtual
+    AssistantScreen:
+      type: string
+      enum:
+        - home
+        - activity
+        - givenReferrals
+        - receivedReferrals
+        - referralForm
+        - thankYouNoteForm
+        - oneToOneForm
+        - inductionForm
+        - testimonialRequests
+        - receivedTestimonials
+        - writtenTestimonials
+        - leaderboard
+        - metrics
+        - pointsHistory
+        - howPointsWork
+        - directory
+        - ownProfile
+        - editProfile
+        - settings
+        - notifications
+        - outbox
+        - privacy
+        - dataDeletion
+        - meetingSchedule
+        - adminMembers
+        - expiringMembers
+        - expiredMembers
+        - invitedMembers
+        - inviteMember
+        - rosterImport
+        - highlights
+        - meetingSettings
+        - rollCall
+        - attendanceReport
+        - chapterReport
+        - activityReview
+        - deletionRequests
+        - chapters
+        - scoringSettings
+    ChatRequest:
+      type: object
+      properties:
+        message:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        history:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChatTurn"
+          default: []
+          description: Oldest first. Only the most recent turns are read.
+      required:
+        - message
+    ChatTurn:
+      type: object
+      properties:
+        role:
+          type: string
+          enum:
+            - user
+            - assistant
+        text:
+          type: string
+      required:
+        - role
+        - text
     RollCall:
       type: object
       properties:
@@ -2380,11 +2677,6 @@ components:
         - date
         - mode
         - topics
-    OneToOneMode:
-      type: string
-      enum:
-        - inPerson
-        - virtual
     CreateOneToOne:
       type: object
       properties:
@@ -2509,18 +2801,6 @@ components:
         - statusLog
         - occurredOn
         - thankYouNote
-    ReferralType:
-      type: string
-      enum:
-        - inside
-        - outside
-        - self
-    ReferralHeat:
-      type: string
-      enum:
-        - cold
-        - warm
-        - hot
     ReferralStatus:
       type: string
       enum:
@@ -3172,6 +3452,33 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/AdminOverview"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /assistant/chat:
+    post:
+      operationId: sendAssistantMessage
+      summary: Ask the assistant. It reads with the caller’s permissions and saves
+        nothing
+      description: "Access: member."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChatRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChatResponse"
         default:
           description: Error
           content:

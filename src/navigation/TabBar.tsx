@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import type { TabParamList } from '@/types/navigation/core';
 import type { IconName } from '@/types/ui';
@@ -57,6 +57,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           );
         })}
       </View>
+      <Touchable aria-label="Assistant" onPress={() => navigation.navigate('Assistant')} style={styles.assistantButton}>
+        <Icon name="sparkles" size={26} color="accent" />
+      </Touchable>
     </LinearGradient>
   );
 }
@@ -81,5 +84,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tabBar,
     boxShadow: SHADOWS.floating,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Tabs grow from their labels' widths, so that "Directory" fits when five tabs share a 360-point screen.
+  tab: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  assistantButton: {
+    width: TAB_BAR_HEIGHT,
+    height: TAB_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.tabBar,
+    boxShadow: SHADOWS.floating,
+  },
 }));

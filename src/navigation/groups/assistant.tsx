@@ -1,1 +1,4 @@
-export const assistantScreens = <></>;
+import { Stack } from '@/navigation/navigators';
+import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
+
+export const assistantScreens = <Stack.Screen name="Assistant" component={AssistantScreen} />;

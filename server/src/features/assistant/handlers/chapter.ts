@@ -1,0 +1,32 @@
+import { formatDate } from '../../../utils/dates.js';
+import { ROLE_LABELS } from '../../memberAdmin/roles.js';
+import { createLinkCard, createMemberCard, createMemberListAnswer, type Answer, type HandlerInput } from './answer.js';
+import { formatCount, formatList, joinDetails } from './wording.js';
+
+const OFFICES = ['president', 'vp', 'treasury'] as const;
+const NEWEST_MEMBER_COUNT = 3;
+
+export function answerChapterLeaders({ roster }: HandlerInput): Answer {
+  const officeHolders = OFFICES.flatMap((office) => roster.filter(({ role }) => role === office));
+  const leaders = officeHolders.length > 0 ? officeHolders : roster.filter(({ role }) => role === 'superAdmin');
+  if (leaders.length === 0)
+    return { reply: 'Your chapter has no President, VP or Treasury yet. A Super Admin assigns them.' };
+  const cards = leaders.map((member) =>
+    createMemberCard(member, joinDetails(ROLE_LABELS[member.role], member.businessName)),
+  );
+  return createMemberListAnswer('Your chapter is led by', cards);
+}
+
+export function answerChapterInfo({ context: { caller }, roster }: HandlerInput): Answer {
+  const activeMembers = roster.filter(({ status }) => status === 'active');
+  const newestMembers = activeMembers
+    .toSorted((first, second) => second.joinedOn.localeCompare(first.joinedOn))
+    .slice(0, NEWEST_MEMBER_COUNT)
+    .map(({ fullName, joinedOn }) => `${fullName} (${formatDate(joinedOn)})`);
+  const office = caller.role === 'member' ? '' : `, as ${ROLE_LABELS[caller.role]}`;
+  const newest = newestMembers.length > 0 ? ` The latest to join: ${formatList(newestMembers)}.` : '';
+  return {
+    reply: `${caller.fullName}, you are in ${roster[0]?.chapterName}${office}. It has ${formatCount(activeMembers.length, 'active member')}.${newest}`,
+    cards: [createLinkCard('directory')],
+  };
+}

@@ -1,0 +1,31 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+
+const listFormat = new Intl.ListFormat('en-IN');
+
+/** Such as "1 referral" or "1,250 points". */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-IN')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Such as "a, b and c". */
+export function formatList(items: string[]): string {
+  return listFormat.format(items);
+}
+
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function getFirstName({ fullName }: { fullName: string }): string {
+  return fullName.split(' ')[0] ?? fullName;
+}
+
+/** "today", "tomorrow" or such as "in 5 days". `date` is not before `today`. */
+export function formatDaysUntil(date: string, today: string): string {
+  const dayCount = differenceInCalendarDays(parseISO(date), parseISO(today));
+  return ['today', 'tomorrow'][dayCount] ?? `in ${formatCount(dayCount, 'day')}`;
+}

@@ -1,0 +1,97 @@
+import type { Caller, RequestContext } from '../../database/transactions.js';
+import { isLeader, isSuperAdmin } from '../../http/access.js';
+import { listChapterMembers } from '../directory/service.js';
+import type { Member } from '../members/schemas.js';
+import { createNameIndex } from './entities/names.js';
+import type { Query } from './followUps.js';
+import {
+  ClarificationError,
+  createLinkCard,
+  createListReply,
+  type Answer,
+  type HandlerInput,
+} from './handlers/answer.js';
+import { findMemberByRareWords } from './handlers/findMember.js';
+import { HANDLERS } from './handlers/index.js';
+import type { Intent } from './intents.js';
+import { interpretMessage, OUT_OF_SCOPE } from './interpreter.js';
+import { loadModel, type Model } from './model.js';
+import type { ChatRequest, ChatResponse } from './schemas.js';
+
+export { loadModel } from './model.js';
+
+const SUGGESTION_COUNT = 3;
+/** Suggested when too few of an intent's related questions suit the caller. */
+const FALLBACK_INTENTS = ['chapterLeaders', 'summary', 'capabilities'];
+
+function isInAudience(caller: Caller, { audience }: Intent): boolean {
+  return audience === 'member' || (audience === 'leader' ? isLeader(caller) : isSuperAdmin(caller));
+}
+
+/** The intents' own questions, leaving out those that `caller` could not act on. */
+function listQuestions(caller: Caller, intents: Intent[]): string[] {
+  return intents.filter((intent) => isInAudience(caller, intent)).flatMap(({ question }) => question ?? []);
+}
+
+function getFixedAnswer(caller: Caller, intent: Intent): Answer {
+  const { answer = '', outcome, screen, audience } = intent;
+  if (isInAudience(caller, intent)) return { reply: answer, outcome, cards: screen.map(createLinkCard) };
+  const holder = audience === 'leader' ? 'a chapter leader' : 'a Super Admin';
+  return { reply: `Only ${holder} can do this. This is how it works for them:\n${answer}` };
+}
+
+async function runHandler(input: HandlerInput): Promise<Answer> {
+  const { intent, context } = input;
+  const handler = HANDLERS[intent.name];
+  if (!handler) return getFixedAnswer(context.caller, intent);
+  if (!isInAudience(context.caller, intent)) {
+    return {
+      outcome: 'declined',
+      reply: 'Only chapter leaders can see that. I can show your own figures and the leaderboard.',
+    };
+  }
+  try {
+    return await handler.answer(input);
+  } catch (error) {
+    if (!(error instanceof ClarificationError)) throw error;
+    return { outcome: 'ambiguous', reply: error.message, suggestions: error.choices };
+  }
+}
+
+async function answerQuery(
+  context: RequestContext,
+  model: Model,
+  roster: Member[],
+  { intentName, message }: Query,
+): Promise<Answer & { intent: string }> {
+  const input = { context, roster, message, intent: model.getIntent(intentName) };
+  const match = intentName === OUT_OF_SCOPE ? await findMemberByRareWords(input) : undefined;
+  return match ? { ...match, intent: 'findMember' } : { ...(await runHandler(input)), intent: intentName };
+}
+
+function offerChoices(caller: Caller, model: Model, candidates: Intent[]): Answer & { intent: string | null } {
+  const choices = listQuestions(caller, candidates);
+  if (choices.length === 0 || candidates[0]?.outcome === 'declined') {
+    return { ...getFixedAnswer(caller, model.getIntent(OUT_OF_SCOPE)), intent: OUT_OF_SCOPE };
+  }
+  const question = `I’m not sure I follow. Did you mean ${choices.length === 1 ? 'this' : 'one of these'}?`;
+  return { ...createListReply(question, choices), outcome: 'ambiguous', suggestions: choices, intent: null };
+}
+
+export async function answerMessage(context: RequestContext, { message, history }: ChatRequest): Promise<ChatResponse> {
+  const model = await loadModel();
+  const roster = await listChapterMembers(context);
+  const interpreter = { model, nameIndex: createNameIndex(roster), chapterName: roster[0]?.chapterName ?? '' };
+  const { query, candidates } = interpretMessage(interpreter, message, history);
+  const answer = query
+    ? await answerQuery(context, model, roster, query)
+    : offerChoices(context.caller, model, candidates.map(model.getIntent));
+
+  // The runners-up come first, so that a misread message is one tap from the right answer.
+  const related = answer.intent ? model.getIntent(answer.intent).related : [];
+  const nextIntents = [...new Set([...candidates, ...related, ...FALLBACK_INTENTS])].filter(
+    (name) => name !== answer.intent,
+  );
+  const suggestions = listQuestions(context.caller, nextIntents.map(model.getIntent)).slice(0, SUGGESTION_COUNT);
+  return { outcome: 'answered', cards: [], suggestions, ...answer };
+}

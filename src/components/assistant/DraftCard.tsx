@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { RADII } from '@/constants/theme';
+import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
+import type { AssistantDraftCard } from '@/types/assistant';
+import { formatPhone } from '@/utils/contactLinks';
+import { formatDay } from '@/utils/dates';
+import { formatRupees } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+function describeDraft(card: AssistantDraftCard, today: string): { title: string; headline?: string; text?: string } {
+  const formatTitle = (kind: string, preposition: string) =>
+    card.member ? `${kind} ${preposition} ${card.member.fullName}` : kind;
+  switch (card.type) {
+    case 'thankYouNoteDraft': {
+      const { amountInr, note } = card.draft;
+      return { title: formatTitle('Thank-you', 'to'), headline: amountInr && formatRupees(amountInr), text: note };
+    }
+    case 'referralDraft': {
+      const { contactName, contactInfo, need } = card.draft;
+      const text = joinDetails(need, contactInfo && formatPhone(contactInfo));
+      return { title: formatTitle('Referral', 'to'), headline: contactName, text };
+    }
+    case 'oneToOneDraft': {
+      const { date = today, mode, topics } = card.draft;
+      const headline = joinDetails(formatDay(date, today), mode === 'virtual' ? 'Virtual' : 'In person');
+      return { title: formatTitle('1-to-1', 'with'), headline, text: topics };
+    }
+  }
+}
+
+export function DraftCard({ card }: { card: AssistantDraftCard }): ReactNode {
+  const { navigate } = useNavigation();
+  const runIfActive = useRunIfActive();
+  const { title, headline, text } = describeDraft(card, useToday());
+
+  function openForm(): void {
+    if (card.type === 'thankYouNoteDraft') navigate('ThankYouNoteForm', { toMember: card.member, draft: card.draft });
+    else if (card.type === 'referralDraft') navigate('ReferralForm', { receiver: card.member, draft: card.draft });
+    else navigate('OneToOneForm', { withMember: card.member, draft: card.draft });
+  }
+
+  return (
+    <>
+      <HeroCard style={styles.card}>
+        <AppText variant="label" color="onHeroSecondary">
+          {title}
+        </AppText>
+        {headline ? (
+          <AppText
+            variant={card.type === 'thankYouNoteDraft' ? 'title' : 'heading'}
+            color="onHero"
+            isFixedSize={card.type === 'thankYouNoteDraft'}
+          >
+            {headline}
+          </AppText>
+        ) : null}
+        {text ? (
+          <AppText color="onHero" numberOfLines={3}>
+            {text}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" color="onHeroSecondary">
+          {card.detail}
+        </AppText>
+      </HeroCard>
+      <Button size="small" label="Review and save" onPress={() => runIfActive(openForm)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 2, borderRadius: RADII.card } });

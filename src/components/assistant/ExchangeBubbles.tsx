@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import type { ChatResponse } from '@/types/api';
+import type { Exchange } from '@/types/assistant';
+
+import { Bubble } from './Bubble';
+import { ReplyCard } from './ReplyCard';
+import { ReplyText } from './ReplyText';
+import { TypingIndicator } from './TypingIndicator';
+
+interface ChoiceProps {
+  canChoose: boolean;
+  onChoose(message: string): void;
+}
+
+interface ExchangeBubblesProps extends ChoiceProps {
+  exchange: Exchange;
+  canRetry: boolean;
+  onRetry(exchange: Exchange): void;
+}
+
+function ReplyBubble({ response, canChoose, onChoose }: ChoiceProps & { response: ChatResponse }): ReactNode {
+  const { reply, shortReply, cards, outcome, suggestions } = response;
+  const choices = outcome === 'ambiguous' ? suggestions : [];
+  return (
+    <Bubble sender="assistant" isWide={cards.length + choices.length > 0}>
+      <ReplyText text={shortReply ?? reply} />
+      {cards.map((card, index) => (
+        <ReplyCard key={index} card={card} />
+      ))}
+      {choices.map((choice) => (
+        <Button
+          key={choice}
+          variant="secondary"
+          size="small"
+          label={choice}
+          isDisabled={!canChoose}
+          onPress={() => onChoose(choice)}
+        />
+      ))}
+    </Bubble>
+  );
+}
+
+export function ExchangeBubbles({ exchange, canRetry, onRetry, ...choiceProps }: ExchangeBubblesProps): ReactNode {
+  const { message, response, errorMessage } = exchange;
+  return (
+    <Column gap="md">
+      <Bubble sender="member">
+        <AppText color="onPrimary" aria-label={`You: ${message}`} selectable>
+          {message}
+        </AppText>
+      </Bubble>
+      {response && <ReplyBubble response={response} {...choiceProps} />}
+      {errorMessage !== undefined && (
+        <Column gap="sm" align="flex-end">
+          <AppText variant="caption" color="danger" align="right">
+            {`Not sent. ${errorMessage}`}
+          </AppText>
+          <Button
+            variant="danger"
+            size="small"
+            icon="refresh"
+            label="Retry"
+            isDisabled={!canRetry}
+            onPress={() => onRetry(exchange)}
+          />
+        </Column>
+      )}
+      {!response && errorMessage === undefined && <TypingIndicator />}
+    </Column>
+  );
+}
