@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MemberLinkRow } from '@/components/members/MemberLinkRow';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
@@ -21,9 +22,14 @@ export function InductionSummary({ induction }: { induction: ListedInduction }):
       <HeroCard>
         <Column align="center" gap="sm">
           <Avatar member={newMember} size={64} />
-          <AppText variant="heading" color="onHero" align="center" selectable>
-            {newMember.fullName}
-          </AppText>
+          <Column style={styles.identity}>
+            <AppText variant="heading" color="onHero" align="center" selectable>
+              {newMember.fullName}
+            </AppText>
+            <AppText variant="caption" color="onHeroSecondary" align="center" selectable>
+              {email}
+            </AppText>
+          </Column>
           <OutboxPill entry={outboxEntry} fallback={<Pill {...INDUCTION_STATUSES[status]} />} />
           {!outboxEntry && (
             <AppText variant="caption" color="onHeroSecondary" align="center">
@@ -37,10 +43,11 @@ export function InductionSummary({ induction }: { induction: ListedInduction }):
         <MemberLinkRow member={inductedBy} title={`Inducted by ${inductedBy.fullName}`} />
       </RowGroup>
       <RowGroup>
-        {email !== null && <DetailRow label="Email" value={email} />}
         <DetailRow label="Date" value={formatDate(date, 'EEE d MMM yyyy')} />
         {points > 0 && <DetailRow label="Earned" value={formatCount(points, 'point')} />}
       </RowGroup>
     </>
   );
 }
+
+const styles = StyleSheet.create({ identity: { alignSelf: 'stretch' } });

@@ -36,7 +36,7 @@ export function RosterGuide(): ReactNode {
           <AppText variant="title" color="onHero">
             Add members from a spreadsheet
           </AppText>
-          <AppText color="onHeroSecondary">You check every row before anything is saved.</AppText>
+          <AppText color="onHeroSecondary">You see a preview before it’s saved.</AppText>
         </Column>
       </HeroCard>
       <Card>
@@ -57,6 +57,7 @@ export function RosterGuide(): ReactNode {
         </AppText>
       </Card>
       <Banner
+        tone="info"
         icon="shield-checkmark"
         message="Members are matched by email. A blank cell erases nothing, and roles never change."
       />

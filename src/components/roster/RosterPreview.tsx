@@ -16,7 +16,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { RosterImport } from '@/types/api';
 import { toOptions } from '@/utils/options';
 import { groupRowsByAction } from '@/utils/roster';
-import { formatCount, formatNumber, joinDetails } from '@/utils/text';
+import { formatCount, formatNumber } from '@/utils/text';
 
 import { RosterRowList } from './RosterRowList';
 
@@ -34,10 +34,7 @@ export function RosterPreview({ fileName, preview, onChooseFile, save }: RosterP
   const saving = useAsyncAction(() => save(sendInvitations));
 
   const groups = { ...groupRowsByAction(preview.rows), all: preview.rows };
-  const saveLabel = joinDetails(
-    groups.create.length > 0 && `Add ${formatCount(groups.create.length, 'member')}`,
-    groups.update.length > 0 && `Update ${formatCount(groups.update.length, 'member')}`,
-  );
+  const saveCount = groups.create.length + groups.update.length;
   const filterOptions = toOptions(ROSTER_FILTER_LABELS)
     .filter(({ value }) => groups[value].length > 0)
     .map(({ value, label }) => ({ value, label: `${label} ${formatNumber(groups[value].length)}` }));
@@ -78,12 +75,16 @@ export function RosterPreview({ fileName, preview, onChooseFile, save }: RosterP
       </RosterRowList>
       <ScreenFooter>
         <AppText variant="caption" color="textTertiary" align="center">
-          {getFooterNote(saveLabel !== '', groups.error.length)}
+          {getFooterNote(saveCount > 0, groups.error.length)}
         </AppText>
-        {saveLabel === '' ? (
+        {saveCount === 0 ? (
           <Button label="Choose another file" onPress={onChooseFile} />
         ) : (
-          <Button label={saveLabel} isLoading={saving.isRunning} onPress={saving.run} />
+          <Button
+            label={`Import ${formatCount(saveCount, 'member')}`}
+            isLoading={saving.isRunning}
+            onPress={saving.run}
+          />
         )}
       </ScreenFooter>
     </>

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenFooter } from '@/components/ui/Screen';
 import type { RosterImport } from '@/types/api';
 import { groupRowsByAction } from '@/utils/roster';
-import { formatCount, joinDetails } from '@/utils/text';
+import { formatCount, formatNumber, joinDetails } from '@/utils/text';
 
 import { RosterRowList } from './RosterRowList';
 
@@ -15,8 +15,8 @@ export function RosterResult({ result }: { result: RosterImport }): ReactNode {
   const navigation = useNavigation();
   const groups = groupRowsByAction(result.rows);
   const title = joinDetails(
-    groups.create.length > 0 && `${formatCount(groups.create.length, 'member')} added`,
-    groups.update.length > 0 && `${formatCount(groups.update.length, 'member')} updated`,
+    groups.create.length > 0 && `${formatNumber(groups.create.length)} added`,
+    groups.update.length > 0 && `${formatNumber(groups.update.length)} updated`,
   );
 
   return (

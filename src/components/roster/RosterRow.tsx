@@ -18,7 +18,7 @@ export function RosterRow({ row }: { row: RosterImportRow }): ReactNode {
     <Column accessible gap="xs" style={styles.row}>
       <Row align="flex-start">
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {member?.fullName || 'No name'}
+          {member?.fullName || 'Name not read'}
         </AppText>
         <Pill {...ROSTER_ACTIONS[action]} />
       </Row>

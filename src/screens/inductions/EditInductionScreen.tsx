@@ -2,10 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { NewMemberNameField } from '@/components/inductions/NewMemberNameField';
 import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateTimeFields';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
 import { useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateInduction } from '@/hooks/useInductions';
@@ -25,16 +25,7 @@ export function EditInductionScreen({ route }: ScreenProps<'EditInduction'>): Re
 
   return (
     <FormScreen {...formSubmit} title="Edit induction" submitLabel="Save changes">
-      {isPendingApproval && (
-        <TextField
-          control={form.control}
-          name="fullName"
-          label="New member’s name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-      )}
+      {isPendingApproval && <NewMemberNameField control={form.control} />}
       <DateField control={form.control} name="date" label="Date" maximumDate={today} />
       <Banner
         tone="neutral"

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { NewMemberNameField } from '@/components/inductions/NewMemberNameField';
 import { MemberField } from '@/components/members/MemberField';
 import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateTimeFields';
@@ -45,15 +46,7 @@ export function InductionFormScreen({ route }: ScreenProps<'InductionForm'>): Re
       submitLabel={joinDetails('Log induction', isOwnInduction && formatPointsGain(points))}
       worksOffline
     >
-      <TextField
-        control={form.control}
-        name="fullName"
-        label="New member’s name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
+      <NewMemberNameField control={form.control} onNext={() => form.setFocus('email')} />
       <TextField
         control={form.control}
         name="email"

@@ -13,9 +13,11 @@ import {
   updateMember,
 } from '../../../test/fixtures.js';
 import { createInductionFixture, postInduction, postInductionDecision } from '../../../test/inductionFixtures.js';
-import { postMember, postMemberAction } from '../../../test/memberAdminFixtures.js';
+import { getMemberRow, postMember, postMemberAction } from '../../../test/memberAdminFixtures.js';
 import { postReferral } from '../../../test/referralFixtures.js';
-import { createClient, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
+import { createClient, database, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
+import { runSystemTransaction } from '../../database/transactions.js';
+import { voidInduction } from './reversalService.js';
 
 const requestCode = ({ email }) => createClient().post('/auth/code').send({ email });
 const patchInduction = (member, { id }, changes) => member.api.patch(`/inductions/${id}`).send(changes);
@@ -184,6 +186,17 @@ describe('reversal', () => {
     expect(await getPoints(member)).toBe(25);
   });
 
+  it('follows a void, which also cancels a pending invite', async () => {
+    const { member, leader, induction } = await createInductionFixture();
+
+    await runSystemTransaction(database, (system) =>
+      voidInduction(system, induction.id, { voidedBy: leader.id, voidReason: 'Duplicate' }),
+    );
+
+    expect(await getPoints(member)).toBe(0);
+    expect((await getMemberRow(induction.newMember)).accessRevokedAt).not.toBeNull();
+  });
+
   it('lets the person be inducted again', async () => {
     const { member, leader, induction } = await createInductionFixture();
     await postInductionDecision(leader, induction, 'reject');
@@ -191,6 +204,14 @@ describe('reversal', () => {
     const { body } = await postInduction(member, { email: induction.email });
 
     expect(body).toMatchObject({ status: 'pendingApproval', points: 25 });
+  });
+
+  it('does not let another chapter take over an invite that has referrals', async () => {
+    const [giver, invite] = await createChapterMembers({}, { authId: null });
+    await postReferral(giver, invite).expect(201);
+    await updateMember(invite, { accessRevokedAt: '2026-01-01' });
+
+    await postInduction(await createMember(), { email: invite.email }).expect(409);
   });
 
   it('lets the person be invited again', async () => {

@@ -6,6 +6,7 @@ import type { SystemTransaction } from '../../database/transactions.js';
 
 /**
  * Inserts a pending invite, or reuses the row of an invite that was rejected or revoked before any sign-in.
+ * A row that is party to private records is reused only within its chapter.
  * Returns the member's id, or undefined when the email belongs to anyone else.
  */
 export async function upsertPendingInvite(
@@ -27,7 +28,8 @@ export async function upsertPendingInvite(
         .column('email')
         .doUpdateSet(values)
         .where('members.accessRevokedAt', 'is not', null)
-        .where('members.authId', 'is', null),
+        .where('members.authId', 'is', null)
+        .where(sql<boolean>`(members.chapter_id = excluded.chapter_id or not has_private_records(members.id))`),
     )
     .returning('id')
     .executeTakeFirst();
@@ -55,14 +57,4 @@ export async function revokePendingInvite(system: SystemTransaction, memberId: s
   await updatePendingInvite(system, memberId)
     .set({ isPendingApproval: false, role: 'member', accessRevokedAt: sql`now()` })
     .execute();
-}
-
-export async function listLeaderIds(system: SystemTransaction, chapterId: string): Promise<string[]> {
-  const leaders = await system
-    .selectFrom('members')
-    .select('id')
-    .where('chapterId', '=', chapterId)
-    .where('role', '<>', 'member')
-    .execute();
-  return leaders.map(({ id }) => id);
 }

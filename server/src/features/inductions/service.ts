@@ -3,7 +3,7 @@ import { runAsSystem, type Caller, type RequestContext } from '../../database/tr
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { assertEditable } from '../activity/rules.js';
+import { assertEditable, assertNotFuture } from '../activity/rules.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { findManagedMembersByEmail, type ManagedMember } from '../memberAdmin/changeService.js';
@@ -38,7 +38,7 @@ export function createInduction(context: RequestContext, input: CreateInduction)
     findOwn: () => repository.findOwnInduction(context, id),
     create: async () => {
       const { chapterId } = await getInductingMember(context, inductedByMemberId);
-      validateDate(caller, date);
+      assertNotFuture(caller, date);
 
       const newMemberId = await createPendingInvite(context, chapterId, input);
       const induction = { id, chapterId, inductedByMemberId, newMemberId };
@@ -62,7 +62,7 @@ export async function updateInduction(
   if (!induction) throw createNotFoundError('induction');
   assertChangeable(context.caller, induction);
   const { fullName = induction.newMember.fullName, date = induction.date } = changes;
-  validateDate(context.caller, date);
+  assertNotFuture(context.caller, date);
   if (fullName !== induction.newMember.fullName && induction.status !== 'pendingApproval') {
     throw createConflictError('inductionApproved', 'The name can’t be changed here after approval', 'fullName');
   }
@@ -126,10 +126,6 @@ function describeEmailOwner(owner: ManagedMember | undefined): string {
   if (owner?.accessRevokedAt) return 'This person has been a member before. Ask a leader to restore their access.';
   if (owner?.isPendingApproval) return 'This person’s induction is already waiting for approval';
   return owner?.hasSignedIn ? 'This person is already a member' : 'This person has already been invited';
-}
-
-function validateDate({ today }: Caller, date: string): void {
-  if (date > today) throw createFieldError('date', 'Choose today or an earlier date');
 }
 
 function assertChangeable(caller: Caller, { createdBy, editableUntil, status }: Induction): void {

@@ -15,7 +15,7 @@ import { rosterMemberSchema, rosterValuesSchema, type RosterImportRow, type Rost
 const CATEGORY_MESSAGE = 'Use Retail, Services, Tech, Manufacturing or Other';
 
 /** All that planning a row needs, so that it makes no query of its own. */
-export interface ImportContext {
+interface ImportContext {
   caller: Caller;
   chapterId: string;
   defaults: InviteDefaults;

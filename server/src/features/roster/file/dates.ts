@@ -19,7 +19,7 @@ const ZONED_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/
 const TIME_SUFFIX = /(t|,? )\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m)?$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 
-export interface DateSettings {
+interface DateSettings {
   isDate1904: boolean;
   /** Decides the date of a timestamp that has a UTC offset. */
   timeZone: string;
