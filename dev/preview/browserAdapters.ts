@@ -31,6 +31,11 @@ export const browserAdapters: DeviceAdapters = {
       return () => controller.abort();
     },
   },
+  nativeTheme: {
+    setPreference(preference) {
+      document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
+    },
+  },
   dialogs: { confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
   links: {
     openUrl: async (url) => void window.open(url, '_blank', 'noopener'),

@@ -1,14 +1,22 @@
-import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { THEMES, type Colors, type Theme } from '@/constants/theme';
 import { useThemeStore } from '@/stores/themeStore';
 
+import { useDependencies } from './DependenciesContext';
+
 const ThemeContext = createContext<Theme>(THEMES.light);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { nativeTheme } = useDependencies();
   const preference = useThemeStore((state) => state.preference);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  useEffect(() => {
+    nativeTheme.setPreference(preference);
+  }, [nativeTheme, preference]);
+
   return <ThemeContext value={THEMES[preference === 'system' ? systemScheme : preference]}>{children}</ThemeContext>;
 }
 

@@ -13,6 +13,13 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface NativeTheme {
+  /** Applies the theme to what the phone draws for the app: alerts, pickers and the share sheet. */
+  setPreference(preference: ThemePreference): void;
+}
+
 export interface ConfirmOptions {
   title: string;
   /** Names the consequence. */
@@ -105,6 +112,7 @@ export interface CrashReporter {
 export interface DeviceAdapters {
   secureStorage: SecureStorage;
   networkMonitor: NetworkMonitor;
+  nativeTheme: NativeTheme;
   dialogs: Dialogs;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   links: Links;

@@ -36,12 +36,13 @@ function createMemorySecureStorage() {
   };
 }
 
-function createTestDependencies() {
+export function createTestDependencies() {
   const mockResolved = (value = undefined) => jest.fn().mockResolvedValue(value);
   return {
     apiUrl: getApiUrl(),
     secureStorage: createMemorySecureStorage(),
     networkMonitor: fakeNetworkMonitor,
+    nativeTheme: { setPreference: jest.fn() },
     DateTimeDialog: FakeDateTimeDialog,
     dialogs: { confirm: mockResolved(true) },
     links: { openUrl: mockResolved(), openSettings: mockResolved() },

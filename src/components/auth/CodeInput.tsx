@@ -31,7 +31,6 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -54,7 +53,8 @@ function DigitBox({
 }
 
 const styles = StyleSheet.create({
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.02, color: 'transparent' },
+  // iOS sends no touches to a view whose opacity is below 0.01, and caretHidden would remove the Paste menu.
+  // With the smallest font, a tap on any box puts the caret after the last digit.
+  input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
   box: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: 0 },
 });

@@ -21,7 +21,7 @@ async function renderCarousel(slideCount, isVisible = true) {
     caption: '',
   }));
   render(
-    <DependenciesContext value={{ apiUrl: '' } as never}>
+    <DependenciesContext value={{ apiUrl: '', nativeTheme: { setPreference: jest.fn() } } as never}>
       <ThemeProvider>
         <HighlightCarousel highlights={highlights as never} isVisible={isVisible} onOpen={jest.fn()} />
       </ThemeProvider>

@@ -1,8 +1,12 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+
+/** Devanagari to Sinhala. Their vowel signs reach beyond Inter's line box, and a phone clips text to that box. */
+const INDIC_CHARACTER = /[\u0900-\u0DFF]/;
+const INDIC_LINE_HEIGHT_RATIO = 1.5;
 
 interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
   variant?: TextVariant;
@@ -24,14 +28,29 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const indicStyle = hasIndicText(props.children) && {
+    lineHeight: Math.ceil(TYPOGRAPHY[variant].fontSize * INDIC_LINE_HEIGHT_RATIO),
+    // Letter spacing breaks the line that joins the letters of a word.
+    letterSpacing: 0,
+  };
   return (
     <Text
       allowFontScaling={!isFixedSize}
       testID={isFixedSize ? 'fixed-size-text' : undefined}
       {...props}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        indicStyle,
+        style,
+      ]}
     />
   );
+}
+
+function hasIndicText(children: ReactNode): boolean {
+  return Children.toArray(children).some((child) => typeof child === 'string' && INDIC_CHARACTER.test(child));
 }
 
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

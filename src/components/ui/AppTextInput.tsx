@@ -15,6 +15,7 @@ export function AppTextInput({ style, ...props }: AppTextInputProps): ReactNode 
     <TextInput
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={scheme}
       {...props}
       style={[styles.input, { color: colors.text }, style]}

@@ -27,7 +27,7 @@ export function ChoiceButtons<Value extends string>({ options, value, onChange }
             style={[styles.button, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <AppText variant="captionStrong" color={color}>
+            <AppText variant="captionStrong" color={color} style={styles.label}>
               {option.label}
             </AppText>
           </Touchable>
@@ -48,5 +48,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.input,
     backgroundColor: colors.primaryContainer,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary },
 }));

@@ -19,7 +19,7 @@ export function TextButton({ label, onPress, icon, color = 'primary', isInline }
   return (
     <Touchable onPress={onPress} aria-label={label} style={[styles.button, isInline && styles.inline]}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
   },
+  label: { flexShrink: 1 },
   inline: { marginVertical: -14 },
 });

@@ -21,6 +21,8 @@ function AndroidDialog({
       minimumDate,
       maximumDate,
       onDismiss,
+      // Otherwise the field would stay open, and ignore every later tap.
+      onError: onDismiss,
       onValueChange: (_event, date) => onConfirm(date),
     }),
   );

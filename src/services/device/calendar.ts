@@ -1,4 +1,4 @@
-// The legacy entry point opens the system's editor without calendar access, which the current API requires.
+// Unlike the current API, the legacy entry point opens the system's editor without calendar access, and in Expo Go.
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 

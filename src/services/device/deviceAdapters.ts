@@ -6,6 +6,7 @@ import { DateTimeDialog } from './DateTimeDialog';
 import { dialogs } from './dialogs';
 import { documentPicker } from './documentPicker';
 import { links } from './links';
+import { nativeTheme } from './nativeTheme';
 import { networkMonitor } from './networkMonitor';
 import { photoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
@@ -18,6 +19,7 @@ export const deviceAdapters: DeviceAdapters = {
   dialogs,
   documentPicker,
   links,
+  nativeTheme,
   networkMonitor,
   photoPicker,
   secureStorage,

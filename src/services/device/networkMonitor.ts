@@ -2,19 +2,40 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 import type { NetworkMonitor } from '@/types/dependencies';
 
-// isInternetReachable is not used: iOS only mirrors isConnected, and the API may be on the local network.
-const isOnline = (state: NetworkState): boolean => state.isConnected !== false;
+/** Android reports a network that is blocked for a background app as lost, and sends no event when it is unblocked. */
+const OFFLINE_POLL_INTERVAL_MS = 3000;
 
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
-    let hasEvent = false;
-    const subscription = addNetworkStateListener((state) => {
-      hasEvent = true;
-      listener(isOnline(state));
-    });
-    void getNetworkStateAsync().then((state) => {
-      if (!hasEvent) listener(isOnline(state));
-    });
-    return () => subscription.remove();
+    let pollTimer: ReturnType<typeof setTimeout> | undefined;
+    let activePoll: Promise<NetworkState> | undefined;
+
+    function cancelPoll(): void {
+      clearTimeout(pollTimer);
+      activePoll = undefined;
+    }
+
+    function reportState({ isConnected }: NetworkState): void {
+      cancelPoll();
+      // isInternetReachable is not used: iOS only mirrors isConnected, and the API may be on the local network.
+      const isOnline = isConnected !== false;
+      if (!isOnline) pollTimer = setTimeout(pollState, OFFLINE_POLL_INTERVAL_MS);
+      listener(isOnline);
+    }
+
+    async function pollState(): Promise<void> {
+      // An unknown state counts as online, so that requests are still tried.
+      const poll = getNetworkStateAsync().catch(() => ({}));
+      activePoll = poll;
+      const state = await poll;
+      if (activePoll === poll) reportState(state);
+    }
+
+    const subscription = addNetworkStateListener(reportState);
+    void pollState();
+    return () => {
+      subscription.remove();
+      cancelPoll();
+    };
   },
 };

@@ -8,9 +8,10 @@ import type { PushGateway, PushMessage, PushPermission } from '@/types/push';
 /** Also named in app.json, as the channel of messages that arrive while the app is closed. */
 const ANDROID_CHANNEL_ID = 'default';
 
-function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+/** From Android 13, `status` is also "denied" before the first prompt, and `granted` ignores the switch in Settings. */
+function toPermission({ status, granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 function toMessage({ request }: Notifications.Notification, wasTapped: boolean): PushMessage {
@@ -49,7 +50,8 @@ export const pushGateway: PushGateway = {
       handleNotification: async () => ({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent message.
+        shouldPlaySound: true,
         shouldSetBadge: false,
       }),
     });

@@ -13,6 +13,7 @@ export const sharing: Sharing = {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(content);
+    // Android uses mimeType, and iOS the file's extension.
     await shareAsync(file.uri, { mimeType });
   },
   async shareImage(url) {
