@@ -4,7 +4,7 @@ import { ACTIVITY_ICONS } from './activity';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-export interface StarterQuestion {
+interface StarterQuestion {
   text: string;
   icon: IconName;
   tone: Tone;

@@ -23,7 +23,7 @@ function describeDraft(card: AssistantDraftCard, today: string): { title: string
     }
     case 'referralDraft': {
       const { contactName, contactInfo, need } = card.draft;
-      const text = joinDetails(need, contactInfo && formatPhone(contactInfo));
+      const text = joinDetails(contactInfo && formatPhone(contactInfo), need);
       return { title: formatTitle('Referral', 'to'), headline: contactName, text };
     }
     case 'oneToOneDraft': {

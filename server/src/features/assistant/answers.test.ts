@@ -41,13 +41,13 @@ describe('own figures', () => {
     await postOneToOne(asha, bala, { date: yearStart }).expect(201);
     await postOneToOne(asha, bala, { date: addToDate(yearStart, { days: -1 }) }).expect(201);
 
-    expect(await getReply(asha, 'how many 121s this financial year')).toContain('had 1 one-to-one.');
+    expect(await getReply(asha, 'how many 121s this financial year')).toContain('had 1 1-to-1.');
   });
 
   it('gives the gap to the next tier and a way to close it', async () => {
     const reply = await getReply(await createMemberWithPoints(), 'How do I reach Silver?');
 
-    expect(reply).toMatch(/20 more to reach Silver.*2 referrals.*4 one-to-ones/s);
+    expect(reply).toMatch(/20 more to reach Silver.*2 referrals.*4 1-to-1s/s);
   });
 
   it('gives the rank and who is just ahead', async () => {

@@ -133,6 +133,8 @@ describe('follow-ups', () => {
     [['my referrals this month', 'and last month?'], 'my referrals last month'],
     [['my referrals last month', 'what about 121s'], 'my 121s last month'],
     [['my referrals', 'this year', 'thanks', 'aur pichle saal?'], 'my referrals last year'],
+    [['my referrals this month', 'and the month before?'], 'my referrals last month'],
+    [['how do I give a referral', 'and a thank you?'], 'how do I write a thank-you'],
     [['my points', 'and Priya?'], 'Priya’s points'],
     [['points for a referral', 'and for an induction?'], 'points for an induction'],
     [['thank priya for 2 lakh', 'make it 3 lakh'], 'thank priya for 3 lakh'],

@@ -3,7 +3,7 @@ import { PRONOUNS, type NameIndex, type NameMention } from './entities/names.js'
 import { hasAnyWord, parseMessage, type ParsedMessage } from './entities/parseMessage.js';
 import { FIGURE_INTENTS, isContinuation, mayDependOnHistory, resolveFollowUp, type Query } from './followUps.js';
 import type { Model } from './model.js';
-import { MAX_MESSAGE_LENGTH, type ChatTurn } from './schemas.js';
+import type { ChatTurn } from './schemas.js';
 
 const MIN_ANSWER_PROBABILITY = 0.5;
 /** A message about one of Mandali's subjects is also answered from this probability, if no other intent is close. */
@@ -28,7 +28,7 @@ const BACKGROUND_INTENTS = [OUT_OF_SCOPE, 'greeting', 'acknowledgement', 'capabi
 /** Intents that take the previous period in a message such as "and my points?". */
 const PERIOD_KEEPING_INTENTS = ['points', 'summary', 'chapterTotals', ...Object.values(FIGURE_INTENTS)];
 
-export interface Interpreter {
+interface Interpreter {
   model: Model;
   nameIndex: NameIndex;
   chapterName: string;
@@ -131,6 +131,6 @@ function interpretTurn(interpreter: Interpreter, text: string, history: ChatTurn
 export function interpretMessage(interpreter: Interpreter, text: string, history: ChatTurn[]): Interpretation {
   const recentTurns = history
     .slice(-MAX_HISTORY_TURNS)
-    .map((turn) => ({ ...turn, text: turn.text.slice(0, MAX_MESSAGE_LENGTH) }));
+    .map((turn) => ({ ...turn, text: turn.text.slice(-LONG_MESSAGE_LENGTH) }));
   return interpretTurn(interpreter, text, recentTurns);
 }

@@ -7,7 +7,7 @@ const INITIAL_LEARNING_RATE = 2;
 /** A label whose error on an example is below this is not updated, which halves the training time. */
 const MIN_GRADIENT = 0.002;
 
-export interface LabelledExample {
+interface LabelledExample {
   label: string;
   features: FeatureGroups;
 }
@@ -18,7 +18,7 @@ export interface Prediction {
 }
 
 /** Returns every label with its probability, the most probable first. */
-export type Classifier = (features: FeatureGroups) => Prediction[];
+type Classifier = (features: FeatureGroups) => Prediction[];
 
 /** A repeatable shuffle, so that every server process trains the same model. */
 function shuffleWithSeed<Item>(items: Item[], seed: number): Item[] {

@@ -8,7 +8,7 @@ const DOMAIN_MARK = '*';
 /** Each group is normalised on its own, so the many character grams do not outweigh the words. */
 export type FeatureGroups = string[][];
 
-export interface Lexicon {
+interface Lexicon {
   /** The concept of each word stem. */
   concepts: Map<string, string>;
   isKnownWord(word: string): boolean;

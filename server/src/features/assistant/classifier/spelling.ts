@@ -29,6 +29,8 @@ function listIndexKeys(word: string): string[] {
 
 export function isTypoOf(word: string, target: string): boolean {
   if (word.length < MIN_CORRECTABLE_LENGTH || Math.abs(word.length - target.length) > 2) return false;
+  // A typo rarely changes both ends of a word, and this check is far cheaper than the edit distance.
+  if (word.slice(0, 2) !== target.slice(0, 2) && word.at(-1) !== target.at(-1)) return false;
   if (word.length >= LONG_WORD_LENGTH) return getEditDistance(word, target).steps <= 2;
   return word[0] === target[0] && getEditDistance(word, target).steps <= 1;
 }

@@ -6,7 +6,7 @@ export interface SparseVector {
   values: number[];
 }
 
-export interface Vectorizer {
+interface Vectorizer {
   addDocument(groups: FeatureGroups): void;
   getFeatureCount(): number;
   toVector(groups: FeatureGroups): SparseVector;

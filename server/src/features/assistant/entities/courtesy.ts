@@ -7,7 +7,7 @@ const COURTESY_PHRASES = [
   '(?:can|could|would|will) you(?: be so kind as to| be kind enough to| mind| be able to)?(?! do\\b| help me\\W*$)',
   "(?:i(?: would|'d) (?:like|love)|i (?:just )?(?:want|wanted|wish|need)) to (?:know|check|understand|ask(?! for))",
   "i(?: would|'d| shall) be (?:very |most )?(?:grateful|obliged|thankful)(?: if you (?:could|would))?",
-  '(?:may|can|could) i know|i was wondering|let me know|tell me(?! about| a | more)|(?<=show )me',
+  '(?:may|can|could) i know|i was wondering|(?:i )?request you to|let me know|tell me(?! about| a | more)|(?<=show )me',
   '(?<=\\w\\W+)(?<!\\b(?:a|the|my|for|about|of) )(?:many )?(?:thanks|thank(?:ing)? you)(?: a lot| so much| very much| in advance)?(?: and regards)?\\W*$',
 ];
 

@@ -28,7 +28,7 @@ describe('amounts', () => {
     expect(maskValues(`thank her for ${text}`).amountInr).toBe(expected);
   });
 
-  it.each(['a 121', '500 points', '98220 12345', '100.555', '-5000'])('finds no amount in %s', (text) => {
+  it.each(['a 121', '500 points', '98220 12345', '100.555', '2,50', '-5000'])('finds no amount in %s', (text) => {
     expect(maskValues(`thank her for ${text}`).amountInr).toBeUndefined();
   });
 });
@@ -42,6 +42,7 @@ describe('periods, on Wednesday 10 February 2027', () => {
     ['pichle mahine', '2027-01-01', '2027-01-31'],
     ['last to last month', '2026-12-01', '2026-12-31'],
     ['so far this month', '2027-02-01', '2027-02-28'],
+    ['for the year', '2027-01-01', '2027-12-31'],
     ['last week', '2027-02-01', '2027-02-07'],
     ['last quarter', '2026-10-01', '2026-12-31'],
     ['this financial year', '2026-04-01', '2027-03-31'],

@@ -3,7 +3,7 @@ import { splitWords } from './words.js';
 
 const MAX_PHRASE_WORDS = 3;
 
-export interface Trade {
+interface Trade {
   /** What the directory is searched for. */
   searchTerms: string[];
   /** What members call the trade. */

@@ -14,6 +14,8 @@ const CANONICAL_SPELLINGS: [RegExp, string][] = [
   [/\bu\b/g, 'you'],
   [/\bur\b/g, 'your'],
   [/\bhw\b/g, 'how'],
+  [/\b(?:shud|shd|shld)\b/g, 'should'],
+  [/(?:#|\b(?:no|number) *)1\b/g, 'number one'],
   [/\bw\//g, 'with '],
   [/\b(?:tday|2day|todya)\b/g, 'today'],
   [/\bwh?at\b|\bwht\b/g, 'what'],

@@ -10,7 +10,7 @@ import { createFiguresCard, type Answer, type Handler, type HandlerInput } from 
 import { canReadFiguresOf, createRefusal, resolveSubject } from './privateFigures.js';
 import { listOtherNames } from './resolveMembers.js';
 import { answerForPeriods, toBoundedRange } from './resolvePeriods.js';
-import { capitalize, formatCount } from './wording.js';
+import { capitalize, formatCount, pluralize } from './wording.js';
 
 /** Matches a template that asks what passed between the caller and the member, such as "did i give {member}". */
 const SHARED_PATTERN =
@@ -21,39 +21,41 @@ type Totals = Omit<MemberTotals, 'points'> & { points?: number };
 interface Figure {
   /** Follows "you" or a name. */
   describe(totals: Totals): string;
-  listValues(totals: Totals): Record<string, string | number>;
+  listValues(totals: Totals, isOwn: boolean): Record<string, string | number>;
 }
 
 const REFERRALS: Figure = {
   describe: (totals) =>
     `gave ${formatCount(totals.referralsGivenCount, 'referral')} and received ${totals.referralsReceivedCount}`,
   listValues: (totals) => ({
-    'Referrals given': totals.referralsGivenCount,
-    'Referrals received': totals.referralsReceivedCount,
+    [`${pluralize(totals.referralsGivenCount, 'Referral')} given`]: totals.referralsGivenCount,
+    [`${pluralize(totals.referralsReceivedCount, 'Referral')} received`]: totals.referralsReceivedCount,
   }),
 };
 const BUSINESS: Figure = {
   describe: (totals) =>
     `generated ${formatRupees(totals.businessGeneratedInr)} of business for others and closed ${formatRupees(totals.businessClosedInr)}`,
-  listValues: (totals) => ({
-    'Business generated': formatRupees(totals.businessGeneratedInr),
-    'Business closed': formatRupees(totals.businessClosedInr),
+  listValues: (totals, isOwn) => ({
+    [isOwn ? 'Business you generated' : 'Business generated']: formatRupees(totals.businessGeneratedInr),
+    [isOwn ? 'Business you closed' : 'Business closed']: formatRupees(totals.businessClosedInr),
   }),
 };
 const ONE_TO_ONES: Figure = {
-  describe: (totals) => `had ${formatCount(totals.oneToOneCount, 'one-to-one')}`,
-  listValues: (totals) => ({ '1-to-1s': totals.oneToOneCount }),
+  describe: (totals) => `had ${formatCount(totals.oneToOneCount, '1-to-1')}`,
+  listValues: (totals) => ({ [pluralize(totals.oneToOneCount, '1-to-1')]: totals.oneToOneCount }),
 };
 const INDUCTIONS: Figure = {
   describe: (totals) => `inducted ${formatCount(totals.inductionCount, 'member')}`,
-  listValues: (totals) => ({ Inductions: totals.inductionCount }),
+  listValues: (totals) => ({ [pluralize(totals.inductionCount, 'Induction')]: totals.inductionCount }),
 };
 const ALL_FIGURES = [REFERRALS, ONE_TO_ONES, INDUCTIONS, BUSINESS];
 
 /** `subject` is "you", a member's name or "your chapter". */
 export function describeTotals(subject: string, totals: Totals, { label }: Period, figures = ALL_FIGURES): Answer {
   const phrases = figures.map((figure) => figure.describe(totals));
-  const values = Object.fromEntries(figures.flatMap((figure) => Object.entries(figure.listValues(totals))));
+  const values = Object.fromEntries(
+    figures.flatMap((figure) => Object.entries(figure.listValues(totals, subject === 'you'))),
+  );
   if (figures.length === 1)
     return { reply: `${capitalize(label)}, ${subject} ${phrases[0]}.`, cards: [createFiguresCard(values)] };
 
@@ -73,7 +75,7 @@ async function describeSharedActivity({ context, message }: HandlerInput, member
     `${limit}Between you and ${member.fullName}, over your lifetime as members:`,
     `You ${REFERRALS.describe({ ...shared, inductionCount: 0 })}`,
     `You generated ${formatRupees(shared.businessGeneratedInr)} for them and closed ${formatRupees(shared.businessClosedInr)} through them`,
-    `You had ${formatCount(shared.oneToOneCount, 'one-to-one')}${lastMeeting}`,
+    `You had ${formatCount(shared.oneToOneCount, '1-to-1')}${lastMeeting}`,
   ];
   return { reply: lines.join('\n• ') };
 }

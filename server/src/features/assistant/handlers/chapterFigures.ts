@@ -84,7 +84,7 @@ export async function answerChapterAttendance(input: HandlerInput): Promise<Answ
     return {
       reply: createListReply(`${summary} ${absences}`, items).reply,
       cards: [
-        createFiguresCard({ Attendance: `${averagePercentage}%`, Meetings: heldMeetings.length }),
+        createFiguresCard({ Attendance: `${averagePercentage}%`, 'Meetings held': heldMeetings.length }),
         createLinkCard('attendanceReport'),
       ],
     };

@@ -12,7 +12,7 @@ function describePlan(gap: number, rules: ScoringRule[]): string {
   const getPoints = (kind: ScoringRule['kind']): number => rules.find((rule) => rule.kind === kind)?.points ?? 0;
   const [referralPoints, meetingPoints] = [getPoints('referralGiven'), getPoints('meeting')];
   const formatReferrals = (points: number) => formatCount(Math.ceil(points / referralPoints), 'referral');
-  const formatMeetings = (points: number) => formatCount(Math.ceil(points / meetingPoints), 'one-to-one');
+  const formatMeetings = (points: number) => formatCount(Math.ceil(points / meetingPoints), '1-to-1');
 
   const options = [];
   if (referralPoints > 0) options.push(formatReferrals(gap));

@@ -2,9 +2,13 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 const listFormat = new Intl.ListFormat('en-IN');
 
+export function pluralize(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
 /** Such as "1 referral" or "1,250 points". */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-IN')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString('en-IN')} ${pluralize(count, noun)}`;
 }
 
 /** Such as "a, b and c". */
