@@ -2492,6 +2492,12 @@ components:
         createdAt:
           type: string
           format: date-time
+        authId:
+          type:
+            - string
+            - "null"
+          format: uuid
+          description: Set by the first sign-in.
         isProfileComplete:
           type: boolean
         utcOffsetMinutes:
@@ -2516,6 +2522,7 @@ components:
         - membershipExpiry
         - points
         - createdAt
+        - authId
         - isProfileComplete
         - utcOffsetMinutes
     Metrics:
@@ -3230,6 +3237,8 @@ components:
             - hidden
         reviewedText:
           type: string
+          minLength: 0
+          maxLength: 800
           description: The text that the subject read. Approval of any other is a 409.
       required:
         - status
@@ -3315,8 +3324,9 @@ components:
             2,50,000.50`.
         note:
           type: string
-          minLength: 1
+          minLength: 0
           maxLength: 1000
+          default: ""
         occurredOn:
           type: string
           format: date
@@ -3326,7 +3336,6 @@ components:
         - id
         - toMemberId
         - amountInr
-        - note
     UpdateThankYouNote:
       type: object
       properties:
@@ -3336,7 +3345,7 @@ components:
             2,50,000.50`.
         note:
           type: string
-          minLength: 1
+          minLength: 0
           maxLength: 1000
       additionalProperties: false
   parameters: {}
@@ -3738,6 +3747,7 @@ paths:
               properties:
                 refreshToken:
                   type: string
+                  minLength: 0
                   maxLength: 200
               required:
                 - refreshToken
@@ -3769,6 +3779,7 @@ paths:
               properties:
                 refreshToken:
                   type: string
+                  minLength: 0
                   maxLength: 200
               required:
                 - refreshToken

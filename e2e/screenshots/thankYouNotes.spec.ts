@@ -20,7 +20,7 @@ test('thank-you form', async ({ app }) => {
   await app.capture('thank-you-referral-picker');
 
   await app.pressButton('Rohit Deshmukh');
-  await app.fillField('Note', 'Signed the fit-out today. Thank you for the introduction!');
+  await app.fillField('Note (optional)', 'Signed the fit-out today. Thank you for the introduction!');
   await app.fillField('Amount in rupees', '250000');
   await app.capture('thank-you-form');
 
@@ -67,7 +67,7 @@ test('a pending thank-you', async ({ app }) => {
   await app.pressButton('Linked referral');
   await app.pressButton('Dr. Annapoorneshwari');
   await app.setAirplaneMode(true);
-  await app.fillField('Note', 'The whole hospital wing. Thank you!');
+  await app.fillField('Note (optional)', 'The whole hospital wing. Thank you!');
   await app.fillField('Amount in rupees', '100000000');
   await app.capture('thank-you-form-offline');
 

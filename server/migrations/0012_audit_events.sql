@@ -11,9 +11,12 @@ create table audit_events (
   action audit_action not null,
   -- [{ field, from, to }]
   changes jsonb not null default '[]',
+  -- The client-generated id of a 'created' event. It differs from member_id when a revoked invite was reopened.
+  request_id uuid,
   created_at timestamptz(3) not null default now()
 );
 create index audit_events_member_index on audit_events (member_id, id);
+create index audit_events_request_index on audit_events (request_id) where request_id is not null;
 
 call enable_row_security('audit_events');
 grant select on audit_events to mandali_member;

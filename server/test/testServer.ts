@@ -1,10 +1,10 @@
-// Importing this module gives the test file its own database, SMTP stand-in and running app.
 import { once } from 'node:events';
+import { Agent, createServer } from 'node:http';
 
 import { runOnce } from 'graphile-worker';
 import { CompiledQuery } from 'kysely';
 import supertest from 'supertest';
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 
 import { createTemporaryDatabaseUrl, dropDatabase, ensureDatabase } from '../dev/databases.js';
 import { createDevConfig } from '../dev/devApp.js';
@@ -16,33 +16,46 @@ import { jobs } from '../src/features/index.js';
 import { createWorkerOptions } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
 
-const databaseUrl = createTemporaryDatabaseUrl('test');
-await ensureDatabase(databaseUrl, inject('templateUrl'));
+const httpAgent = new Agent({ keepAlive: true });
 
-const sentMail = [];
-const smtpServer = await startFakeSmtpServer((mail) => sentMail.push(mail));
-
-export const logLines = [];
-export const dependencies = createDependencies(
-  { ...createDevConfig(databaseUrl, smtpServer.url), TRUST_PROXY: 'loopback' },
-  createLogger('info', { write: (line) => logLines.push(line) }),
-);
+export let dependencies;
 /** Connected as the schema owner, for set-up and assertions. */
-export const { database } = dependencies;
+export let database;
+export let logLines;
+let sentMail;
+let server;
 
-const server = createApp(dependencies).listen(0, '127.0.0.1');
-await once(server, 'listening');
+/** Starts the app on a new database and SMTP stand-in, and points this module at them. Returns the teardown function. */
+export async function startTestServer() {
+  const databaseUrl = createTemporaryDatabaseUrl('test');
+  await ensureDatabase(databaseUrl, inject('templateUrl'));
 
-afterAll(async () => {
-  await once(server.close(), 'close');
-  await smtpServer.close();
-  await dependencies.pool.end();
-  await dropDatabase(databaseUrl);
-});
+  logLines = [];
+  sentMail = [];
+  const smtpServer = await startFakeSmtpServer((mail) => sentMail.push(mail));
+  dependencies = createDependencies(
+    { ...createDevConfig(databaseUrl, smtpServer.url), TRUST_PROXY: 'loopback' },
+    createLogger('info', { write: (line) => logLines.push(line) }),
+  );
+  database = dependencies.database;
+  // Without an idle timeout, the server never closes a connection just as the client reuses it.
+  server = createServer({ keepAliveTimeout: 0 }, createApp(dependencies)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  return async () => {
+    await once(server.close(), 'close');
+    await smtpServer.close();
+    await dependencies.pool.end();
+    await dropDatabase(databaseUrl);
+  };
+}
 
 /** An HTTP client that arrives through the TLS proxy, signed in when `accessToken` is given. */
 export function createClient(accessToken = undefined) {
-  const client = supertest.agent(server).set('X-Forwarded-Proto', 'https');
+  const client = supertest
+    .agent(server)
+    .use((request) => request.agent(httpAgent))
+    .set('X-Forwarded-Proto', 'https');
   return accessToken ? client.set('Authorization', `Bearer ${accessToken}`) : client;
 }
 

@@ -28,7 +28,7 @@ export const thankYouNoteSchema = object({
     }),
   toMember: createMemberSchema('Choose who to thank'),
   referral: mixed<LinkedReferral>().nullable().defined(),
-  note: createTextSchema(MAX_NOTE_LENGTH, 'Write a few words about this business'),
+  note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 export type ThankYouNoteValues = InferType<typeof thankYouNoteSchema>;

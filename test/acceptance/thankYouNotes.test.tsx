@@ -34,7 +34,7 @@ async function linkReferral(contactName = 'Rohit Deshmukh') {
 
 async function fillNote() {
   await fillField('Amount in rupees', '250,000');
-  await fillField('Note', 'Signed today');
+  await fillField('Note (optional)', 'Signed today');
 }
 
 it('acceptance check 2: a linked note closes the referral, earns 25 points and cannot be repeated', async () => {

@@ -1,8 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
+import pg from 'pg';
 
 import { createUnauthorizedError } from '../http/errors.js';
 import type { Database } from './connection.js';
 import type { MemberRole, MemberStatus } from './schema.generated.js';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPTS = 2;
 
 /** The signed-in member, as the database has them at the start of the request. */
 export interface Caller {
@@ -74,20 +78,27 @@ export async function runAsSystem<Result>(
   }
 }
 
+/**
+ * Scoring locks members in id order, but an admin write such as a deletion locks one member first and can still
+ * deadlock with it. PostgreSQL then aborts one of the two transactions, and that one runs again.
+ */
 function runTransaction<Row, Result>(
   database: Database,
   begin: RawBuilder<Row>,
   callback: (transaction: Database, beginRows: Row[]) => Promise<Result>,
 ): Promise<Result> {
   return database.connection().execute(async (connection) => {
-    try {
-      const { rows } = await begin.execute(connection);
-      const result = await callback(connection, rows);
-      await sql`commit`.execute(connection);
-      return result;
-    } catch (error) {
-      await sql`rollback`.execute(connection);
-      throw error;
+    for (let attempt = 1; ; attempt += 1) {
+      try {
+        const { rows } = await begin.execute(connection);
+        const result = await callback(connection, rows);
+        await sql`commit`.execute(connection);
+        return result;
+      } catch (error) {
+        await sql`rollback`.execute(connection);
+        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+        if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
+      }
     }
   });
 }

@@ -1,7 +1,13 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import pg from 'pg';
 
-import { createForbiddenError, createIdConflictError, HttpError } from './errors.js';
+import {
+  createForbiddenError,
+  createIdConflictError,
+  createMalformedRequestError,
+  createTooLargeError,
+  HttpError,
+} from './errors.js';
 
 const INSUFFICIENT_PRIVILEGE = '42501';
 
@@ -24,7 +30,7 @@ function toHttpError(error: unknown): HttpError {
 
   // Express and its body parser set `status` on errors that the request caused.
   const { status = 500 } = error as { status?: number };
-  if (status === 413) return new HttpError(413, 'tooLarge', 'This is too large to send');
-  if (status < 500) return new HttpError(400, 'malformedRequest', 'This request couldn’t be read');
+  if (status === 413) return createTooLargeError('This is too large to send');
+  if (status < 500) return createMalformedRequestError();
   return new HttpError(500, 'internalError', 'Something went wrong on our side. Please try again.');
 }

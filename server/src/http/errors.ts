@@ -15,6 +15,10 @@ export function createFieldError(field: string, message: string): HttpError {
   return new HttpError(400, 'invalidInput', message, { [field]: message });
 }
 
+export function createMalformedRequestError(): HttpError {
+  return new HttpError(400, 'malformedRequest', 'This request couldn’t be read');
+}
+
 export function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'Please sign in again');
 }
@@ -39,6 +43,10 @@ export function createConflictError(code: string, message: string, field?: strin
 /** The client-generated id belongs to a record of another author. */
 export function createIdConflictError(): HttpError {
   return createConflictError('idInUse', 'This couldn’t be saved. Please enter it again.');
+}
+
+export function createTooLargeError(message: string): HttpError {
+  return new HttpError(413, 'tooLarge', message);
 }
 
 export function createRateLimitError(code: string, message: string): HttpError {

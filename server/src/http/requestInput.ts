@@ -5,7 +5,7 @@ import multer from 'multer';
 import type { z } from 'zod';
 
 import type { Route, UploadedFile, UploadLimit } from './defineRoute.js';
-import { createFieldError, HttpError } from './errors.js';
+import { createFieldError, createMalformedRequestError, createTooLargeError, HttpError } from './errors.js';
 
 const parseJsonBody = promisify(express.json({ limit: '200kb' }));
 
@@ -19,10 +19,13 @@ interface RequestInput {
 export async function readInput(route: Route, request: Request, response: Response): Promise<RequestInput> {
   if (route.upload) request.body = await readUpload(route.upload, request, response);
   else if (route.body) await parseJsonBody(request, response);
+  // The parser skips a body that is not JSON, and an update must not report success for changes that were never read.
+  if (route.body && request.body === undefined) throw createMalformedRequestError();
+
   return {
     params: validateInput(route.params, request.params),
     query: validateInput(route.query, request.query),
-    body: validateInput(route.body, request.body ?? {}),
+    body: validateInput(route.body, request.body),
   };
 }
 
@@ -33,7 +36,7 @@ async function readUpload(limit: UploadLimit, request: Request, response: Respon
   } catch (error) {
     const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
     throw isTooLarge
-      ? new HttpError(413, 'tooLarge', limit.tooLargeMessage)
+      ? createTooLargeError(limit.tooLargeMessage)
       : createFieldError('file', 'The file didn’t arrive in full. Please try again.');
   }
   if (!request.file) throw createFieldError('file', 'Choose a file');

@@ -8,7 +8,8 @@ const LATEST_DATE = '2199-12-31';
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const timestampSchema = z.iso.datetime({ offset: true }).refine((timestamp) => timestamp >= EARLIEST_DATE);
+/** As input, which only a cursor has, it is in the form of `toISOString()`: PostgreSQL refuses some other ISO forms. */
+export const timestampSchema = z.iso.datetime({ precision: 3 }).refine((timestamp) => timestamp >= EARLIEST_DATE);
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a valid time');
 export const dateSchema = z.iso
   .date('Enter a valid date')
@@ -33,6 +34,11 @@ export const phoneSchema = z
 export const uploadedFileSchema = z.custom<UploadedFile>();
 export const fileResponseSchema = z.custom<FileResponse>();
 
+/** False for text that holds only white space and invisible characters. */
+export function hasVisibleText(text: string): boolean {
+  return /[^\s\p{Cf}\p{Cc}]/u.test(text);
+}
+
 /** Trimmed text that PostgreSQL can store. With `requiredMessage` it must not be blank. */
 export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
   return z
@@ -40,5 +46,6 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): z
     .trim()
     .min(requiredMessage ? 1 : 0, requiredMessage)
     .max(maxLength, `Use at most ${maxLength.toLocaleString('en-IN')} characters`)
-    .refine((text) => !text.includes('\0') && text.isWellFormed(), 'This text has a character that can’t be saved');
+    .refine((text) => !text.includes('\0') && text.isWellFormed(), 'This text has a character that can’t be saved')
+    .refine((text) => !requiredMessage || hasVisibleText(text), requiredMessage);
 }

@@ -9,7 +9,7 @@ export function NoteTextField({ control }: { control: Control<ThankYouNoteValues
     <TextField
       control={control}
       name="note"
-      label="Note"
+      label="Note (optional)"
       placeholder="What closed, and a word of thanks"
       multiline
       characterLimit={MAX_NOTE_LENGTH}

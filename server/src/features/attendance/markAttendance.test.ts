@@ -119,6 +119,15 @@ describe('PATCH /attendance/{meetingId}', () => {
     expect(await getMarks(leader, meeting)).toEqual({});
   });
 
+  it('refuses an invite that awaits approval', async () => {
+    const [leader, invite] = await createChapterMembers(
+      { role: 'president' },
+      { authId: null, isPendingApproval: true },
+    );
+
+    await patchMarks(leader, await addMeeting(leader, 0), [[invite, 'present']]).expect(400);
+  });
+
   it('refuses two marks for one member', async () => {
     const { leader, member, meeting } = await createRollCallFixture();
     const marks = ['present', 'absent'].map((mark) => [member, mark]);

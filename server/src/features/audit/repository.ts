@@ -12,16 +12,17 @@ interface NewAuditEvent {
   actorId: string;
   action: AuditAction;
   changes?: AuditChange[];
+  requestId?: string;
 }
 
 /** Inserts any number of events in one statement. */
 export async function recordAuditEvents(system: SystemTransaction, events: NewAuditEvent[]): Promise<void> {
   if (events.length === 0) return;
   await sql`
-    insert into audit_events (member_id, actor_id, action, changes)
-    select "memberId", "actorId", action, coalesce(changes, '[]')
+    insert into audit_events (member_id, actor_id, action, changes, request_id)
+    select "memberId", "actorId", action, coalesce(changes, '[]'), "requestId"
     from jsonb_to_recordset(${JSON.stringify(events)})
-      as event("memberId" uuid, "actorId" uuid, action audit_action, changes jsonb)`.execute(system);
+      as event("memberId" uuid, "actorId" uuid, action audit_action, changes jsonb, "requestId" uuid)`.execute(system);
 }
 
 /** Removes every recorded value of the member except chapter, role and dates. */

@@ -18,7 +18,7 @@ export function toAuditChanges(previous: AuditedValues, changes: Partial<Audited
 export async function listAuditEvents(
   transaction: Database,
   memberId: string,
-  cursor?: number,
+  beforeId?: number,
 ): Promise<Page<AuditEvent>> {
-  return toPage(await repository.listAuditEvents(transaction, memberId, cursor), ({ id }) => id);
+  return toPage(await repository.listAuditEvents(transaction, memberId, beforeId), ({ id }) => ({ eventId: id }));
 }

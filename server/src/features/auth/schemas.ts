@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailSchema } from '../../http/schemas.js';
+import { createTextSchema, emailSchema } from '../../http/schemas.js';
 
 export const requestCodeSchema = z.object({ email: emailSchema });
 
@@ -12,7 +12,7 @@ export const verifyCodeSchema = z.object({
     .regex(/^\d{6}$/, 'Enter the six-digit code'),
 });
 
-export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
+export const refreshTokenSchema = z.object({ refreshToken: createTextSchema(200) });
 
 export const tokenPairSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })

@@ -78,12 +78,12 @@ describe('POST /auth/verify', () => {
     });
   });
 
-  it('makes an invited member active', async () => {
+  it('makes an invited member active and sets authId', async () => {
     const member = await createMember({ authId: null });
 
     await postCode(member, await requestCode(member));
 
-    expect((await member.api.get('/members/me')).body.status).toBe('active');
+    expect((await member.api.get('/members/me')).body).toMatchObject({ status: 'active', authId: expect.any(String) });
   });
 
   it('lets an expired member sign in', async () => {

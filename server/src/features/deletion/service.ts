@@ -6,9 +6,11 @@ import { createConflictError, createForbiddenError, createNotFoundError } from '
 import { toPage, type Page } from '../../http/pagination.js';
 import { erasePersonalAuditValues } from '../audit/service.js';
 import { revokeCredentials } from '../auth/sessionService.js';
+import { deleteUnusedUploads } from '../images/service.js';
 import { guardLastSuperAdmin } from '../memberAdmin/changeService.js';
 import { notifyMembers } from '../notifications/service.js';
 import * as erasure from './erasureRepository.js';
+import { eraseMentions } from './mentionRepository.js';
 import * as repository from './repository.js';
 import type { DeletionQueueQuery, DeletionRequest } from './schemas.js';
 
@@ -91,12 +93,12 @@ export async function eraseRequester(
   { id, memberId }: Pick<DeletionRequest, 'id' | 'memberId'>,
 ): Promise<void> {
   if (!(await repository.closeRequest(system, id, 'done'))) return;
-  const member = await erasure.lockMember(system, memberId);
+  const member = await erasure.getMemberForErasure(system, memberId);
   await guardLastSuperAdmin(erasure.anonymiseProfile(system, member));
   await revokeCredentials(system, memberId);
   await erasure.eraseOwnContent(system, memberId);
-  await erasure.replaceMentions(system, member);
-  await erasure.eraseContactFields(system, member);
+  await deleteUnusedUploads(system, memberId);
+  await eraseMentions(system, member);
   await erasePersonalAuditValues(system, memberId);
 }
 

@@ -1,6 +1,6 @@
 import sharp, { type ResizeOptions } from 'sharp';
 
-import { createFieldError, HttpError } from '../../http/errors.js';
+import { createFieldError, createTooLargeError } from '../../http/errors.js';
 import type { ImageSize } from './schemas.js';
 
 const MAX_MEGAPIXELS = 50;
@@ -25,7 +25,7 @@ export async function encodeImage(content: Buffer): Promise<Record<ImageSize, Bu
   // Only the header is read here, so an oversized image is refused without being decoded.
   const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(throwDecodeError);
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw new HttpError(413, 'tooLarge', `This photo is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
+    throw createTooLargeError(`This photo is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
   }
 
   const slide = await resizeToJpeg(content, 'slide').catch(throwDecodeError);

@@ -33,11 +33,15 @@ export async function findImageContent(
   return image?.[size];
 }
 
+const isUnused = sql`
+  not exists (select from members where photo_image_id = images.id)
+  and not exists (select from highlights where image_id = images.id and deleted_at is null)`;
+
 /** An upload is kept for a day, because the form that will use it may still be open. */
 export async function deleteUnusedImages(system: SystemTransaction): Promise<void> {
-  await sql`
-    delete from images
-    where created_at < now() - interval '1 day'
-      and not exists (select from members where photo_image_id = images.id)
-      and not exists (select from highlights where image_id = images.id and deleted_at is null)`.execute(system);
+  await sql`delete from images where created_at < now() - interval '1 day' and ${isUnused}`.execute(system);
+}
+
+export async function deleteUnusedUploads(system: SystemTransaction, memberId: string): Promise<void> {
+  await sql`delete from images where uploaded_by = ${memberId} and ${isUnused}`.execute(system);
 }

@@ -6,6 +6,8 @@ import { encodeImage } from './encodeImage.js';
 import * as repository from './repository.js';
 import type { ImageSize, UploadedImage } from './schemas.js';
 
+export { deleteUnusedUploads } from './repository.js';
+
 const MAX_UPLOADS_PER_HOUR = 60;
 const IMAGE_URL_PATTERN = /^\/images\/(?<id>.+)$/;
 

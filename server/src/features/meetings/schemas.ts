@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import { createCursorSchema } from '../../http/pagination.js';
-import { createTextSchema, dateSchema, idSchema, timeSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  dateSchema,
+  hasVisibleText,
+  idSchema,
+  timeSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 
 const meetingKindSchema = z.enum(['regular', 'override', 'emergency', 'cancelled']).meta({ id: 'ChapterMeetingKind' });
 
@@ -25,7 +32,7 @@ export const updateMeetingSchema = z
     time: timeSchema.optional(),
     reason: createTextSchema(300).nullish(),
   })
-  .refine(({ kind, reason }) => kind !== 'emergency' || /[^\s\p{Cf}\p{Cc}]/u.test(reason ?? ''), {
+  .refine(({ kind, reason }) => kind !== 'emergency' || hasVisibleText(reason ?? ''), {
     path: ['reason'],
     error: 'Give members a reason for the change',
   })

@@ -204,6 +204,14 @@ describe('a revoked invite', () => {
     });
   });
 
+  it('is returned again for a replay of the request that reopened it', async () => {
+    const { leader, invite } = await createRevokedInvite();
+    const reopening = { id: randomUUID(), email: invite.email };
+    const { body: expected } = await postMember(leader, reopening).expect(201);
+
+    await postMember(leader, reopening).expect(201, expected);
+  });
+
   it('is not reopened by a replay of the request that created it', async () => {
     const { leader, invite } = await createRevokedInvite();
 

@@ -17,21 +17,17 @@ export async function insertMembers(transaction: Database, rows: Insertable<Memb
     from jsonb_populate_recordset(null::members, ${toColumnJson(rows)})`.execute(transaction);
 }
 
-export function findMemberCreatedBy(
+/** The member that the request `requestId` of `actorId` created or reopened. */
+export function findCreatedMember(
   system: SystemTransaction,
-  id: string,
+  requestId: string,
   actorId: string,
 ): Promise<Member | undefined> {
-  const creation = system
+  const memberId = system
     .selectFrom('auditEvents')
-    .select('id')
-    .where((where) => where.and({ memberId: id, actorId, action: 'created' }));
-  return system
-    .selectFrom('memberProfiles')
-    .select(MEMBER_COLUMNS)
-    .where('id', '=', id)
-    .where((where) => where.exists(creation))
-    .executeTakeFirst();
+    .select('memberId')
+    .where((where) => where.and({ requestId, actorId }));
+  return system.selectFrom('memberProfiles').select(MEMBER_COLUMNS).where('id', '=', memberId).executeTakeFirst();
 }
 
 export async function markInvited(system: SystemTransaction, ids: string[]): Promise<void> {

@@ -46,22 +46,40 @@ export async function createInvites(
   await guardUniqueEmail(insertMembers(transaction, rows));
 
   const ids = invites.map(({ id }) => id);
-  const events = ids.map((memberId) => ({ memberId, actorId: caller.id, action }));
+  const events = ids.map((memberId) => ({
+    memberId,
+    actorId: caller.id,
+    action,
+    requestId: action === 'created' ? memberId : undefined,
+  }));
   await runAsSystem(context, async (system) => {
     await syncStatuses(system, ids);
     await recordAuditEvents(system, events);
   });
 }
 
+/** Returns the member's id, which differs from `invite.id` when an earlier invite is reopened. */
+export async function createOrReopenInvite(
+  context: RequestContext,
+  chapterId: string,
+  invite: Invite,
+): Promise<string> {
+  const reopenedId = await reopenInvite(context, chapterId, invite);
+  if (reopenedId) return reopenedId;
+
+  await assertEmailAvailable(context, invite.email);
+  await createInvites(context, chapterId, [invite], 'created');
+  return invite.id;
+}
+
 /**
  * Reuses the record of a revoked or rejected invite to `invite.email`, from any chapter, and returns its id.
  * Returns undefined if there is none, or if that person has signed in or has private records.
  */
-export function reopenInvite(context: RequestContext, chapterId: string, invite: Invite): Promise<string | undefined> {
+function reopenInvite(context: RequestContext, chapterId: string, invite: Invite): Promise<string | undefined> {
   return runAsSystem(context, async (system) => {
     const [owner] = await findManagedMembersByEmail(system, [invite.email]);
-    // The same id is a replay of the request that created the invite, which must not undo its revocation.
-    if (!owner || owner.id === invite.id) return undefined;
+    if (!owner) return undefined;
     const { id, accessRevokedAt, isEmailLocked } = await getMemberForUpdate(system, owner.id);
     if (!accessRevokedAt || isEmailLocked) return undefined;
 
@@ -70,7 +88,9 @@ export function reopenInvite(context: RequestContext, chapterId: string, invite:
       { ...defaults, ...invite, id, chapterId, accessRevokedAt: null, isPendingApproval: false },
     ]);
     await syncStatuses(system, [id]);
-    await recordAuditEvents(system, [{ memberId: id, actorId: context.caller.id, action: 'created' }]);
+    await recordAuditEvents(system, [
+      { memberId: id, actorId: context.caller.id, action: 'created', requestId: invite.id },
+    ]);
     return id;
   });
 }

@@ -52,10 +52,10 @@ export async function getAdminMember(context: RequestContext, id: string): Promi
 export async function listMemberHistory(
   context: RequestContext,
   id: string,
-  cursor?: number,
+  beforeId?: number,
 ): Promise<Page<AuditEvent>> {
   await getChapterMember(context, id);
-  return listAuditEvents(context.transaction, id, cursor);
+  return listAuditEvents(context.transaction, id, beforeId);
 }
 
 async function getChapterMember({ transaction, caller }: RequestContext, id: string): Promise<ManagedMember> {

@@ -63,7 +63,7 @@ export const memberAdminRoutes = [
     params: idParamsSchema,
     query: schemas.historyQuerySchema,
     response: createPageSchema(auditEventSchema),
-    handler: ({ context, params, query }) => listMemberHistory(context, params.id, query.cursor),
+    handler: ({ context, params, query }) => listMemberHistory(context, params.id, query.cursor?.eventId),
   }),
   defineRoute({
     operationId: 'resendInvitation',

@@ -64,7 +64,7 @@ export const adminMemberListQuerySchema = z.object({
   cursor: createCursorSchema(z.object({ fullName: createTextSchema(100), id: idSchema })),
 });
 
-export const historyQuerySchema = z.object({ cursor: createCursorSchema(z.int()) });
+export const historyQuerySchema = z.object({ cursor: createCursorSchema(z.object({ eventId: z.int() })) });
 
 export const memberActionSchema = z
   .enum([

@@ -8,36 +8,26 @@ import { resolveImageId } from '../images/service.js';
 import { memberSchema, type Member } from '../members/schemas.js';
 import { getManagedMember, getMemberForUpdate, saveMemberUpdates, type MemberUpdate } from './changeService.js';
 import type { ManagedMember } from './expressions.js';
-import { findMemberCreatedBy } from './inviteRepository.js';
-import { assertEmailAvailable, createInvites, reopenInvite, sendInvitations } from './inviteService.js';
+import { findCreatedMember } from './inviteRepository.js';
+import { assertEmailAvailable, createOrReopenInvite, sendInvitations } from './inviteService.js';
 import { assertChangeAllowed, pickChangedFields } from './permissions.js';
 import * as repository from './repository.js';
 import { isOffice } from './roles.js';
 import type { CreateMember, UpdateMember } from './schemas.js';
 
 export async function createMember(context: RequestContext, input: CreateMember): Promise<Member> {
-  const { transaction, caller } = context;
+  const { caller } = context;
   const { chapterId, role, photoUrl, sendInvitation = true, ...invite } = input;
   assertChapterAccess(caller, chapterId);
 
-  async function completeInvite(id: string): Promise<void> {
-    if (role ?? photoUrl) await updateMember(context, id, { role, photoUrl });
-    if (sendInvitation) await runAsSystem(context, (system) => sendInvitations(system, caller.id, [id]));
-  }
-
-  const reopenedId = await reopenInvite(context, chapterId, invite);
-  if (reopenedId) {
-    await completeInvite(reopenedId);
-    return getMember(transaction, reopenedId);
-  }
   return createOnce(context, {
     id: invite.id,
     // As system, because a President who invites their successor can no longer read audit events.
-    findOwn: () => runAsSystem(context, (system) => findMemberCreatedBy(system, invite.id, caller.id)),
+    findOwn: () => runAsSystem(context, (system) => findCreatedMember(system, invite.id, caller.id)),
     create: async () => {
-      await assertEmailAvailable(context, invite.email);
-      await createInvites(context, chapterId, [invite], 'created');
-      await completeInvite(invite.id);
+      const id = await createOrReopenInvite(context, chapterId, invite);
+      if (role ?? photoUrl) await updateMember(context, id, { role, photoUrl });
+      if (sendInvitation) await runAsSystem(context, (system) => sendInvitations(system, caller.id, [id]));
     },
   });
 }

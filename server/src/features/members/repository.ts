@@ -9,6 +9,7 @@ export function getCurrentMember(transaction: Database, id: string): Promise<Cur
     .selectFrom('memberProfiles')
     .select(MEMBER_COLUMNS)
     .select([
+      sql<string | null>`(select auth_id from members where id = ${id})`.as('authId'),
       sql<boolean>`profile_completed_at is not null`.as('isProfileComplete'),
       sql<number>`extract(epoch from timezone(time_zone, now()) - timezone('UTC', now()))::int / 60`.as(
         'utcOffsetMinutes',

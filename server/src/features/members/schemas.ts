@@ -79,6 +79,7 @@ export const memberSchema = z
 export const currentMemberSchema = z
   .object({
     ...memberSchema.shape,
+    authId: idSchema.nullable().describe('Set by the first sign-in.'),
     isProfileComplete: z.boolean(),
     utcOffsetMinutes: z.int().describe('The current offset of the chapter’s time zone, which decides “today”.'),
   })

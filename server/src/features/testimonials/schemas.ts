@@ -5,13 +5,13 @@ import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.
 import { occurredOnSchema } from '../activity/schemas.js';
 import { memberSummarySchema } from '../members/schemas.js';
 
-const MIN_TEXT_LENGTH = 20;
-const MAX_TEXT_LENGTH = 800;
+export const MIN_TESTIMONIAL_LENGTH = 20;
+const MAX_TESTIMONIAL_LENGTH = 800;
 
 // PostgreSQL counts code points, and an emoji is two UTF-16 units.
-const textSchema = createTextSchema(MAX_TEXT_LENGTH).refine(
-  (text) => Array.from(text).length >= MIN_TEXT_LENGTH,
-  `Write at least ${MIN_TEXT_LENGTH} characters`,
+const textSchema = createTextSchema(MAX_TESTIMONIAL_LENGTH).refine(
+  (text) => Array.from(text).length >= MIN_TESTIMONIAL_LENGTH,
+  `Write at least ${MIN_TESTIMONIAL_LENGTH} characters`,
 );
 
 export const createTestimonialSchema = z
@@ -27,7 +27,9 @@ export const updateTestimonialSchema = z.object({ text: textSchema });
 export const updateTestimonialStatusSchema = z
   .object({
     status: z.enum(['verified', 'hidden']),
-    reviewedText: z.string().optional().describe('The text that the subject read. Approval of any other is a 409.'),
+    reviewedText: createTextSchema(MAX_TESTIMONIAL_LENGTH)
+      .optional()
+      .describe('The text that the subject read. Approval of any other is a 409.'),
   })
   .meta({ id: 'UpdateTestimonialStatus' });
 

@@ -144,7 +144,7 @@ export async function updateTestimonialStatus(
     throw createForbiddenError('Only the member that a testimonial is about can approve or hide it');
   }
   if (testimonial.status === status) return testimonial;
-  if (status === 'verified' && reviewedText !== undefined && reviewedText !== testimonial.text) {
+  if (status === 'verified' && reviewedText !== undefined && reviewedText !== testimonial.text?.trim()) {
     throw createConflictError('testimonialChanged', 'This testimonial has just been edited. Read it again first.');
   }
 

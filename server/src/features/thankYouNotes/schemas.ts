@@ -25,7 +25,7 @@ const editableShape = {
     })
     .overwrite((text) => parseAmountInr(text) ?? text)
     .describe('Rupees as a string, such as `250000`, `2,50,000` or `Rs. 2,50,000.50`.'),
-  note: createTextSchema(1000, 'Write a few words about this business'),
+  note: createTextSchema(1000),
 };
 
 export const createThankYouNoteSchema = z
@@ -34,6 +34,7 @@ export const createThankYouNoteSchema = z
     toMemberId: idSchema,
     referralId: idSchema.nullish().describe('A referral that `toMemberId` gave the caller. It becomes closedWon.'),
     ...editableShape,
+    note: editableShape.note.default(''),
     occurredOn: occurredOnSchema,
   })
   .meta({ id: 'CreateThankYouNote' });

@@ -49,6 +49,12 @@ describe('POST /thanks', () => {
     expect([await getPoints(recipient), await getPoints(author)]).toEqual([expectedPoints, 0]);
   });
 
+  it.each(['', undefined])('accepts %j as the note', async (text) => {
+    const { note } = await createThankYouNoteFixture({ note: text });
+
+    expect(note.note).toBe('');
+  });
+
   it('notifies the recipient', async () => {
     const { author, recipient, note } = await createThankYouNoteFixture();
 

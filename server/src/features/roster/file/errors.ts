@@ -1,4 +1,4 @@
-import { createFieldError, HttpError } from '../../../http/errors.js';
+import { createFieldError, createTooLargeError, type HttpError } from '../../../http/errors.js';
 import type { ReadFailure } from './types.js';
 
 export const ENCODING_FIX = 'Save the original sheet as .xlsx or as “CSV UTF-8” and choose it again.';
@@ -19,5 +19,5 @@ export function createFileError(message: string): HttpError {
 
 export function createReadError(failure: ReadFailure): HttpError {
   const message = FAILURE_MESSAGES[failure];
-  return failure === 'tooLarge' ? new HttpError(413, 'tooLarge', message) : createFileError(message);
+  return failure === 'tooLarge' ? createTooLargeError(message) : createFileError(message);
 }

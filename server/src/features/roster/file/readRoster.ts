@@ -1,4 +1,4 @@
-import { HttpError } from '../../../http/errors.js';
+import { createTooLargeError } from '../../../http/errors.js';
 import { mapInBatches } from '../mapInBatches.js';
 import { cleanText, quoteText, readName, readPhone, readText } from './cells.js';
 import type { ColumnName, RosterField } from './columns.js';
@@ -32,7 +32,7 @@ interface Roster {
 export async function readRoster(workbook: Workbook, timeZone: string): Promise<Roster> {
   const table = findTable(workbook.sheets);
   if (table.rows.length > MAX_MEMBER_ROWS) {
-    throw new HttpError(413, 'tooLarge', 'This file has more than 5,000 rows. Split it and import each part.');
+    throw createTooLargeError('This file has more than 5,000 rows. Split it and import each part.');
   }
 
   const inspectColumn = (name: ColumnName): DateColumn =>

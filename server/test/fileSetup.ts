@@ -1,0 +1,7 @@
+// Runs before each test file is loaded. A worker imports the app once, but no two files share a database.
+import { afterAll } from 'vitest';
+
+import { startTestServer } from './testServer.js';
+
+const stopTestServer = await startTestServer();
+afterAll(stopTestServer);
