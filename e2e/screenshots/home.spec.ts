@@ -37,7 +37,7 @@ test('a new member’s Home, online and offline', async ({ app }) => {
   await app.fillField('What they need', 'Printed cartons');
   await app.pressButton('Give referral');
   await app.expectText('Pending');
-  await app.capture('home-offline');
+  await app.capture('home-offline', { hasToast: true });
 });
 
 test('Home with long text, one highlight and a moved meeting', async ({ app, page }) => {

@@ -83,5 +83,5 @@ test('inductions when loading, failed and expired', async ({ app }) => {
   await app.capture('inductions-error');
 
   await app.pressButton('New induction');
-  await app.capture('inductions-expired');
+  await app.capture('inductions-expired', { hasToast: true });
 });

@@ -70,5 +70,5 @@ test('1-to-1 list states', async ({ app }) => {
 test('an expired member’s 1-to-1s', async ({ app }) => {
   await openOneToOnes(app, 'anil@example.com');
   await app.pressButton('New 1-to-1');
-  await app.capture('one-to-ones-expired');
+  await app.capture('one-to-ones-expired', { hasToast: true });
 });

@@ -80,7 +80,7 @@ test('an expired member’s referral', async ({ app }) => {
   await app.pressTab('Received');
   await app.pressButton('Rohit Deshmukh');
   await app.pressButton('Won · thank Arjun');
-  await app.capture('referral-detail-expired');
+  await app.capture('referral-detail-expired', { hasToast: true });
 });
 
 test('referral list states', async ({ app }) => {

@@ -46,7 +46,7 @@ test('testimonials of an expired member', async ({ app }) => {
   await app.capture('testimonials-empty');
 
   await app.pressButton('Ask for a testimonial');
-  await app.capture('testimonials-expired');
+  await app.capture('testimonials-expired', { hasToast: true });
 });
 
 test('testimonial list states', async ({ app }) => {

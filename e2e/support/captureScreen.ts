@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 const SETTLE_DELAY_MS = 200;
+const HIDDEN_TOAST_STYLE = '[data-testid="toastAnimatedContainer"] { visibility: hidden }';
 
 /** The default variant is last, so the test continues in it. */
 const VARIANTS = [
@@ -25,8 +26,11 @@ function scaleText(scale) {
   );
 }
 
-/** Writes screenshots/<variant>/<name>.png for each variant. It waits for skeletons to go unless `isLoading`. */
-export async function captureScreen(page, name, { isLoading = false }) {
+/**
+ * Writes screenshots/<variant>/<name>.png for each variant.
+ * It waits for skeletons to go unless `isLoading`, and hides any toast unless `hasToast`.
+ */
+export async function captureScreen(page, name, { isLoading = false, hasToast = false }) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   if (!isLoading) await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
@@ -35,6 +39,7 @@ export async function captureScreen(page, name, { isLoading = false }) {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.evaluate(scaleText, textScale);
-    await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+    if (textScale !== 1) await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${directory}/${name}.png`, style: hasToast ? '' : HIDDEN_TOAST_STYLE });
   }
 }

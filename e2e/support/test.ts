@@ -43,7 +43,6 @@ function createAppDriver(page) {
         }),
       ),
     restoreRequests: () => page.unrouteAll(),
-    dismissToast: () => page.getByRole('alert').last().dispatchEvent('click'),
     capture: (name, options = {}) => captureScreen(page, name, options),
   };
 }

@@ -17,6 +17,7 @@ export function CurrentMemberLoader({ children }: PropsWithChildren): ReactNode 
   const signOut = useAuth((state) => state.signOut);
   if (query.data) return <MemberProvider member={query.data}>{children}</MemberProvider>;
 
+  const isUnavailable = query.isError || query.isPaused;
   const skeleton = (
     <>
       <SkeletonBlock width="60%" height={MIN_TOUCH_SIZE} radius={RADII.pill} />
@@ -26,13 +27,14 @@ export function CurrentMemberLoader({ children }: PropsWithChildren): ReactNode 
     </>
   );
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView style={[styles.screen, isUnavailable && styles.centered]}>
       <QueryFallback query={query} skeleton={skeleton} />
-      {(query.isError || query.isPaused) && <TextButton label="Sign out" onPress={signOut} />}
+      {isUnavailable && <TextButton label="Sign out" onPress={signOut} />}
     </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, padding: SCREEN_MARGIN, backgroundColor: colors.background },
+  centered: { justifyContent: 'center' },
 }));

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryList } from '@/components/ui/QueryList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { Member } from '@/types/api';
@@ -27,7 +27,7 @@ export function DirectoryList({ query, label, empty, ...rowOptions }: DirectoryL
       isGrouped
       query={query}
       getKey={({ id }) => id}
-      header={Boolean(query.data?.length) && <SectionLabel>{label}</SectionLabel>}
+      header={Boolean(query.data?.length) && <SectionHeading>{label}</SectionHeading>}
       renderItem={(member) => <DirectoryRow {...rowOptions} member={member} />}
       empty={empty}
     />

@@ -1,11 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextButton } from '@/components/ui/TextButton';
-import { SPACING } from '@/constants/theme';
 import type { Action } from '@/types/ui';
 
 /** A labelled card of rows. Without rows it draws nothing. */
@@ -16,11 +13,9 @@ export function HomeSection({
 }: PropsWithChildren<{ label: string; action?: Action }>): ReactNode {
   if (Children.toArray(children).length === 0) return null;
   return (
-    <Column gap="sm" style={styles.section}>
-      <SectionLabel trailing={action && <TextButton {...action} isInline />}>{label}</SectionLabel>
+    <>
+      <SectionHeading trailing={action && <TextButton {...action} isInline />}>{label}</SectionHeading>
       <RowGroup>{children}</RowGroup>
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ section: { marginTop: SPACING.xs } });

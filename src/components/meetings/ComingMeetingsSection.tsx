@@ -10,7 +10,7 @@ import { HeroFigure } from '@/components/ui/HeroFigure';
 import { IconButton } from '@/components/ui/IconButton';
 import { PermissionDeniedBanner } from '@/components/ui/PermissionDeniedBanner';
 import { QueryList } from '@/components/ui/QueryList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useAddToCalendar } from '@/hooks/useAddToCalendar';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
@@ -45,7 +45,7 @@ export function ComingMeetingsSection(): ReactNode {
         variant="secondary"
         onPress={() => addToCalendar(nextMeeting)}
       />
-      <SectionLabel>Also coming up</SectionLabel>
+      <SectionHeading>Also coming up</SectionHeading>
     </>
   );
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { OutboxEntryBanner } from '@/components/outbox/OutboxEntryBanner';
 import { TestimonialCard } from '@/components/testimonials/TestimonialCard';
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -36,18 +36,17 @@ export function ProfileTestimonials({ profile, isOwn, fallback }: ProfileTestimo
   const firstName = getFirstName(profile.fullName);
   const openReceived = () => openTab({ screen: 'Activity', params: { section: 'testimonials', segment: 'received' } });
 
+  const actions = isOwn ? (
+    <TextButton label="Manage" isInline onPress={openReceived} />
+  ) : (
+    <TestimonialActions profile={profile} canWrite={!outboxEntry} />
+  );
+
   return (
     <>
-      <Row gap="md" justify="space-between" wrap>
-        <AppText variant="label" color="textTertiary">
-          {joinDetails('Testimonials', verifiedCount > 0 && formatNumber(verifiedCount))}
-        </AppText>
-        {isOwn ? (
-          <TextButton label="Manage" isInline onPress={openReceived} />
-        ) : (
-          <TestimonialActions profile={profile} canWrite={!outboxEntry} />
-        )}
-      </Row>
+      <SectionHeading trailing={actions}>
+        {joinDetails('Testimonials', verifiedCount > 0 && formatNumber(verifiedCount))}
+      </SectionHeading>
       <OutboxEntryBanner entry={outboxEntry} />
       {writtenByCaller?.status === 'written' && (
         <Banner tone="info" icon="hourglass-outline" message={`Yours is waiting for ${firstName}’s approval.`} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
@@ -28,9 +28,9 @@ export function SharedActivitySection({
   const openForm = () => navigation.navigate('OneToOneForm', { withMember: toMemberSummary(profile) });
   return (
     <>
-      <SectionLabel trailing={<TextButton label="Log a 1-to-1" isInline onPress={() => runIfActive(openForm)} />}>
+      <SectionHeading trailing={<TextButton label="Log a 1-to-1" isInline onPress={() => runIfActive(openForm)} />}>
         Between you
-      </SectionLabel>
+      </SectionHeading>
       {profile.sharedActivity ? (
         <ActivityRows activity={profile.sharedActivity} firstName={getFirstName(profile.fullName)} />
       ) : (

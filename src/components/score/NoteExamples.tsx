@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DetailRow } from '@/components/ui/DetailRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { ScoringRule } from '@/types/api';
 import { formatRupees } from '@/utils/money';
 import { formatCount } from '@/utils/text';
@@ -18,7 +18,7 @@ export function NoteExamples({ rules }: { rules: ScoringRule[] }): ReactNode {
   const formatUnits = (unitCount: number): string => formatRupees((Number(unitInr) * unitCount).toFixed(2));
   return (
     <>
-      <SectionLabel>What a thank-you earns you</SectionLabel>
+      <SectionHeading>What a thank-you earns you</SectionHeading>
       <RowGroup>
         <DetailRow label={`Under ${formatUnits(1)}`} value="0 points" />
         {EXAMPLE_UNIT_COUNTS.filter((unitCount) => unitCount < unitCountAtCap).map((unitCount) => (

@@ -14,6 +14,7 @@ const VARIANTS = {
   secondary: { foreground: 'primary', background: 'primaryContainer' },
   danger: { foreground: 'danger', background: 'dangerContainer' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+const DISABLED_COLORS = { foreground: 'textTertiary', background: 'surfaceMuted' } as const;
 
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
@@ -38,7 +39,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANTS[variant];
+  const { foreground, background } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   const isSmall = size === 'small';
   return (
     <Touchable
@@ -46,13 +47,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
-      style={[
-        styles.button,
-        isSmall && styles.small,
-        fill && styles.fill,
-        isDisabled && styles.disabled,
-        { backgroundColor: colors[background] },
-      ]}
+      style={[styles.button, isSmall && styles.small, fill && styles.fill, { backgroundColor: colors[background] }]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
@@ -79,6 +74,5 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, borderRadius: RADII.input },
   fill: { flex: 1, paddingHorizontal: SPACING.sm },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -1,15 +1,13 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useAccessibilitySetting } from '@/hooks/useAccessibilitySetting';
 import type { Action, ChoiceProps } from '@/types/ui';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** How much of the earlier chips stays visible when the row scrolls to the selected one. */
-const SCROLL_LEAD = 140;
 
 export function Chip({
   label,
@@ -52,15 +50,17 @@ export function ChipScroller({ ref, children }: PropsWithChildren<{ ref?: Ref<Sc
   );
 }
 
-/** Chips of which one is selected, and kept in view. */
+/** Chips of which one is selected, and scrolled towards the middle of the screen. */
 export function ChipTabs<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const scrollerRef = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = offsets[value ?? ''] ?? 0;
+  const { width: screenWidth } = useWindowDimensions();
+  const isMotionReduced = useAccessibilitySetting('reduceMotion');
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const scrollOffset = Math.max(0, (chipCenters[value ?? ''] ?? 0) - screenWidth / 2);
 
   useEffect(() => {
-    scrollerRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_LEAD) });
-  }, [selectedOffset]);
+    scrollerRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
 
   return (
     <ChipScroller ref={scrollerRef}>
@@ -71,7 +71,7 @@ export function ChipTabs<Value extends string>({ options, value, onChange }: Cho
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+            setChipCenters((previous) => ({ ...previous, [option.value]: layout.x + layout.width / 2 }))
           }
         />
       ))}

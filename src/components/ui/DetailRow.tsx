@@ -20,4 +20,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 45, paddingVertical: SPACING.md }, value: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 45, paddingVertical: SPACING.md },
+  value: { flex: 1, minWidth: 0 },
+});

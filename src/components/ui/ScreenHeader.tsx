@@ -24,7 +24,7 @@ export function ScreenHeader({ title, trailing, isForm }: HeaderProps & { isForm
         label={isForm ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}
       />
-      <AppText variant="heading" role="heading" align="center" numberOfLines={1} style={styles.title}>
+      <AppText variant="heading" role="heading" align="center" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
       <Row justify="flex-end" style={styles.trailing}>

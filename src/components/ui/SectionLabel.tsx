@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 
-/** An upper-case label. `trailing` takes inline text buttons. */
+/** The upper-case label of a field, or of a part of a card. `trailing` takes inline text buttons. */
 export function SectionLabel({ children, trailing }: { children: string; trailing?: ReactNode }): ReactNode {
   return (
     <Row gap="md">

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { RADII, SCREEN_MARGIN, SHADOWS, SPACING } from '@/constants/theme';
+import { RADII, SCREEN_MARGIN, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { ToastType } from '@/services/feedback';
 import type { IconName, Tone } from '@/types/ui';
@@ -12,6 +13,9 @@ import type { IconName, Tone } from '@/types/ui';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 import { Touchable } from './Touchable';
+
+/** Clears the tab bar, or a footer with one row of buttons. */
+const BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + SPACING.xl;
 
 const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
   success: ({ text1 }) => <ToastCard icon="checkmark" tone="success" message={text1} />,
@@ -21,8 +25,11 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 };
 
 export function ToastHost(): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const toast = <Toast config={TOAST_CONFIG} topOffset={top + SPACING.sm} />;
+  const { bottom } = useSafeAreaInsets();
+  // The library's own avoidKeyboard works only on iOS.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const bottomOffset = Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  const toast = <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
   // On iOS a sheet is a native modal, which covers everything but a window overlay.
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { usePickerMembers } from '@/hooks/usePickerMembers';
@@ -42,9 +42,9 @@ export function MemberPickerScreen({ route }: ScreenProps<'MemberPicker'>): Reac
   );
   const recentSection = recentMembers.length > 0 && (
     <>
-      <SectionLabel>Recent</SectionLabel>
+      <SectionHeading>Recent</SectionHeading>
       <RowGroup>{recentMembers.map(renderMember)}</RowGroup>
-      {Boolean(query.data?.length) && <SectionLabel>Your chapter</SectionLabel>}
+      {Boolean(query.data?.length) && <SectionHeading>Your chapter</SectionHeading>}
     </>
   );
   const noMatch: EmptyStateProps = {

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useHome } from '@/hooks/useHome';
 import { useScoringTable } from '@/hooks/useScoring';
@@ -19,10 +19,10 @@ export function HowPointsWorkScreen(): ReactNode {
       <QueryContent query={scoringTable} skeleton={<RowsSkeleton />}>
         {({ rules, tiers }) => (
           <>
-            <SectionLabel>Ways to earn</SectionLabel>
+            <SectionHeading>Ways to earn</SectionHeading>
             <ScoringRuleList rules={rules} />
             <NoteExamples rules={rules} />
-            <SectionLabel>Tiers</SectionLabel>
+            <SectionHeading>Tiers</SectionHeading>
             <TierList tiers={tiers} currentTier={currentTier} />
             <AppText variant="caption" color="textTertiary">
               Your lifetime points decide your tier, and they never expire. If a record is deleted or voided, its points

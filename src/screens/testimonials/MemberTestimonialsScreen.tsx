@@ -4,7 +4,7 @@ import { TestimonialCard } from '@/components/testimonials/TestimonialCard';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { useVerifiedTestimonials } from '@/hooks/useTestimonials';
 import type { ScreenProps } from '@/types/navigation';
@@ -17,7 +17,7 @@ export function MemberTestimonialsScreen({ route }: ScreenProps<'MemberTestimoni
       <QueryList
         query={query}
         getKey={({ id }) => id}
-        header={subject && <SectionLabel>{`About ${subject.fullName}`}</SectionLabel>}
+        header={subject && <SectionHeading>{`About ${subject.fullName}`}</SectionHeading>}
         renderItem={(testimonial) => <TestimonialCard testimonial={testimonial} />}
         empty={{ ...ACTIVITY_ICONS.testimonial, title: 'No testimonials', message: 'None are on this profile now.' }}
       />
