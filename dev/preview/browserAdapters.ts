@@ -48,7 +48,10 @@ export const browserAdapters: DeviceAdapters = {
     }),
   },
   photoPicker: {
-    async pickPhoto() {
+    async pickPhoto({ source }) {
+      if (source === 'camera' && (await navigator.permissions.query({ name: 'camera' })).state === 'denied') {
+        return { status: 'denied' };
+      }
       const file = await chooseFile('image/*');
       return file ? { status: 'picked', value: file } : { status: 'cancelled' };
     },

@@ -1,5 +1,11 @@
 import { writeThankYouNote } from '../../test/support/activityFixtures';
-import { createChapterMembers, createMember, getDateFromToday, giveReferral } from '../../test/support/fixtures';
+import {
+  createChapterMembers,
+  createMember,
+  getDateFromToday,
+  giveReferral,
+  runSql,
+} from '../../test/support/fixtures';
 import { test } from '../support/test';
 
 test('admin home and activity review', async ({ app }) => {
@@ -30,6 +36,16 @@ test('admin home states', async ({ app, page }) => {
   await app.setAirplaneMode(true);
   await app.pressButton(/^Back$/);
   await app.capture('admin-home-offline');
+});
+
+test('a deletion request that is due', async ({ app }) => {
+  const [leader, member] = await createChapterMembers({ role: 'vp' }, { membershipExpiry: getDateFromToday(9) });
+  const { id } = await member.api.post('/deletion-requests', { id: crypto.randomUUID() });
+  await runSql(`update deletion_requests set requested_at = now() - interval '27 days' where id = $1`, [id]);
+  await app.open(leader.email);
+  await app.pressTab('Admin');
+  await app.expectText('A deletion request is due');
+  await app.capture('admin-home-deletion-due');
 });
 
 test('voiding a record', async ({ app }) => {

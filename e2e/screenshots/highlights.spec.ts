@@ -29,6 +29,13 @@ test('the demo chapter’s highlights', async ({ app, page }) => {
   await app.pressButton('Gallery');
   await app.expectText('Retry upload');
   await app.capture('highlight-upload-failed');
+
+  await app.pressButton('Cancel upload');
+  // Chromium denies every permission that is not in this list.
+  await page.context().grantPermissions([]);
+  await app.pressButton('Camera');
+  await app.expectText('Settings');
+  await app.capture('highlight-camera-refused');
 });
 
 test('a chapter’s first highlight', async ({ app, page }) => {

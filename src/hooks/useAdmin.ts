@@ -10,17 +10,24 @@ import { formatCount, joinDetails } from '@/utils/text';
 import { useAdminChapter } from './useAdminChapter';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
+import { useFilteredOutboxEntries } from './useOutbox';
 
 const adminKeys = {
   overview: (chapterId: string) => ['admin', 'overview', chapterId] as const,
   records: (chapterId: string, kind?: RecordKind) => ['admin', 'records', { chapterId, kind }] as const,
 };
 
+/** Leaves out `unmarkedMeeting` while marks for it are pending, because the server has not counted them. */
 export function useAdminOverview(): UseQueryResult<AdminOverview> {
   const chapterId = useAdminChapter().id;
+  const pendingEntries = useFilteredOutboxEntries(({ status }) => status === 'pending');
   return useQuery({
     queryKey: adminKeys.overview(chapterId),
     queryFn: () => getAdminOverview(chapterId),
+    select: (overview) =>
+      pendingEntries.some(({ id }) => id === overview.unmarkedMeeting?.id)
+        ? { ...overview, unmarkedMeeting: null }
+        : overview,
     meta: PERSISTED,
   });
 }

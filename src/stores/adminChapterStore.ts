@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface AdminChapter {
   id: string;
@@ -10,8 +12,13 @@ interface AdminChapterState {
   chooseChapter(memberId: string, chapter: AdminChapter): void;
 }
 
-/** A Super Admin's choice of chapter. It lasts until the app closes. */
-export const useAdminChapterStore = create<AdminChapterState>((set) => ({
-  chapterByMemberId: {},
-  chooseChapter: (memberId, chapter) => set({ chapterByMemberId: { [memberId]: chapter } }),
-}));
+/** A Super Admin's choice of chapter. */
+export const useAdminChapterStore = create<AdminChapterState>()(
+  persist(
+    (set) => ({
+      chapterByMemberId: {},
+      chooseChapter: (memberId, chapter) => set({ chapterByMemberId: { [memberId]: chapter } }),
+    }),
+    { name: 'mandali.adminChapter', storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);

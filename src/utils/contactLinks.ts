@@ -7,6 +7,11 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
 }
 
+/** "https://www.example.com/" gives "example.com". */
+export function formatWebsite(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?|\/$/g, '');
+}
+
 export function buildCallUrl(phone: string): string {
   return `tel:${phone.replace(/[^+\d]/g, '')}`;
 }

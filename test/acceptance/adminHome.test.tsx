@@ -71,7 +71,7 @@ describe('a Super Admin', () => {
     await pressButton('Points and tiers');
     await pressButton('Thank-you received');
 
-    await fillField('For each full amount (₹)', '0');
+    await fillField('For every (₹)', '0');
     await pressButton('Save points');
 
     expect(await screen.findByText('Enter an amount from ₹1 to ₹9,99,99,999')).toBeOnTheScreen();

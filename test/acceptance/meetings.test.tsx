@@ -78,8 +78,9 @@ describe('meeting settings', () => {
     await openAdminArea(await createMeetingLeader(2), /^Meeting settings/);
 
     await pressButton('Change');
-    await pressTab('Sunday');
-    await pickDateOrTime('Time', '18:00');
+    await pressButton(/^Meeting day:/);
+    await pressControl('radio', 'Sunday');
+    await pickDateOrTime('Meeting time', '18:00');
     await pressButton('Save and notify');
 
     expect(await screen.findByText('Every Sunday, 6:00 pm')).toBeOnTheScreen();

@@ -144,6 +144,21 @@ it('opens on today’s meeting with no signal, days after the app was last onlin
   expect(await screen.findByRole('button', { name: '0 of 3 marked' })).toHaveTextContent(/Today, 7:30 am/);
 });
 
+it('stops asking for a roll call that was saved offline', async () => {
+  const { leader } = await createRoom();
+  await renderApp(leader);
+  await pressTab('Admin');
+  await pressButton(/Take the roll call/);
+  await screen.findByText('0 of 3 marked');
+  await setAirplaneMode(true);
+
+  await pressButton('Rest are present');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Roll call and reports')).toBeOnTheScreen();
+  expect(screen.queryByText(/Take the roll call/)).not.toBeOnTheScreen();
+});
+
 it('clears a mark that is held down', async () => {
   const { leader, asha, meeting } = await createRoom();
   await markMembers(leader, meeting, [[asha, 'present']]);

@@ -16,6 +16,7 @@ import { formatMeetingStart, formatOtherYear } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
 
 import { MarkCountPills } from './MarkCountPills';
+import { ChipScroller } from '@/components/ui/Chips';
 
 export interface RollCallProps {
   members: RollCallMember[];
@@ -50,7 +51,9 @@ export function RollCallCounts({ members, meeting }: RollCallProps): ReactNode {
   return (
     <>
       {entry?.status === 'failed' && <OutboxEntryBanner entry={entry} />}
-      <MarkCountPills marks={marks} />
+      <ChipScroller>
+        <MarkCountPills marks={marks} />
+      </ChipScroller>
     </>
   );
 }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { DetailRow } from '@/components/ui/DetailRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { CATEGORY_LABELS } from '@/constants/members';
 import type { AdminMember } from '@/types/api';
-import { formatPhone } from '@/utils/contactLinks';
+import { formatPhone, formatWebsite } from '@/utils/contactLinks';
 import { formatDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/text';
 
@@ -20,7 +20,7 @@ export function DetailsSection({ member }: { member: AdminMember }): ReactNode {
     Speciality: member.speciality,
     Category: CATEGORY_LABELS[member.category],
     City: member.city,
-    Website: member.website,
+    Website: member.website && formatWebsite(member.website),
     Joined: formatDate(member.joinedOn),
     Points: formatNumber(member.points),
   };
@@ -28,9 +28,9 @@ export function DetailsSection({ member }: { member: AdminMember }): ReactNode {
 
   return (
     <>
-      <SectionLabel trailing={hasProfile && <TextButton isInline label="View profile" onPress={openProfile} />}>
+      <SectionHeading trailing={hasProfile && <TextButton isInline label="View profile" onPress={openProfile} />}>
         Details
-      </SectionLabel>
+      </SectionHeading>
       <RowGroup>
         {Object.entries(details).map(([label, value]) =>
           value ? <DetailRow key={label} label={label} value={value} /> : null,

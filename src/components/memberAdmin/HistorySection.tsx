@@ -5,7 +5,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
 import type { CachedAdminMember } from '@/hooks/useAdminMembers';
@@ -29,9 +29,9 @@ export function HistorySection({ member, query }: HistorySectionProps): ReactNod
 
   return (
     <>
-      <SectionLabel trailing={hasMore && <TextButton isInline label="Full history" onPress={openHistory} />}>
+      <SectionHeading trailing={hasMore && <TextButton isInline label="Full history" onPress={openHistory} />}>
         History
-      </SectionLabel>
+      </SectionHeading>
       {events ? (
         <RowGroup>
           {events.slice(0, PREVIEW_COUNT).map((event) => (

@@ -10,6 +10,7 @@ import { useOptionSheet } from '@/hooks/usePickers';
 import { useRosterExport } from '@/hooks/useRoster';
 import type { Option } from '@/types/ui';
 import { formatNumber } from '@/utils/text';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 const MENU_OPTIONS = [
   { value: 'select', label: 'Select members', description: 'Renew or remind several at once', icon: 'checkmark-done' },
@@ -17,7 +18,7 @@ const MENU_OPTIONS = [
     value: 'export',
     label: 'Export roster',
     description: 'Share a file that opens in Excel',
-    icon: 'share-outline',
+    icon: 'download-outline',
     tone: 'info',
   },
   {
@@ -49,7 +50,7 @@ export function MembersHeader({ selection, matchCount, onShowRevoked }: MembersH
 
   if (!selection.isActive) {
     return (
-      <ScreenHeader
+      <AdminHeader
         title="Members"
         trailing={<IconButton icon="ellipsis-horizontal" label="More options" onPress={openMenu} />}
       />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Row } from '@/components/ui/Layout';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { CachedAdminMember } from '@/hooks/useAdminMembers';
 import { useRemindAction } from '@/hooks/useMemberAdminActions';
 import { useOpenLink } from '@/hooks/useOpenLink';
@@ -16,7 +16,7 @@ export function ReminderSection({ member }: { member: CachedAdminMember }): Reac
   const mail = reminder && { subject: reminder.subject, body: reminder.text };
   return (
     <>
-      <SectionLabel>Remind to renew</SectionLabel>
+      <SectionHeading>Remind to renew</SectionHeading>
       <Row>
         {phone !== null && (
           <>

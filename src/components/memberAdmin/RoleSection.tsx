@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ROLE_LABELS } from '@/constants/members';
 import type { CachedAdminMember } from '@/hooks/useAdminMembers';
 import { useChapterPicker } from '@/hooks/useChapters';
@@ -34,7 +34,7 @@ export function RoleSection({ member }: { member: CachedAdminMember }): ReactNod
 
   return (
     <>
-      <SectionLabel>Role and chapter</SectionLabel>
+      <SectionHeading>Role and chapter</SectionHeading>
       <RowGroup>
         <ListRow
           title={canChangeRole ? 'Change role' : 'Role'}

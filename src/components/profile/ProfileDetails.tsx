@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { Member } from '@/types/api';
-import { formatPhone } from '@/utils/contactLinks';
+import { formatPhone, formatWebsite } from '@/utils/contactLinks';
 import { formatDate } from '@/utils/dates';
 
 export function ProfileDetails({ member }: { member: Member }): ReactNode {
@@ -37,7 +37,7 @@ function WebsiteRow({ url }: { url: string }): ReactNode {
         Website
       </AppText>
       <AppText variant="captionStrong" color="primary" align="right" numberOfLines={1} style={styles.address}>
-        {url.replace(/^https?:\/\/(www\.)?|\/$/g, '')}
+        {formatWebsite(url)}
       </AppText>
       <Icon name="open-outline" size={15} color="primary" />
     </Touchable>

@@ -15,6 +15,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { AttendanceReport } from '@/types/api';
 import { formatDate } from '@/utils/dates';
 import { formatDateRange, formatPercentage, getAttendanceTrend } from '@/utils/reports';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 const COLLAPSED_MEETING_COUNT = 3;
 
@@ -46,7 +47,7 @@ export function AttendanceOverview({ report }: { report: AttendanceReport }): Re
               label: 'never missed',
               value: rows.filter((row) => row.presentCount > 0 && row.presentCount === row.heldMeetingCount).length,
             },
-            { label: 'flagged', value: rows.filter((row) => row.hasFrequentAbsences).length },
+            { label: 'often absent', value: rows.filter((row) => row.hasFrequentAbsences).length },
           ]}
         />
       </HeroCard>
@@ -70,7 +71,7 @@ function UnmarkedMeetings({ meetings }: { meetings: AttendanceReport['unmarkedMe
   );
   return (
     <>
-      <SectionLabel trailing={expandButton}>Attendance not taken</SectionLabel>
+      <SectionHeading trailing={expandButton}>Attendance not taken</SectionHeading>
       <RowGroup>
         {shownMeetings.map(({ id, date }) => (
           <ListRow

@@ -27,10 +27,7 @@ export function ChapterTotals({ report }: { report: ChapterReport }): ReactNode 
         <FigureRow
           isOnHero
           figures={[
-            {
-              label: totals.referralsGivenCount === 1 ? 'referral given' : 'referrals given',
-              value: totals.referralsGivenCount,
-            },
+            { label: totals.referralsGivenCount === 1 ? 'referral' : 'referrals', value: totals.referralsGivenCount },
             { label: totals.oneToOneCount === 1 ? '1-to-1' : '1-to-1s', value: totals.oneToOneCount },
             { label: 'attendance', value: formatPercentage(totals.attendancePercentage) },
           ]}

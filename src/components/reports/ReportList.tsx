@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryList } from '@/components/ui/QueryList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSortedRows } from '@/hooks/useSortedRows';
 import type { QueryState } from '@/types/query';
@@ -32,9 +32,9 @@ export function ReportList<MemberRow extends { memberId: string }>({
   const header = sortedRows && sortedRows.length > 0 && (
     <>
       {summary}
-      <SectionLabel trailing={<TextButton {...sortAction} icon="swap-vertical" isInline />}>
+      <SectionHeading trailing={<TextButton {...sortAction} icon="swap-vertical" isInline />}>
         {formatCount(sortedRows.length, 'member')}
-      </SectionLabel>
+      </SectionHeading>
     </>
   );
   return (

@@ -63,7 +63,7 @@ export function RosterGuide(): ReactNode {
       />
       <Button
         label="Export the roster as a template"
-        icon="share-outline"
+        icon="download-outline"
         variant="secondary"
         size="small"
         isLoading={rosterExport.isRunning}

@@ -45,12 +45,12 @@ export function RosterRow({ row }: { row: RosterImportRow }): ReactNode {
 }
 
 function describeNewMember({ businessName, speciality, phone, joinedOn, membershipExpiry }: RosterMember): string {
-  const profile = joinDetails(businessName, speciality, phone && formatPhone(phone));
+  const profile = joinDetails(businessName, speciality);
   const membership = joinDetails(
     joinedOn && `Joined ${formatDate(joinedOn)}`,
     membershipExpiry && `until ${formatDate(membershipExpiry)}`,
   );
-  return `${profile}\n${membership}`.trim();
+  return [profile, phone && formatPhone(phone), membership].filter(Boolean).join('\n');
 }
 
 const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md }, name: { flex: 1 } });

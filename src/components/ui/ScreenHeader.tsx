@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 
 interface HeaderProps {
   title: string;
@@ -15,7 +15,12 @@ interface HeaderProps {
 }
 
 /** The header of a screen above the tabs. A form closes; any other screen goes back. */
-export function ScreenHeader({ title, trailing, isForm }: HeaderProps & { isForm?: boolean }): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  trailing,
+  isForm,
+}: HeaderProps & { subtitle?: string; isForm?: boolean }): ReactNode {
   const navigation = useNavigation();
   return (
     <Row>
@@ -24,9 +29,16 @@ export function ScreenHeader({ title, trailing, isForm }: HeaderProps & { isForm
         label={isForm ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}
       />
-      <AppText variant="heading" role="heading" align="center" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      <Column fill>
+        <AppText variant="heading" role="heading" align="center" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textTertiary" align="center" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
       <Row justify="flex-end" style={styles.trailing}>
         {trailing}
       </Row>

@@ -50,22 +50,21 @@ export function ActivityRecordScreen({ route }: ScreenProps<'ActivityRecord'>): 
       </Sheet>
     );
   }
-  return <VoidRecordSheet {...heading} record={record} />;
+  return <VoidRecordSheet record={record} subtitle={heading.subtitle} />;
 }
 
-function VoidRecordSheet({
-  record,
-  ...heading
-}: {
-  record: ActivityRecord;
-  title: string;
-  subtitle: string;
-}): ReactNode {
+function VoidRecordSheet({ record, subtitle }: { record: ActivityRecord; subtitle: string }): ReactNode {
   const { mutateAsync: voidRecord } = useVoidRecord(record);
   const form = useForm({ resolver: yupResolver(voidRecordSchema), defaultValues: { reason: '' } });
   const formSubmit = useFormSubmit(form, { save: ({ reason }) => voidRecord(reason) });
   return (
-    <FormSheet {...heading} {...formSubmit} submitLabel="Void and notify" isDestructive>
+    <FormSheet
+      {...formSubmit}
+      title={`Void this ${RECORD_KIND_LABELS[record.kind].toLowerCase()}?`}
+      subtitle={subtitle}
+      submitLabel="Void and notify"
+      isDestructive
+    >
       <TextField
         control={form.control}
         name="reason"

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { DatedValue } from '@/components/score/DatedValue';
 import { PointsGain } from '@/components/score/PointsGain';
 import { ChipTabs } from '@/components/ui/Chips';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -8,7 +7,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { RECORD_KIND_LABELS } from '@/constants/activityReview';
 import { useActivityRecords } from '@/hooks/useAdmin';
@@ -18,6 +16,9 @@ import { describeParties } from '@/utils/activityReview';
 import { formatRupees } from '@/utils/money';
 import { toOptions } from '@/utils/options';
 import { joinDetails } from '@/utils/text';
+import { useToday } from '@/hooks/useCurrentMember';
+import { formatDay } from '@/utils/dates';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 type KindFilter = RecordKind | 'all';
 
@@ -31,10 +32,11 @@ const FILTER_OPTIONS = toOptions<KindFilter>({
 
 export function ActivityReviewScreen({ navigation }: ScreenProps<'ActivityReview'>): ReactNode {
   const [filter, setFilter] = useState<KindFilter>('all');
+  const today = useToday();
   const records = useActivityRecords(filter === 'all' ? undefined : filter);
   return (
     <Screen
-      header={<ScreenHeader title="Activity review" />}
+      header={<AdminHeader title="Activity review" />}
       controls={<ChipTabs<KindFilter> options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
     >
       <QueryList
@@ -44,13 +46,15 @@ export function ActivityReviewScreen({ navigation }: ScreenProps<'ActivityReview
         getKey={({ id }) => id}
         renderItem={(record) => (
           <ListRow
-            title={joinDetails(RECORD_KIND_LABELS[record.kind], record.amountInr && formatRupees(record.amountInr))}
-            subtitle={describeParties(record)}
+            title={describeParties(record)}
+            subtitle={joinDetails(
+              RECORD_KIND_LABELS[record.kind],
+              record.amountInr && formatRupees(record.amountInr),
+              formatDay(record.occurredOn, today),
+            )}
             leading={<IconDisc {...ACTIVITY_ICONS[record.kind]} />}
             trailing={
-              <DatedValue date={record.occurredOn}>
-                {record.voidedByName ? <Pill label="Voided" tone="danger" /> : <PointsGain points={record.points} />}
-              </DatedValue>
+              record.voidedByName ? <Pill label="Voided" tone="danger" /> : <PointsGain points={record.points} />
             }
             onPress={() => navigation.navigate('ActivityRecord', { record })}
           />

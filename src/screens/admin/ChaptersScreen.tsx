@@ -6,7 +6,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ChaptersScreen({ navigation }: ScreenProps<'Chapters'>): ReactNode {
-  const addButton = <IconButton icon="add" label="New chapter" onPress={() => navigation.navigate('ChapterForm')} />;
+  const addButton = (
+    <IconButton icon="add" variant="filled" label="New chapter" onPress={() => navigation.navigate('ChapterForm')} />
+  );
   return (
     <ChapterSearch
       header={<ScreenHeader title="Chapters" trailing={addButton} />}

@@ -44,7 +44,8 @@ export function EditScoringRuleScreen({ route }: ScreenProps<'EditScoringRule'>)
           <TextField
             control={form.control}
             name="unitInr"
-            label="For each full amount (₹)"
+            label="For every (₹)"
+            hint="Any remainder earns nothing."
             keyboardType="decimal-pad"
           />
           <TextField

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
 import { useScoringTable } from '@/hooks/useScoring';
@@ -19,15 +19,15 @@ export function ScoringSettingsScreen({ navigation }: ScreenProps<'ScoringSettin
         {({ rules, tiers }) => (
           <>
             <Banner icon="globe-outline" message="Changes here apply to every chapter." />
-            <SectionLabel>Points</SectionLabel>
+            <SectionHeading>Points</SectionHeading>
             <ScoringRuleList rules={rules} onEdit={(rule) => navigation.navigate('EditScoringRule', { rule })} />
-            <SectionLabel
+            <SectionHeading
               trailing={
                 <TextButton label="Edit tiers" isInline onPress={() => navigation.navigate('EditTiers', { tiers })} />
               }
             >
               Tiers
-            </SectionLabel>
+            </SectionHeading>
             <TierList tiers={tiers} />
           </>
         )}

@@ -6,7 +6,6 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import { useMeetingMenu } from '@/hooks/useMeetingMenu';
@@ -16,6 +15,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/dates';
 import { describeMeetingChange, formatOtherYear } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function MeetingPickerScreen({ navigation }: ScreenProps<'MeetingPicker'>): ReactNode {
   const today = useToday();
@@ -33,7 +33,7 @@ export function MeetingPickerScreen({ navigation }: ScreenProps<'MeetingPicker'>
     return (
       <MeetingRow
         meeting={meeting}
-        subtitle={joinDetails(meeting.hasAttendance ? 'Marked' : 'Attendance not taken', year)}
+        subtitle={joinDetails(meeting.hasAttendance ? 'Attendance taken' : 'Attendance not taken', year)}
         trailing={meeting.hasAttendance ? null : <Icon name="alert-circle" color="warning" />}
         control={<IconButton icon="ellipsis-horizontal" label={menuLabel} onPress={() => openMenu(meeting)} />}
         onPress={() => navigation.popTo('RollCall', { meetingId: meeting.id })}
@@ -42,7 +42,7 @@ export function MeetingPickerScreen({ navigation }: ScreenProps<'MeetingPicker'>
   }
 
   return (
-    <Screen header={<ScreenHeader title="Choose a meeting" />}>
+    <Screen header={<AdminHeader title="Choose a meeting" />}>
       <QueryList
         isGrouped
         query={query}

@@ -5,11 +5,11 @@ import { ReportSkeleton } from '@/components/reports/ReportSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
 import { useRollCall } from '@/hooks/useAttendance';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import type { ScreenProps } from '@/types/navigation';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>): ReactNode {
   const today = useToday();
@@ -17,7 +17,7 @@ export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>): 
   const query = useRollCall(route.params?.meetingId);
   const { members = [], meeting } = query.data ?? {};
   const header = (
-    <ScreenHeader
+    <AdminHeader
       title="Attendance"
       trailing={
         <IconButton

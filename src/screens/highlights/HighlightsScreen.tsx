@@ -8,15 +8,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { HeroSkeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
-import { useCurrentMember, useRunIfActive } from '@/hooks/useCurrentMember';
+import { useRunIfActive } from '@/hooks/useCurrentMember';
 import { useHighlights } from '@/hooks/useHighlights';
 import type { HighlightState } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { toOptions } from '@/utils/options';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 const STATE_OPTIONS = toOptions<HighlightState>({ live: 'Live', scheduled: 'Scheduled', ended: 'Ended', off: 'Off' });
 
@@ -33,8 +32,7 @@ const EMPTY_STATES: Record<HighlightState, EmptyStateProps> = {
 
 export function HighlightsScreen({ route, navigation }: ScreenProps<'Highlights'>): ReactNode {
   const state = route.params?.state ?? 'live';
-  const { id: chapterId, name: chapterName } = useAdminChapter();
-  const isOwnChapter = useCurrentMember().chapterId === chapterId;
+  const { id: chapterId } = useAdminChapter();
   const query = useHighlights(chapterId, state);
   const runIfActive = useRunIfActive('admin');
   const openForm = () => runIfActive(() => navigation.navigate('NewHighlight', { chapterId }));
@@ -42,7 +40,7 @@ export function HighlightsScreen({ route, navigation }: ScreenProps<'Highlights'
   return (
     <Screen
       header={
-        <ScreenHeader
+        <AdminHeader
           title="Highlights"
           trailing={<IconButton icon="add" variant="filled" label="New highlight" onPress={openForm} />}
         />
@@ -56,7 +54,6 @@ export function HighlightsScreen({ route, navigation }: ScreenProps<'Highlights'
         query={query}
         getKey={({ id }) => id}
         renderItem={(highlight) => <HighlightCard highlight={highlight} />}
-        header={!isOwnChapter && <SectionLabel>{chapterName}</SectionLabel>}
         skeleton={<HighlightsSkeleton />}
         empty={{ ...EMPTY_STATES[state], action: { label: 'Add a highlight', onPress: openForm } }}
       />

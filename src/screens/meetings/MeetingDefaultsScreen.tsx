@@ -1,10 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
-import { ChipTabs } from '@/components/ui/Chips';
 import { TimeField } from '@/components/ui/DateTimeFields';
-import { Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { WEEKDAY_OPTIONS } from '@/constants/meetings';
@@ -14,6 +12,7 @@ import { useUpdateMeetingDefaults } from '@/hooks/useMeetings';
 import { MAX_VENUE_LENGTH, meetingDefaultsSchema, type MeetingDefaultsValues } from '@/schemas/meeting';
 import type { ScreenProps } from '@/types/navigation';
 import { describeRecipients } from '@/utils/meetings';
+import { OptionField } from '@/components/ui/OptionField';
 
 export function MeetingDefaultsScreen({ route }: ScreenProps<'MeetingDefaults'>): ReactNode {
   const { defaults, recipientCount } = route.params;
@@ -33,14 +32,14 @@ export function MeetingDefaultsScreen({ route }: ScreenProps<'MeetingDefaults'>)
       subtitle={describeRecipients(recipientCount)}
       submitLabel="Save and notify"
     >
-      <Field label="Day" hint="Today’s meeting, and moved or cancelled ones, stay as they are.">
-        <Controller
-          control={form.control}
-          name="defaultWeekday"
-          render={({ field }) => <ChipTabs options={WEEKDAY_OPTIONS} value={field.value} onChange={field.onChange} />}
-        />
-      </Field>
-      <TimeField control={form.control} name="defaultTime" label="Time" />
+      <OptionField
+        control={form.control}
+        name="defaultWeekday"
+        label="Meeting day"
+        hint="Today’s meeting, and moved or cancelled ones, stay as they are."
+        options={WEEKDAY_OPTIONS}
+      />
+      <TimeField control={form.control} name="defaultTime" label="Meeting time" />
       <TextField
         control={form.control}
         name="venue"

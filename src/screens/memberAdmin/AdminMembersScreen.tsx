@@ -19,11 +19,13 @@ import { useLeaderGuard } from '@/hooks/useLeaderGuard';
 import { useMemberSelection } from '@/hooks/useMemberSelection';
 import type { AdminMember } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMembers'>): ReactNode {
   useLeaderGuard();
   const { id: chapterId } = useAdminChapter();
   const runIfActive = useRunIfActive('admin');
+  const isNarrow = useIsNarrowScreen();
   const filter = route.params?.filter ?? 'all';
   const setFilter = (newFilter: ListFilter): void => navigation.setParams({ filter: newFilter });
   const [search, setSearch] = useState('');
@@ -82,7 +84,8 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
               fill
               variant="secondary"
               icon="document-attach-outline"
-              label="Import roster"
+              label={isNarrow ? 'Import' : 'Import roster'}
+              accessibilityLabel="Import roster"
               onPress={() => runIfActive(() => navigation.navigate('RosterImport'))}
             />
             <Button

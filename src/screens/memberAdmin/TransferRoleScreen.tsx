@@ -16,7 +16,10 @@ export function TransferRoleScreen({ route, navigation }: ScreenProps<'TransferR
   const { holder } = route.params;
   const [search, setSearch] = useState('');
   const query = useAdminMembers({ chapterId: holder.chapterId, filter: 'all', search });
-  const candidates = query.data?.filter((member) => member.id !== holder.id && isAllowed(member, 'assignOffice'));
+  // An expired successor could do no admin work.
+  const candidates = query.data?.filter(
+    (member) => member.id !== holder.id && member.status !== 'expired' && isAllowed(member, 'assignOffice'),
+  );
   const assignment = useAssignRoleAction(() => {
     if (navigation.isFocused()) navigation.goBack();
   });

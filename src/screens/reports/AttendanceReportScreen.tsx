@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ATTENDANCE_SORT_ORDERS, FIXED_RANGE_LABELS } from '@/constants/reports';
 import { useAttendanceReport } from '@/hooks/useReports';
 import type { AttendanceReportRow } from '@/types/api';
@@ -17,6 +16,7 @@ import type { ScreenProps } from '@/types/navigation';
 import type { DateRange, FixedRangePreset } from '@/types/reports';
 import { formatPercentage } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function AttendanceReportScreen({ navigation }: ScreenProps<'AttendanceReport'>): ReactNode {
   const [selection, setSelection] = useState<FixedRangePreset | DateRange>('6m');
@@ -26,7 +26,7 @@ export function AttendanceReportScreen({ navigation }: ScreenProps<'AttendanceRe
 
   return (
     <Screen
-      header={<ScreenHeader title="Attendance report" />}
+      header={<AdminHeader title="Attendance report" />}
       controls={
         <RangeChips
           presetLabels={FIXED_RANGE_LABELS}

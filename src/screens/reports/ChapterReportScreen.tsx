@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { CHAPTER_SORT_ORDERS, RANGE_LABELS } from '@/constants/reports';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
@@ -21,6 +20,7 @@ import type { DateRange, RangePreset } from '@/types/reports';
 import { formatRupees } from '@/utils/money';
 import { formatChapterSummary, formatPercentage } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function ChapterReportScreen({ navigation }: ScreenProps<'ChapterReport'>): ReactNode {
   const { sharing } = useDependencies();
@@ -32,7 +32,7 @@ export function ChapterReportScreen({ navigation }: ScreenProps<'ChapterReport'>
 
   return (
     <Screen
-      header={<ScreenHeader title="Chapter report" />}
+      header={<AdminHeader title="Chapter report" />}
       controls={
         <RangeChips presetLabels={RANGE_LABELS} selection={selection} shownRange={report} onChange={setSelection} />
       }

@@ -4,15 +4,15 @@ import { DeletionRequestCard } from '@/components/settings/DeletionRequestCard';
 import { AppText } from '@/components/ui/AppText';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useDeletionQueue } from '@/hooks/useDeletionRequests';
 import type { ScreenProps } from '@/types/navigation';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function DeletionRequestsScreen({ navigation }: ScreenProps<'DeletionRequests'>): ReactNode {
   const query = useDeletionQueue(useAdminChapter().id);
   return (
-    <Screen header={<ScreenHeader title="Deletion requests" />}>
+    <Screen header={<AdminHeader title="Deletion requests" />}>
       <QueryList
         query={query}
         getKey={({ id }) => id}
