@@ -1,4 +1,4 @@
-import { serializeCache } from './queryPersister';
+import { clearPersistedCache, createCachePersistence, ESSENTIAL, serializeCache } from './queryPersister';
 
 const buildQuery = (queryHash, state) => ({ queryHash, state: { dataUpdatedAt: 1, ...state } });
 const serializeQueries = (queries) => JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
@@ -11,6 +11,17 @@ it('drops the oldest queries past the size limit', () => {
   );
 
   expect(queries.map(({ queryHash }) => queryHash)).toEqual([3, 2]);
+});
+
+it('keeps an essential query ahead of newer ones', () => {
+  const data = 'x'.repeat(400_000);
+
+  const queries = serializeQueries([
+    buildQuery('report', { data, dataUpdatedAt: 2 }),
+    { ...buildQuery('roster', { data }), meta: ESSENTIAL },
+  ]);
+
+  expect(queries.map(({ queryHash }) => queryHash)).toEqual(['roster']);
 });
 
 it('keeps the first four pages of a list', () => {
@@ -27,4 +38,14 @@ it('stores the data of a failed refetch without its error', () => {
   ]);
 
   expect(state).toMatchObject({ data: 'rows', status: 'success', error: null });
+});
+
+it('ignores a write that comes after the cache was cleared', async () => {
+  const { options, start } = createCachePersistence('member-1');
+  start();
+  await clearPersistedCache('member-1');
+
+  await options.persister.persistClient({ clientState: { queries: [] } });
+
+  expect(await options.persister.restoreClient()).toBeUndefined();
 });

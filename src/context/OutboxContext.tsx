@@ -24,7 +24,7 @@ function createContextValue(memberId: string, queryClient: QueryClient): OutboxC
     updateEntries: store.getState().updateEntries,
     sendWrite: ({ method, path, body }) => sendRequest({ method, url: path, data: body }, memberId),
     isOnline: () => onlineManager.isOnline(),
-    refetchLists: () => refetchAllQueries(queryClient),
+    onAnswered: () => void refetchAllQueries(queryClient),
   });
   return { outbox, store };
 }

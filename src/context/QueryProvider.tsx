@@ -1,39 +1,32 @@
-import { focusManager, onlineManager, QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { createQueryClient } from '@/config/queryClient';
-import { createPersistOptions } from '@/config/queryPersister';
+import { createCachePersistence } from '@/config/queryPersister';
 
 import { useDependencies } from './DependenciesContext';
-
-const mountedClients = new Set<QueryClient>();
 
 /** Holds one member's query cache. Give it `key={memberId}`, so that no data outlives a sign-out. */
 export function QueryProvider({ memberId, children }: PropsWithChildren<{ memberId: string | undefined }>): ReactNode {
   const { networkMonitor } = useDependencies();
   const [client] = useState(createQueryClient);
-  const [persistOptions] = useState(() =>
-    memberId ? createPersistOptions(memberId, () => mountedClients.has(client)) : undefined,
-  );
+  const [persistence] = useState(() => (memberId ? createCachePersistence(memberId) : undefined));
 
-  useEffect(() => {
-    mountedClients.add(client);
-    return () => void mountedClients.delete(client);
-  }, [client]);
+  useEffect(() => persistence?.start(), [persistence]);
   useEffect(() => networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [networkMonitor]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => subscription.remove();
   }, []);
 
-  if (!persistOptions) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  if (!persistence) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
     // Restored data is shown at once, and marked stale because it may predate the last write.
     <PersistQueryClientProvider
       client={client}
-      persistOptions={persistOptions}
+      persistOptions={persistence.options}
       onSuccess={() => client.invalidateQueries({ refetchType: 'none' })}
     >
       {children}

@@ -1,8 +1,9 @@
 import { PERSISTED } from '@/config/queryPersister';
+import { SEARCH_GC_TIME_MS } from '@/constants/timings';
 import { getAdminMember, listAdminMembers, listMemberHistory } from '@/services/api/memberAdmin';
 import type { AdminMember, AdminMemberDetail, AdminMemberPage, AuditEvent, QueryOf } from '@/types/api';
 import type { ListQuery, QueryState } from '@/types/query';
-import { matchesSearch } from '@/utils/text';
+import { containsSearch } from '@/utils/search';
 
 import { useIsOnline } from './useConnection';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -12,8 +13,6 @@ import { useRecordQuery } from './useRecordQuery';
 export type AdminMemberQuery = Omit<QueryOf<'listAdminMembers'>, 'cursor'>;
 /** A member drawn from a cached list has only the fields of `AdminMember`. */
 export type CachedAdminMember = AdminMember & Partial<AdminMemberDetail>;
-
-const SEARCH_GC_TIME_MS = 60_000;
 
 const adminMemberKeys = {
   lists: ['adminMembers', 'list'] as const,
@@ -35,7 +34,7 @@ export function useAdminMembers({ search = '', ...scope }: AdminMemberQuery): Pa
   if (isOnline) return query;
 
   const data = query.data?.filter(({ fullName, businessName, speciality, email, phone }) =>
-    matchesSearch(search, [fullName, businessName, speciality, email, phone]),
+    containsSearch(search, [fullName, businessName, speciality, email, phone]),
   );
   return { ...query, data };
 }

@@ -1,6 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { refetchAllQueries } from '@/config/queryClient';
+import { hasStatus, isTransientError } from '@/services/api/errors';
 import { showSuccess } from '@/services/feedback';
 
 interface ApiMutationOptions<Result, Input> {
@@ -14,7 +16,7 @@ interface ApiMutationOptions<Result, Input> {
 export type ApiMutation<Result = void, Input = void> = UseMutationResult<Result, Error, Input>;
 
 /**
- * A write that needs a connection. On success it refetches the queries on screen.
+ * A write that needs a connection. Afterwards it refetches the queries on screen.
  * The caller shows a failure: `useFormSubmit` for a form, `useAsyncAction` for a button.
  */
 export function useApiMutation<Result = void, Input = void>({
@@ -30,6 +32,38 @@ export function useApiMutation<Result = void, Input = void>({
       void refetchAllQueries(queryClient);
       if (successMessage)
         showSuccess(typeof successMessage === 'string' ? successMessage : successMessage(result, input));
+    },
+    onError: (error) => {
+      // Invalid input aside, a refusal means that the screen is out of date, and an unanswered write may have been saved.
+      if (!hasStatus(error, 400)) void refetchAllQueries(queryClient);
+    },
+  });
+}
+
+interface CreateMutationOptions<Result, Input> extends Omit<ApiMutationOptions<Result, Input>, 'mutationFn'> {
+  create(input: Input): Promise<Result>;
+  /** Changes the `created` record to match `input`. */
+  update(input: Input, created: Result): Promise<Result>;
+}
+
+/**
+ * A form's create that needs a connection. The server answers a repeated id with the record that it saved first,
+ * so after an unanswered attempt the input, which may have been edited since, is also sent as an update.
+ */
+export function useCreateMutation<Result, Input>({
+  create,
+  update,
+  ...options
+}: CreateMutationOptions<Result, Input>): ApiMutation<Result, Input> {
+  const hasUnansweredAttemptRef = useRef(false);
+  return useApiMutation({
+    ...options,
+    mutationFn: async (input: Input) => {
+      const created = await create(input).catch((error: unknown) => {
+        if (isTransientError(error)) hasUnansweredAttemptRef.current = true;
+        throw error;
+      });
+      return hasUnansweredAttemptRef.current ? update(input, created) : created;
     },
   });
 }

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 
+import { useDependencies } from '@/context/DependenciesContext';
 import { showError } from '@/services/feedback';
+import type { ConfirmOptions } from '@/types/dependencies';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   run(...args: Arguments): void;
@@ -25,4 +27,12 @@ export function useAsyncAction<Arguments extends unknown[]>(
   }
 
   return { run, isRunning };
+}
+
+/** A `useAsyncAction` that runs `action` only after the member accepts `confirmation`. */
+export function useConfirmedAction(confirmation: ConfirmOptions, action: () => Promise<unknown>): AsyncAction<[]> {
+  const { dialogs } = useDependencies();
+  return useAsyncAction(async () => {
+    if (await dialogs.confirm(confirmation)) await action();
+  });
 }

@@ -1,14 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED } from '@/config/queryPersister';
+import { ESSENTIAL, PERSISTED } from '@/config/queryPersister';
 import { getOwnAttendance, getRollCall } from '@/services/api/attendance';
 import type { OwnAttendance, RollCall, RollCallMeeting, RollCallMember } from '@/types/api';
-import type { QueryState } from '@/types/query';
+import type { QueryDefinition, QueryState } from '@/types/query';
 import { resolveDateRange } from '@/utils/reports';
 import { findCurrentMeeting } from '@/utils/rollCall';
 
 import { useAdminChapter } from './useAdminChapter';
-import { useCurrentMember, useToday } from './useCurrentMember';
+import { useToday } from './useCurrentMember';
 
 export const attendanceKeys = {
   own: ['attendance', 'own'] as const,
@@ -26,9 +26,13 @@ export function useOwnAttendance(): UseQueryResult<OwnAttendance> {
   });
 }
 
-/** The roster with the last meeting and all coming ones, so a copy that is weeks old still has today's meeting. */
-export function useCurrentRollCall(): UseQueryResult<RollCall> {
-  return useRollCallQuery(undefined, useCurrentMember().role !== 'member');
+/** Without `meetingId` it holds the last meeting and all coming ones, so a copy that is weeks old still has today's. */
+export function getRollCallQuery(chapterId: string, meetingId?: string): QueryDefinition<RollCall> {
+  return {
+    queryKey: attendanceKeys.rollCall(chapterId, meetingId),
+    queryFn: () => getRollCall({ chapterId, meetingId }),
+    meta: meetingId ? PERSISTED : ESSENTIAL,
+  };
 }
 
 /** The roll call of `meetingId`, or without one of today's or the latest meeting. */
@@ -39,19 +43,10 @@ export function useRollCall(
   const findMeeting = ({ meetings }: RollCall) =>
     meetingId ? meetings.find(({ id }) => id === meetingId) : findCurrentMeeting(meetings, today);
 
-  const currentQuery = useCurrentRollCall();
+  const { id: chapterId } = useAdminChapter();
+  const currentQuery = useQuery(getRollCallQuery(chapterId));
   const isOlderMeeting = meetingId !== undefined && !(currentQuery.data && findMeeting(currentQuery.data));
-  const olderQuery = useRollCallQuery(meetingId, isOlderMeeting);
+  const olderQuery = useQuery({ ...getRollCallQuery(chapterId, meetingId), enabled: isOlderMeeting });
   const { data, error, isPaused, refetch } = isOlderMeeting ? olderQuery : currentQuery;
   return { data: data && { members: data.members, meeting: findMeeting(data) }, error, isPaused, refetch };
-}
-
-function useRollCallQuery(meetingId: string | undefined, enabled: boolean): UseQueryResult<RollCall> {
-  const { id: chapterId } = useAdminChapter();
-  return useQuery({
-    queryKey: attendanceKeys.rollCall(chapterId, meetingId),
-    queryFn: () => getRollCall({ chapterId, meetingId }),
-    enabled,
-    meta: PERSISTED,
-  });
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { ATTENDANCE_SEND_DELAY_MS } from '@/constants/timings';
 import { useOutboxContext } from '@/context/OutboxContext';
 import { buildAttendanceWrite, type AttendanceWrite } from '@/services/api/attendance';
 import { playSelectionHaptic, showError, showSuccess } from '@/services/feedback';
@@ -14,8 +15,6 @@ import { attendanceKeys } from './useAttendance';
 import { useRunIfActive } from './useCurrentMember';
 import { useSubmitWrite } from './useOutbox';
 
-/** Every sent batch refetches the queries on screen, so marks are sent once the taps pause for this long. */
-const SEND_DELAY_MS = 3000;
 const SAVED_MESSAGE = 'Attendance saved';
 
 export interface MemberMarkOptions {
@@ -62,31 +61,43 @@ export function useMarkAttendance(meetingId: string, meetingDate: string): (chan
     });
 }
 
-/** Sends the meeting's marks after a pause or on leaving, and moves confirmed ones into the cached roll call. */
+/** Sends the meeting's marks after a pause in the taps, and on leaving the screen. */
 export function useAttendanceSync(meetingId: string): void {
   const { outbox, store } = useOutboxContext();
-  const queryClient = useQueryClient();
-
   useEffect(() => {
     let sendTimer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = store.subscribe((current, previous) => {
-      const entry = findAttendanceEntry(current.entries, meetingId);
-      if (!entry || entry === findAttendanceEntry(previous.entries, meetingId)) return;
+    const unsubscribe = store.subscribe(({ entries }, previous) => {
+      const entry = findAttendanceEntry(entries, meetingId);
+      if (entry?.status !== 'pending' || previous.entries.includes(entry)) return;
       clearTimeout(sendTimer);
-      if (entry.status === 'pending') sendTimer = setTimeout(outbox.replay, SEND_DELAY_MS);
-      if (entry.status !== 'sent') return;
-      // The refetch that follows can fail, and the entry is removed either way.
-      queryClient.setQueriesData<RollCall>(
-        { queryKey: attendanceKeys.rollCalls },
-        (rollCall) => rollCall && applyWrite(rollCall, entry),
-      );
+      sendTimer = setTimeout(outbox.replay, ATTENDANCE_SEND_DELAY_MS);
     });
     return () => {
       unsubscribe();
       clearTimeout(sendTimer);
       void outbox.replay();
     };
-  }, [meetingId, outbox, queryClient, store]);
+  }, [meetingId, outbox, store]);
+}
+
+/** Copies marks into the cached roll calls once the server confirms them, because the next tap replaces their entry. */
+export function useCacheSentMarks(): void {
+  const { store } = useOutboxContext();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      store.subscribe(({ entries }, previous) => {
+        for (const { id, kind, status } of previous.entries) {
+          const entry = findAttendanceEntry(entries, id);
+          if (kind !== 'markAttendance' || status !== 'pending' || entry?.status !== 'sent') continue;
+          queryClient.setQueriesData<RollCall>(
+            { queryKey: attendanceKeys.rollCalls },
+            (rollCall) => rollCall && applyWrite(rollCall, entry),
+          );
+        }
+      }),
+    [queryClient, store],
+  );
 }
 
 /** Returns a function that sends the meeting's unsent marks now, and shows the outcome. */

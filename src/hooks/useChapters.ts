@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { SEARCH_GC_TIME_MS } from '@/constants/timings';
 import { createChapter, listChapters, updateChapter } from '@/services/api/chapters';
+import { updateMeetingDefaults } from '@/services/api/meetings';
 import { useAdminChapterStore } from '@/stores/adminChapterStore';
 import { registerPickerCallback } from '@/stores/pickerCallbacks';
 import type { Chapter, CreateChapter, UpdateChapter } from '@/types/api';
 import type { ListQuery } from '@/types/query';
 
 import { useAdminChapter } from './useAdminChapter';
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation, type ApiMutation } from './useApiMutation';
 import { useCurrentMember } from './useCurrentMember';
 import { usePagedQuery } from './usePagedQuery';
-
-const SEARCH_GC_TIME_MS = 60_000;
 
 export function useChapters(search: string): ListQuery<Chapter> {
   return usePagedQuery({
@@ -38,8 +38,12 @@ export function useChooseAdminChapter(): (chapter: Chapter) => void {
 
 /** A new chapter becomes the one that Admin shows, because its members are added next. */
 export function useCreateChapter(): ApiMutation<Chapter, CreateChapter> {
-  return useApiMutation({
-    mutationFn: createChapter,
+  return useCreateMutation({
+    create: createChapter,
+    update: async ({ id, defaultWeekday, defaultTime, ...changes }) => {
+      await updateMeetingDefaults(id, { defaultWeekday, defaultTime, venue: '' });
+      return updateChapter(id, changes);
+    },
     successMessage: ({ name }) => `${name} created · add its members next`,
     updateCache: useChooseAdminChapter(),
   });

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED } from '@/config/queryPersister';
+import { ESSENTIAL } from '@/config/queryPersister';
 import { MEMBERSHIP_EXPIRED_MESSAGE } from '@/constants/messages';
 import { useMemberContext } from '@/context/MemberContext';
 import { getCurrentMember } from '@/services/api/members';
@@ -10,7 +10,7 @@ import type { CurrentMember } from '@/types/api';
 export const currentMemberKey = ['currentMember'] as const;
 
 export function useCurrentMemberQuery(): UseQueryResult<CurrentMember> {
-  return useQuery({ queryKey: currentMemberKey, queryFn: getCurrentMember, meta: PERSISTED });
+  return useQuery({ queryKey: currentMemberKey, queryFn: getCurrentMember, meta: ESSENTIAL });
 }
 
 export function useCurrentMember(): CurrentMember {
@@ -28,13 +28,17 @@ export function useIsMembershipExpired(): boolean {
   return member.membershipExpiry < today;
 }
 
-/**
- * Returns a function that runs an action which leads to a write, such as opening a form, or shows the
- * expiry message instead. With `scope` "admin" a Super Admin passes, because their admin rights do not expire.
- */
-export function useRunIfActive(scope: 'member' | 'admin' = 'member'): (action: () => unknown) => void {
+type WriteScope = 'member' | 'admin';
+
+/** Whether expiry blocks the writes in `scope`. A Super Admin's admin rights do not expire. */
+export function useIsWriteBlocked(scope: WriteScope): boolean {
   const { role } = useCurrentMember();
-  const isBlocked = useIsMembershipExpired() && !(scope === 'admin' && role === 'superAdmin');
+  return useIsMembershipExpired() && !(scope === 'admin' && role === 'superAdmin');
+}
+
+/** Returns a function that runs an action which leads to a write, or shows the expiry message instead. */
+export function useRunIfActive(scope: WriteScope = 'member'): (action: () => unknown) => void {
+  const isBlocked = useIsWriteBlocked(scope);
   return (action) => {
     if (isBlocked) showWarning(MEMBERSHIP_EXPIRED_MESSAGE);
     else action();

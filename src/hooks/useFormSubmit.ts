@@ -14,6 +14,8 @@ interface FormSubmitOptions<Values extends FieldValues, Output> {
   onSaved?(): void;
   /** Maps an API field to the form field that shows its error, where their names differ. */
   fieldNames?: Record<string, Path<Values>>;
+  /** True while the screen holds input that is not yet a form value, such as a photo that is uploading. */
+  hasPendingInput?: boolean;
 }
 
 export interface FormSubmit {
@@ -27,14 +29,14 @@ export interface FormSubmit {
  */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  { save, onSaved, fieldNames = {} }: FormSubmitOptions<Values, Output>,
+  { save, onSaved, fieldNames = {}, hasPendingInput = false }: FormSubmitOptions<Values, Output>,
 ): FormSubmit {
   const navigation = useNavigation();
   const { dialogs } = useDependencies();
   const { isDirty } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
 
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
+  usePreventRemove((isDirty || hasPendingInput) && !isSaved, async ({ data }) => {
     const shouldDiscard = await dialogs.confirm({
       title: 'Discard your changes?',
       message: 'What you have entered here will be lost.',

@@ -5,7 +5,7 @@ import type { ListQuery } from '@/types/query';
 import { formatHighlightStatus, getHighlightState } from '@/utils/highlights';
 import { joinDetails } from '@/utils/text';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation, type ApiMutation } from './useApiMutation';
 import { useToday } from './useCurrentMember';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -18,7 +18,11 @@ export function useHighlights(chapterId: string, state: HighlightState): ListQue
 }
 
 export function useCreateHighlight(): ApiMutation<Highlight, CreateHighlight> {
-  return useApiMutation({ mutationFn: createHighlight, successMessage: useSavedMessage() });
+  return useCreateMutation({
+    create: createHighlight,
+    update: ({ id, chapterId, ...changes }) => updateHighlight(id, changes),
+    successMessage: useSavedMessage(),
+  });
 }
 
 export function useUpdateHighlight(id: string): ApiMutation<Highlight, UpdateHighlight> {

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { PERSISTED } from '@/config/queryPersister';
 import {
@@ -12,17 +12,18 @@ import {
   updateInduction,
   type InductionWrite,
 } from '@/services/api/inductions';
-import type { CreateInduction, Induction, MemberSummary, Period, UpdateInduction } from '@/types/api';
+import type { CreateInduction, Induction, MemberSummary, Page, Period, UpdateInduction } from '@/types/api';
 import type { WithOutboxEntry } from '@/types/outbox';
-import type { ListQuery, QueryState } from '@/types/query';
+import type { ListQuery, PagedQueryDefinition, QueryState } from '@/types/query';
 import { getOutboxRecordFields } from '@/utils/activity';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
 import { formatPointsGain, getFirstName, joinDetails } from '@/utils/text';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { type ApiMutation } from './useApiMutation';
 import { useCurrentMember } from './useCurrentMember';
 import { useOutboxEntries, useSubmitWrite } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
+import { useDeleteRecord, useUpdateRecord } from './useRecordMutations';
 import { useRecordQuery } from './useRecordQuery';
 
 export type ListedInduction = WithOutboxEntry<Induction>;
@@ -34,12 +35,16 @@ const inductionKeys = {
   ofMember: (memberId: string) => ['inductions', 'member', memberId] as const,
 };
 
-export function useInductions(period?: Period): ListQuery<ListedInduction> {
-  const query = usePagedQuery({
+export function getInductionsQuery(period?: Period): PagedQueryDefinition<Page<Induction>> {
+  return {
     queryKey: inductionKeys.list(period),
     fetchPage: (cursor) => listInductions({ period, cursor }),
     meta: PERSISTED,
-  });
+  };
+}
+
+export function useInductions(period?: Period): ListQuery<ListedInduction> {
+  const query = usePagedQuery(getInductionsQuery(period));
   return { ...query, data: mergeOutboxRecords(useOutboxInductions(), query.data) };
 }
 
@@ -69,31 +74,19 @@ export function useCreateInduction(): (body: CreateInduction, inductedBy: Member
 }
 
 export function useUpdateInduction(id: string): ApiMutation<Induction, UpdateInduction> {
-  return useInductionMutation((changes) => updateInduction(id, changes), 'Induction updated');
+  return useUpdateRecord(inductionKeys, (changes) => updateInduction(id, changes), 'Induction updated');
 }
 
 export function useApproveInduction(id: string): ApiMutation<Induction> {
-  return useInductionMutation(() => approveInduction(id), 'Approved · invitation sent');
+  return useUpdateRecord(inductionKeys, () => approveInduction(id), 'Approved · invitation sent');
 }
 
 export function useRejectInduction(id: string): ApiMutation<Induction> {
-  return useInductionMutation(() => rejectInduction(id), 'Induction rejected');
+  return useUpdateRecord(inductionKeys, () => rejectInduction(id), 'Induction rejected');
 }
 
 export function useDeleteInduction(id: string): ApiMutation {
-  return useApiMutation({ mutationFn: () => deleteInduction(id), successMessage: 'Induction deleted' });
-}
-
-function useInductionMutation<Input = void>(
-  mutationFn: (input: Input) => Promise<Induction>,
-  successMessage: string,
-): ApiMutation<Induction, Input> {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn,
-    successMessage,
-    updateCache: (induction) => queryClient.setQueryData(inductionKeys.detail(induction.id), induction),
-  });
+  return useDeleteRecord(inductionKeys, id, deleteInduction, 'Induction deleted');
 }
 
 /** The inductions that the outbox holds. The server has yet to create their members, so those have no id. */

@@ -16,9 +16,10 @@ import type {
   Page,
   UpdateChapterMeeting,
 } from '@/types/api';
+import type { QueryDefinition } from '@/types/query';
 import { formatDate, formatTime } from '@/utils/dates';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation, type ApiMutation } from './useApiMutation';
 import { useToday } from './useCurrentMember';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
@@ -27,14 +28,16 @@ const meetingKeys = {
   past: (chapterId: string) => ['meetings', 'past', chapterId] as const,
 };
 
+export function getMeetingScheduleQuery(chapterId: string): QueryDefinition<MeetingSchedule> {
+  return { queryKey: meetingKeys.schedule(chapterId), queryFn: () => getMeetingSchedule(chapterId), meta: PERSISTED };
+}
+
 export function useMeetingSchedule(chapterId: string): UseQueryResult<MeetingSchedule> {
   const today = useToday();
   return useQuery({
-    queryKey: meetingKeys.schedule(chapterId),
-    queryFn: () => getMeetingSchedule(chapterId),
+    ...getMeetingScheduleQuery(chapterId),
     // A cached schedule can start with meetings that have since passed.
     select: (schedule) => ({ ...schedule, meetings: schedule.meetings.filter(({ date }) => date >= today) }),
-    meta: PERSISTED,
   });
 }
 
@@ -49,7 +52,12 @@ export function usePastMeetings(chapterId: string): PagedQuery<Page<ChapterMeeti
 }
 
 export function useCreateMeeting(): ApiMutation<ChapterMeeting, CreateChapterMeeting> {
-  return useApiMutation({ mutationFn: createMeeting, successMessage: 'Meeting added' });
+  return useCreateMutation({
+    create: createMeeting,
+    update: async ({ id, date, time }, meeting) =>
+      meeting.date === date && meeting.time === time ? meeting : updateMeeting(id, { kind: 'override', date, time }),
+    successMessage: 'Meeting added',
+  });
 }
 
 export function useUpdateMeeting({ id, chapterId }: ChapterMeeting): ApiMutation<ChapterMeeting, UpdateChapterMeeting> {

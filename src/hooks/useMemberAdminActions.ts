@@ -2,6 +2,7 @@ import { ROLE_LABELS } from '@/constants/members';
 import { useDependencies } from '@/context/DependenciesContext';
 import {
   createMember,
+  getAdminMember,
   renewMemberships,
   resendInvitation,
   restoreAccess,
@@ -28,13 +29,19 @@ import {
 } from '@/utils/memberConfirmations';
 import { formatCount, getFirstName, joinDetails } from '@/utils/text';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
-import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useApiMutation, useCreateMutation, type ApiMutation } from './useApiMutation';
+import { useAsyncAction, useConfirmedAction, type AsyncAction } from './useAsyncAction';
 import { useCurrentMember } from './useCurrentMember';
 
 export function useInviteMember(): ApiMutation<Member, CreateMember> {
-  return useApiMutation({
-    mutationFn: createMember,
+  return useCreateMutation({
+    create: createMember,
+    // A reopened invite keeps its own id, so the form's id is not used.
+    update: async ({ id, chapterId, sendInvitation, ...changes }, created) => {
+      const member = await updateMember(created.id, changes);
+      if (sendInvitation && !(await getAdminMember(member.id)).invitedAt) await resendInvitation(member.id);
+      return member;
+    },
     successMessage: ({ fullName }, { sendInvitation }) =>
       sendInvitation ? `Invitation sent to ${fullName}` : `${fullName} added · no email sent`,
   });
@@ -58,7 +65,6 @@ export function useRenewMemberships(): ApiMutation<void, RenewMemberships> {
 }
 
 export function useRemindAction(members: AdminMember[], onSent?: () => void): AsyncAction<[]> {
-  const { dialogs } = useDependencies();
   const { mutateAsync } = useApiMutation({
     mutationFn: sendRenewalReminders,
     successMessage: ({ sentCount }, memberIds) => {
@@ -70,8 +76,7 @@ export function useRemindAction(members: AdminMember[], onSent?: () => void): As
       );
     },
   });
-  return useAsyncAction(async () => {
-    if (!(await dialogs.confirm(buildReminderConfirmation(members)))) return;
+  return useConfirmedAction(buildReminderConfirmation(members), async () => {
     await mutateAsync(members.map(({ id }) => id));
     onSent?.();
   });
@@ -114,14 +119,11 @@ export function useResendInvitationAction({ id, email }: Member): AsyncAction<[]
 }
 
 export function useRevokeAction(member: AdminMember): AsyncAction<[]> {
-  const { dialogs } = useDependencies();
   const { mutateAsync } = useApiMutation({
     mutationFn: () => revokeAccess(member.id),
     successMessage: member.hasSignedIn ? 'Access revoked' : 'Invite revoked',
   });
-  return useAsyncAction(async () => {
-    if (await dialogs.confirm(buildRevokeConfirmation(member))) await mutateAsync();
-  });
+  return useConfirmedAction(buildRevokeConfirmation(member), () => mutateAsync());
 }
 
 export function useRestoreAction({ id, fullName }: Member): AsyncAction<[]> {

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED } from '@/config/queryPersister';
+import { ESSENTIAL } from '@/config/queryPersister';
+import { SEARCH_GC_TIME_MS } from '@/constants/timings';
 import { getMemberOptions, getMemberProfile, searchMembers, updateMember } from '@/services/api/members';
 import type {
   CurrentMember,
@@ -22,8 +23,6 @@ export type MemberFilter = Omit<QueryOf<'searchMembers'>, 'cursor'>;
 /** A profile drawn from a cached list has only the fields of `Member`. */
 export type CachedProfile = Member & Partial<MemberProfile>;
 
-const SEARCH_GC_TIME_MS = 60_000;
-
 const memberKeys = {
   options: ['members', 'options'] as const,
   searches: ['members', 'search'] as const,
@@ -31,8 +30,10 @@ const memberKeys = {
   profile: (id: string) => ['members', 'profile', id] as const,
 };
 
+export const memberOptionsQuery = { queryKey: memberKeys.options, queryFn: getMemberOptions, meta: ESSENTIAL };
+
 export function useMemberOptions(): UseQueryResult<MemberOptions> {
-  return useQuery({ queryKey: memberKeys.options, queryFn: getMemberOptions, meta: PERSISTED });
+  return useQuery(memberOptionsQuery);
 }
 
 /** Each filter has its own query, so a slow earlier response cannot replace a later one. */

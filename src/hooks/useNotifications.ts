@@ -1,15 +1,14 @@
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { PERSISTED } from '@/config/queryPersister';
+import { POLL_INTERVAL_MS } from '@/constants/timings';
 import { listNotifications, markAllNotificationsAsRead, markNotificationAsRead } from '@/services/api/notifications';
-import type { InboxNotification, Page } from '@/types/api';
+import type { InboxNotification } from '@/types/api';
 import type { ListQuery } from '@/types/query';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
-import { usePagedQuery } from './usePagedQuery';
-
-/** How often the inbox and the bell's count refresh while the app is open, so that neither depends on push. */
-export const INBOX_REFRESH_INTERVAL_MS = 60_000;
+import { type ApiMutation } from './useApiMutation';
+import { homeKey } from './useHome';
+import { updateCachedItems, usePagedQuery } from './usePagedQuery';
 
 const notificationsKey = ['notifications'] as const;
 
@@ -19,21 +18,20 @@ export function useNotifications(): ListQuery<InboxNotification> {
     fetchPage: listNotifications,
     meta: PERSISTED,
     staleTime: 0,
-    refetchInterval: INBOX_REFRESH_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
 /** Marks the notification with the given id as read, or all of them without an id. */
 export function useMarkAsRead(): ApiMutation<void, string | undefined> {
   const queryClient = useQueryClient();
-  return useApiMutation({
+  // Only the inbox and the bell change, so this does not refetch every query as `useApiMutation` does.
+  return useMutation({
     mutationFn: (id: string | undefined) => (id ? markNotificationAsRead(id) : markAllNotificationsAsRead()),
-    updateCache: (_result, id) => {
+    onSuccess: (_result, id) => {
       const markItem = (item: InboxNotification) => (!id || item.id === id ? { ...item, isRead: true } : item);
-      queryClient.setQueryData<InfiniteData<Page<InboxNotification>>>(
-        notificationsKey,
-        (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(markItem) })) },
-      );
+      updateCachedItems<InboxNotification>(queryClient, notificationsKey, (items) => items.map(markItem));
+      for (const queryKey of [notificationsKey, homeKey]) void queryClient.invalidateQueries({ queryKey });
     },
   });
 }

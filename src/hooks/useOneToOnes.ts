@@ -1,5 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { PERSISTED } from '@/config/queryPersister';
 import {
   buildOneToOneWrite,
@@ -9,33 +7,38 @@ import {
   updateOneToOne,
   type OneToOneWrite,
 } from '@/services/api/oneToOnes';
-import type { CreateOneToOne, MemberSummary, OneToOne, Period, UpdateOneToOne } from '@/types/api';
+import type { CreateOneToOne, MemberSummary, OneToOne, Page, Period, UpdateOneToOne } from '@/types/api';
 import type { WithOutboxEntry } from '@/types/outbox';
-import type { ListQuery, QueryState } from '@/types/query';
+import type { ListQuery, PagedQueryDefinition, QueryState } from '@/types/query';
 import { getOutboxRecordFields } from '@/utils/activity';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
 import { formatPointsGain, joinDetails } from '@/utils/text';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { type ApiMutation } from './useApiMutation';
 import { useCurrentMember } from './useCurrentMember';
 import { useOutboxEntries, useSubmitWrite } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
+import { useDeleteRecord, useUpdateRecord } from './useRecordMutations';
 import { useRecordQuery } from './useRecordQuery';
 
 export type ListedOneToOne = WithOutboxEntry<OneToOne>;
 
 const oneToOneKeys = {
   lists: ['oneToOnes', 'list'] as const,
-  list: (period: Period) => [...oneToOneKeys.lists, period] as const,
+  list: (period?: Period) => [...oneToOneKeys.lists, { period }] as const,
   detail: (id: string) => ['oneToOnes', 'detail', id] as const,
 };
 
-export function useOneToOnes(period: Period = 'lifetime'): ListQuery<ListedOneToOne> {
-  const query = usePagedQuery({
+export function getOneToOnesQuery(period?: Period): PagedQueryDefinition<Page<OneToOne>> {
+  return {
     queryKey: oneToOneKeys.list(period),
     fetchPage: (cursor) => listOneToOnes({ period, cursor }),
     meta: PERSISTED,
-  });
+  };
+}
+
+export function useOneToOnes(period?: Period): ListQuery<ListedOneToOne> {
+  const query = usePagedQuery(getOneToOnesQuery(period));
   return { ...query, data: mergeOutboxRecords(useOutboxOneToOnes(), query.data) };
 }
 
@@ -58,16 +61,11 @@ export function useCreateOneToOne(): (body: CreateOneToOne, withMember: MemberSu
 }
 
 export function useUpdateOneToOne(id: string): ApiMutation<OneToOne, UpdateOneToOne> {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn: (changes: UpdateOneToOne) => updateOneToOne(id, changes),
-    updateCache: (oneToOne) => queryClient.setQueryData(oneToOneKeys.detail(id), oneToOne),
-    successMessage: '1-to-1 updated',
-  });
+  return useUpdateRecord(oneToOneKeys, (changes) => updateOneToOne(id, changes), '1-to-1 updated');
 }
 
 export function useDeleteOneToOne(id: string): ApiMutation {
-  return useApiMutation({ mutationFn: () => deleteOneToOne(id), successMessage: '1-to-1 deleted' });
+  return useDeleteRecord(oneToOneKeys, id, deleteOneToOne, '1-to-1 deleted');
 }
 
 /** The 1-to-1s that the outbox holds, in the shape that the server will give them. */

@@ -1,12 +1,15 @@
-import { keepPreviousData, useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { Page } from '@/types/api';
-import type { ListQuery } from '@/types/query';
+import type { ListQuery, PagedQueryDefinition } from '@/types/query';
 
-interface PagedQueryOptions<Response> {
-  queryKey: QueryKey;
-  fetchPage(cursor: string | undefined): Promise<Response>;
-  meta?: QueryMeta;
+interface PagedQueryOptions<Response> extends PagedQueryDefinition<Response> {
   enabled?: boolean;
   gcTime?: number;
   staleTime?: number;
@@ -20,6 +23,14 @@ export interface PagedQuery<Response extends Page<unknown>> extends ListQuery<Re
   firstPage: Response | undefined;
 }
 
+function getPagingOptions<Response extends Page<unknown>>(fetchPage: PagedQueryDefinition<Response>['fetchPage']) {
+  return {
+    queryFn: ({ pageParam }: { pageParam: string | null }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (lastPage: Response) => lastPage.nextCursor,
+  };
+}
+
 /** Loads a list page by page. `data` holds the items of every loaded page. */
 export function usePagedQuery<Response extends Page<unknown>>({
   fetchPage,
@@ -29,10 +40,8 @@ export function usePagedQuery<Response extends Page<unknown>>({
   const { data, error, isPaused, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery({
       ...options,
-      queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+      ...getPagingOptions(fetchPage),
       placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-      initialPageParam: null as string | null,
-      getNextPageParam: (lastPage) => lastPage.nextCursor,
     });
   return {
     data: data?.pages.flatMap((page) => page.items),
@@ -44,4 +53,24 @@ export function usePagedQuery<Response extends Page<unknown>>({
       ? { isFetching, hasFailed: isFetchNextPageError, load: () => void fetchNextPage({ cancelRefetch: false }) }
       : undefined,
   };
+}
+
+/** Fetches a list into the cache, unless the cached one is newer than `staleTime`. */
+export function fetchPagedQuery(
+  queryClient: QueryClient,
+  { fetchPage, ...options }: PagedQueryDefinition<Page<unknown>> & { staleTime: number },
+): Promise<unknown> {
+  return queryClient.infiniteQuery({ ...options, ...getPagingOptions(fetchPage) });
+}
+
+/** Applies `updateItems` to each page of every cached list whose key starts with `queryKey`. */
+export function updateCachedItems<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateItems: (items: Item[]) => Item[],
+): void {
+  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
+    { queryKey },
+    (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, items: updateItems(page.items) })) },
+  );
 }

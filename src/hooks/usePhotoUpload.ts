@@ -26,6 +26,8 @@ interface PhotoUploadOptions {
 
 export interface PhotoUpload {
   state: PhotoUploadState;
+  /** True while a chosen photo is uploading or waiting for a retry. */
+  isPending: boolean;
   /** The address to show: the chosen file, or else the form's image. */
   previewUri: string | undefined;
   /** The source to which the member has refused access. */
@@ -86,6 +88,7 @@ export function usePhotoUpload({ size, imageUrl, onChange }: PhotoUploadOptions)
 
   return {
     state,
+    isPending: state.status !== 'idle' && state.file !== undefined,
     previewUri: state.file?.uri ?? savedUri,
     deniedSource,
     choose,

@@ -1,6 +1,6 @@
 import type { Member } from '@/types/api';
 import type { ListQuery } from '@/types/query';
-import { matchesSearch } from '@/utils/text';
+import { matchesSearch } from '@/utils/search';
 
 import { useIsOnline } from './useConnection';
 import { useCurrentMember } from './useCurrentMember';

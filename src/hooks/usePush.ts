@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -7,7 +6,6 @@ import { useAuthStore } from '@/context/AuthContext';
 import { useDependencies } from '@/context/DependenciesContext';
 import type { PushMessage, PushPermission } from '@/types/push';
 
-import { useCurrentMember } from './useCurrentMember';
 import { useMarkAsRead } from './useNotifications';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -33,28 +31,11 @@ export function usePushPermission(): { permission: PushPermission | undefined; r
   return { permission, requestPermission };
 }
 
-/** Asks for permission once a member, registers the phone while it is granted, and unregisters it at sign-out. */
+/** Registers the phone while the permission is granted, and unregisters it at sign-out. */
 export function usePushRegistration(): void {
-  const { pushGateway, dialogs, crashReporter } = useDependencies();
+  const { pushGateway } = useDependencies();
   const authStore = useAuthStore();
-  const { id: memberId } = useCurrentMember();
-  const { permission, requestPermission } = usePushPermission();
-
-  const askOnce = useEffectEvent(async () => {
-    const storageKey = `mandali.pushPrompted.${memberId}`;
-    if (await AsyncStorage.getItem(storageKey)) return;
-    await AsyncStorage.setItem(storageKey, 'true');
-    const isAccepted = await dialogs.confirm({
-      title: 'Turn on notifications?',
-      message: 'Hear at once when you get a referral or a thank-you, or when a chapter meeting moves.',
-      confirmLabel: 'Continue',
-      cancelLabel: 'Not now',
-    });
-    if (isAccepted) await requestPermission();
-  });
-  useEffect(() => {
-    if (permission === 'undetermined') askOnce().catch(crashReporter.reportError);
-  }, [permission, crashReporter]);
+  const { permission } = usePushPermission();
 
   // As a query, a registration that fails is tried again on reconnect and on foreground.
   const { data: token } = useQuery({

@@ -15,8 +15,8 @@ interface RecordQueryOptions<Record> {
 }
 
 /**
- * Loads one record for a detail screen. Until the server answers, it shows the copy in the outbox or in a
- * cached list, so the screen opens at once and works offline.
+ * Loads one record for a detail screen. Until the server answers, it shows the copy in a cached list or
+ * in the outbox, so the screen opens at once and works offline.
  */
 export function useRecordQuery<Record extends { id: string }>({
   id,
@@ -36,7 +36,7 @@ export function useRecordQuery<Record extends { id: string }>({
     gcTime: 0,
   });
 
-  const record = data ?? outboxRecord ?? findInCachedLists<Record>(queryClient, listsKey, id);
+  const record = data ?? findInCachedLists<Record>(queryClient, listsKey, id) ?? outboxRecord;
   return { data: hasStatus(error, 404) ? undefined : record, error, isPaused, refetch };
 }
 

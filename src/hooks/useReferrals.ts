@@ -1,6 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
-
-import { PERSISTED } from '@/config/queryPersister';
+import { ESSENTIAL, PERSISTED } from '@/config/queryPersister';
 import { REFERRAL_STATUSES } from '@/constants/referrals';
 import { useDependencies } from '@/context/DependenciesContext';
 import {
@@ -12,21 +10,24 @@ import {
   updateReferral,
   type ReferralWrite,
 } from '@/services/api/referrals';
-import type { MemberSummary, QueryOf, Referral, ReferralStatus, UpdateReferral } from '@/types/api';
-import type { ListQuery, QueryState } from '@/types/query';
+import type { MemberSummary, Page, QueryOf, Referral, ReferralStatus, UpdateReferral } from '@/types/api';
+import type { ListQuery, PagedQueryDefinition, QueryState } from '@/types/query';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
 import { isReferralThankable } from '@/utils/referrals';
 import { formatPointsGain, joinDetails } from '@/utils/text';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { type ApiMutation } from './useApiMutation';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useRunIfActive } from './useCurrentMember';
 import { useSubmitWrite } from './useOutbox';
 import { useApplyOutboxChanges, useOutboxReferrals, type ListedReferral } from './useOutboxReferrals';
 import { usePagedQuery } from './usePagedQuery';
+import { useDeleteRecord, useUpdateRecord } from './useRecordMutations';
 import { useRecordQuery } from './useRecordQuery';
 
 type ReferralFilter = Omit<QueryOf<'listReferrals'>, 'cursor'>;
+
+export const THANKABLE_FILTER: ReferralFilter = { direction: 'received', thankable: 'true' };
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const LOST_CONFIRMATION = {
@@ -42,12 +43,16 @@ const referralKeys = {
   detail: (id: string) => ['referrals', 'detail', id] as const,
 };
 
-export function useReferrals(filter: ReferralFilter): ListQuery<ListedReferral> {
-  const query = usePagedQuery({
+export function getReferralsQuery(filter: ReferralFilter): PagedQueryDefinition<Page<Referral>> {
+  return {
     queryKey: referralKeys.list(filter),
     fetchPage: (cursor) => listReferrals({ ...filter, cursor }),
-    meta: PERSISTED,
-  });
+    meta: filter.thankable ? ESSENTIAL : PERSISTED,
+  };
+}
+
+export function useReferrals(filter: ReferralFilter): ListQuery<ListedReferral> {
+  const query = usePagedQuery(getReferralsQuery(filter));
   const applyOutboxChanges = useApplyOutboxChanges();
   const outboxReferrals = useOutboxReferrals().filter(({ type }) => filter.direction === 'given' || type === 'self');
   const data = mergeOutboxRecords(outboxReferrals, query.data)
@@ -58,7 +63,7 @@ export function useReferrals(filter: ReferralFilter): ListQuery<ListedReferral> 
 }
 
 export function useThankableReferrals(): ListQuery<ListedReferral> {
-  return useReferrals({ direction: 'received', thankable: 'true' });
+  return useReferrals(THANKABLE_FILTER);
 }
 
 export function useReferral(id: string): QueryState<ListedReferral> {
@@ -99,14 +104,9 @@ export function useReferralStatusAction(referral: Referral): AsyncAction<[status
 }
 
 export function useUpdateReferral(id: string): ApiMutation<Referral, UpdateReferral> {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn: (changes: UpdateReferral) => updateReferral(id, changes),
-    updateCache: (referral) => queryClient.setQueryData(referralKeys.detail(id), referral),
-    successMessage: 'Referral updated',
-  });
+  return useUpdateRecord(referralKeys, (changes) => updateReferral(id, changes), 'Referral updated');
 }
 
 export function useDeleteReferral(id: string): ApiMutation {
-  return useApiMutation({ mutationFn: () => deleteReferral(id), successMessage: 'Referral deleted' });
+  return useDeleteRecord(referralKeys, id, deleteReferral, 'Referral deleted');
 }

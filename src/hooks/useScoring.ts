@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED } from '@/config/queryPersister';
+import { ESSENTIAL, PERSISTED } from '@/config/queryPersister';
 import {
   getLeaderboard,
   getMetrics,
@@ -20,7 +20,7 @@ import type {
   Tier,
   UpdateScoringRule,
 } from '@/types/api';
-import type { ListQuery } from '@/types/query';
+import type { ListQuery, PagedQueryDefinition, QueryDefinition } from '@/types/query';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
@@ -34,8 +34,10 @@ const scoringKeys = {
   events: (period: Period) => ['scoring', 'events', period] as const,
 };
 
+export const scoringTableQuery = { queryKey: scoringKeys.table, queryFn: getScoringTable, meta: ESSENTIAL };
+
 export function useScoringTable(): UseQueryResult<ScoringTable> {
-  return useQuery({ queryKey: scoringKeys.table, queryFn: getScoringTable, meta: PERSISTED });
+  return useQuery(scoringTableQuery);
 }
 
 /** The server's current rule for `kind`, or undefined until the rules have loaded once. */
@@ -43,16 +45,24 @@ export function useScoringRule(kind: ScoreKind): ScoringRule | undefined {
   return useScoringTable().data?.rules.find((rule) => rule.kind === kind);
 }
 
-export function useLeaderboard(period: LeaderboardPeriod): PagedQuery<Leaderboard> {
-  return usePagedQuery({
+export function getLeaderboardQuery(period: LeaderboardPeriod): PagedQueryDefinition<Leaderboard> {
+  return {
     queryKey: scoringKeys.leaderboard(period),
     fetchPage: (cursor) => getLeaderboard({ period, cursor }),
     meta: PERSISTED,
-  });
+  };
+}
+
+export function useLeaderboard(period: LeaderboardPeriod): PagedQuery<Leaderboard> {
+  return usePagedQuery(getLeaderboardQuery(period));
+}
+
+export function getMetricsQuery(period: Period): QueryDefinition<Metrics> {
+  return { queryKey: scoringKeys.metrics(period), queryFn: () => getMetrics(period), meta: PERSISTED };
 }
 
 export function useMetrics(period: Period): UseQueryResult<Metrics> {
-  return useQuery({ queryKey: scoringKeys.metrics(period), queryFn: () => getMetrics(period), meta: PERSISTED });
+  return useQuery(getMetricsQuery(period));
 }
 
 export function useScoreEvents(period: Period): ListQuery<ScoreEvent> {

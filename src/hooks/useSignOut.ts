@@ -1,7 +1,6 @@
 import { useAuth } from '@/context/AuthContext';
-import { useDependencies } from '@/context/DependenciesContext';
 
-import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useConfirmedAction, type AsyncAction } from './useAsyncAction';
 import { useUnsentEntries } from './useOutbox';
 
 function describeSignOut(unsentCount: number): string {
@@ -13,11 +12,7 @@ function describeSignOut(unsentCount: number): string {
 
 /** Signs out after a confirmation that warns about unsent entries. */
 export function useSignOut(): AsyncAction<[]> {
-  const { dialogs } = useDependencies();
   const signOut = useAuth((state) => state.signOut);
   const message = describeSignOut(useUnsentEntries().length);
-  return useAsyncAction(async () => {
-    if (await dialogs.confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true }))
-      await signOut();
-  });
+  return useConfirmedAction({ title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true }, signOut);
 }

@@ -1,4 +1,4 @@
-import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { PERSISTED } from '@/config/queryPersister';
@@ -13,7 +13,7 @@ import {
 } from '@/services/api/testimonials';
 import type { MemberSummary, Page, Testimonial, TestimonialSegment, UpdateTestimonialStatus } from '@/types/api';
 import type { WithOutboxEntry } from '@/types/outbox';
-import type { ListQuery } from '@/types/query';
+import type { ListQuery, PagedQueryDefinition } from '@/types/query';
 import type { TestimonialDraft } from '@/types/testimonials';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
 import { formatPointsGain, getFirstName, joinDetails } from '@/utils/text';
@@ -21,7 +21,7 @@ import { formatPointsGain, getFirstName, joinDetails } from '@/utils/text';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useCurrentMember, useToday } from './useCurrentMember';
 import { useOutboxEntries, useSubmitWrite } from './useOutbox';
-import { usePagedQuery } from './usePagedQuery';
+import { updateCachedItems, usePagedQuery } from './usePagedQuery';
 
 export type ListedTestimonial = WithOutboxEntry<Testimonial>;
 
@@ -30,28 +30,38 @@ const testimonialKeys = {
   verified: (memberId: string) => ['testimonials', 'verified', memberId] as const,
 };
 
-export function useTestimonials(segment: TestimonialSegment): ListQuery<ListedTestimonial> {
-  const query = usePagedQuery({
+export function getTestimonialsQuery(segment: TestimonialSegment): PagedQueryDefinition<Page<Testimonial>> {
+  return {
     queryKey: testimonialKeys.list(segment),
     fetchPage: (cursor) => listTestimonials({ segment, cursor }),
     meta: PERSISTED,
-  });
-  const unsent = useOutboxTestimonials();
+  };
+}
+
+export function useTestimonials(segment: TestimonialSegment): ListQuery<ListedTestimonial> {
+  const query = usePagedQuery(getTestimonialsQuery(segment));
+  const outboxTestimonials = useOutboxTestimonials();
   if (segment === 'received') return query;
 
   if (segment === 'requests') {
     const isAnswered = (request: Testimonial) =>
-      unsent.some(({ aboutMemberId }) => aboutMemberId === request.aboutMemberId);
+      outboxTestimonials.some(({ aboutMemberId }) => aboutMemberId === request.aboutMemberId);
     return { ...query, data: query.data?.filter((request) => !isAnswered(request)) };
   }
-  const applyUnsentEdit = (saved: Testimonial) => unsent.find(({ id }) => id === saved.id) ?? saved;
-  return { ...query, data: mergeOutboxRecords(unsent, query.data?.map(applyUnsentEdit)) };
+  const applyOutboxEdit = (saved: Testimonial) =>
+    outboxTestimonials.find(
+      ({ id, text, outboxEntry }) => id === saved.id && (text !== saved.text || outboxEntry?.status !== 'sent'),
+    ) ?? saved;
+  return { ...query, data: mergeOutboxRecords(outboxTestimonials, query.data?.map(applyOutboxEdit)) };
 }
 
 /** The new and edited testimonials that the outbox holds, in the shape that the server will give them. */
 export function useOutboxTestimonials(): ListedTestimonial[] {
   const author = useCurrentMember();
-  return useOutboxEntries<TestimonialWrite>('writeTestimonial').map((entry) => {
+  const entries = useOutboxEntries<TestimonialWrite>('writeTestimonial');
+  // A sent testimonial and a later edit of it are two entries, of which the later one counts.
+  const entriesById = new Map(entries.map((entry) => [entry.preview.draft.id, entry]));
+  return [...entriesById.values()].map((entry) => {
     const { aboutMember, draft } = entry.preview;
     return {
       id: draft.id,
@@ -99,7 +109,10 @@ export function useCloseTestimonialRequest(id: string, successMessage: string): 
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: () => closeTestimonialRequest(id),
-    updateCache: () => updateCachedList(queryClient, 'requests', (items) => items.filter((item) => item.id !== id)),
+    updateCache: () =>
+      updateCachedItems<Testimonial>(queryClient, testimonialKeys.list('requests'), (items) =>
+        items.filter((item) => item.id !== id),
+      ),
     successMessage,
   });
 }
@@ -111,24 +124,11 @@ export function useUpdateTestimonialStatus({
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: (status: UpdateTestimonialStatus['status']) =>
-      updateTestimonialStatus(id, { status, reviewedText: text ?? undefined }).catch((error: unknown) => {
-        // The usual cause of a refusal is the author's edit, which the member now has to read.
-        void queryClient.invalidateQueries({ queryKey: testimonialKeys.list('received') });
-        throw error;
-      }),
+      updateTestimonialStatus(id, { status, reviewedText: text ?? undefined }),
     updateCache: (updated) =>
-      updateCachedList(queryClient, 'received', (items) => items.map((item) => (item.id === id ? updated : item))),
+      updateCachedItems<Testimonial>(queryClient, testimonialKeys.list('received'), (items) =>
+        items.map((item) => (item.id === id ? updated : item)),
+      ),
     successMessage: ({ status }) => (status === 'verified' ? 'Added to your profile' : 'Hidden from your profile'),
   });
-}
-
-function updateCachedList(
-  queryClient: QueryClient,
-  segment: TestimonialSegment,
-  updateItems: (items: Testimonial[]) => Testimonial[],
-): void {
-  queryClient.setQueryData<InfiniteData<Page<Testimonial>>>(
-    testimonialKeys.list(segment),
-    (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, items: updateItems(page.items) })) },
-  );
 }

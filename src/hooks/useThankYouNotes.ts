@@ -1,5 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { PERSISTED } from '@/config/queryPersister';
 import {
   buildThankYouNoteWrite,
@@ -9,17 +7,18 @@ import {
   updateThankYouNote,
   type ThankYouNoteWrite,
 } from '@/services/api/thankYouNotes';
-import type { QueryOf, ThankYouNote, UpdateThankYouNote } from '@/types/api';
+import type { Page, QueryOf, ThankYouNote, UpdateThankYouNote } from '@/types/api';
 import type { WithOutboxEntry } from '@/types/outbox';
-import type { ListQuery, QueryState } from '@/types/query';
+import type { ListQuery, PagedQueryDefinition, QueryState } from '@/types/query';
 import { getOutboxRecordFields } from '@/utils/activity';
 import { mergeOutboxRecords } from '@/utils/mergeOutboxRecords';
 import { formatCount, getFirstName, joinDetails } from '@/utils/text';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { type ApiMutation } from './useApiMutation';
 import { useCurrentMember } from './useCurrentMember';
 import { useOutboxEntries, useSubmitWrite } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
+import { useDeleteRecord, useUpdateRecord } from './useRecordMutations';
 import { useRecordQuery } from './useRecordQuery';
 
 type ThankYouNoteFilter = Omit<QueryOf<'listThankYouNotes'>, 'cursor'>;
@@ -31,12 +30,16 @@ const noteKeys = {
   detail: (id: string) => ['thankYouNotes', 'detail', id] as const,
 };
 
-export function useThankYouNotes(filter: ThankYouNoteFilter): ListQuery<ListedThankYouNote> {
-  const query = usePagedQuery({
+export function getThankYouNotesQuery(filter: ThankYouNoteFilter): PagedQueryDefinition<Page<ThankYouNote>> {
+  return {
     queryKey: noteKeys.list(filter),
     fetchPage: (cursor) => listThankYouNotes({ ...filter, cursor }),
     meta: PERSISTED,
-  });
+  };
+}
+
+export function useThankYouNotes(filter: ThankYouNoteFilter): ListQuery<ListedThankYouNote> {
+  const query = usePagedQuery(getThankYouNotesQuery(filter));
   const outboxNotes = useOutboxNotes();
   return { ...query, data: mergeOutboxRecords(filter.direction === 'given' ? outboxNotes : [], query.data) };
 }
@@ -57,16 +60,11 @@ export function useCreateThankYouNote(): (...args: Parameters<typeof buildThankY
 }
 
 export function useUpdateThankYouNote(id: string): ApiMutation<ThankYouNote, UpdateThankYouNote> {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn: (changes: UpdateThankYouNote) => updateThankYouNote(id, changes),
-    updateCache: (note) => queryClient.setQueryData(noteKeys.detail(id), note),
-    successMessage: 'Thank-you updated',
-  });
+  return useUpdateRecord(noteKeys, (changes) => updateThankYouNote(id, changes), 'Thank-you updated');
 }
 
 export function useDeleteThankYouNote(id: string): ApiMutation {
-  return useApiMutation({ mutationFn: () => deleteThankYouNote(id), successMessage: 'Thank-you deleted' });
+  return useDeleteRecord(noteKeys, id, deleteThankYouNote, 'Thank-you deleted');
 }
 
 function getSavedMessage({ fromMemberId, toMember, points }: ThankYouNote): string {

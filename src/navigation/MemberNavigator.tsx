@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { CurrentMemberLoader } from '@/components/auth/CurrentMemberLoader';
 import { PushListener } from '@/components/notifications/PushListener';
-import { OfflinePrefetcher } from '@/components/outbox/OfflinePrefetcher';
+import { OfflineCacheUpdater } from '@/components/outbox/OfflineCacheUpdater';
 import { OutboxProvider } from '@/context/OutboxContext';
+import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
 import { MemberPickerScreen } from '@/screens/pickers/MemberPickerScreen';
 import { OptionSheetScreen } from '@/screens/pickers/OptionSheetScreen';
@@ -11,13 +12,10 @@ import { OptionSheetScreen } from '@/screens/pickers/OptionSheetScreen';
 import { accountScreens } from './groups/account';
 import { activityScreens } from './groups/activity';
 import { adminScreens } from './groups/admin';
-import { assistantScreens } from './groups/assistant';
 import { highlightScreens } from './groups/highlights';
-import { inductionScreens } from './groups/inductions';
 import { meetingScreens } from './groups/meetings';
 import { memberAdminScreens } from './groups/memberAdmin';
 import { profileScreens } from './groups/profile';
-import { rosterScreens } from './groups/roster';
 import { scoreScreens } from './groups/score';
 import { MainTabs } from './MainTabs';
 import { SHEET_OPTIONS, Stack } from './navigators';
@@ -32,19 +30,17 @@ export function MemberNavigator({ memberId }: { memberId: string }): ReactNode {
           <Stack.Screen name="OptionSheet" component={OptionSheetScreen} options={SHEET_OPTIONS} />
           <Stack.Screen name="MemberPicker" component={MemberPickerScreen} />
           <Stack.Screen name="Outbox" component={OutboxScreen} />
+          <Stack.Screen name="Assistant" component={AssistantScreen} />
           {accountScreens}
           {activityScreens}
           {adminScreens}
-          {assistantScreens}
           {highlightScreens}
-          {inductionScreens}
           {meetingScreens}
           {memberAdminScreens}
           {profileScreens}
-          {rosterScreens}
           {scoreScreens}
         </Stack.Navigator>
-        <OfflinePrefetcher />
+        <OfflineCacheUpdater />
         <PushListener />
       </CurrentMemberLoader>
     </OutboxProvider>

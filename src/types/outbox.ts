@@ -23,18 +23,14 @@ export interface OutboxWrite<Kind extends OutboxKind = OutboxKind, Body = unknow
   dependsOnId?: string;
 }
 
-export interface OutboxFailure {
-  message: string;
-  fields?: Record<string, string>;
-}
-
-export type OutboxStatus = 'pending' | 'failed' | 'sent';
-
 export type OutboxEntry<Write extends OutboxWrite = OutboxWrite> = Write & {
-  /** A `sent` entry stays, in memory only, until the lists have been refetched, so that its row does not flicker. */
-  status: OutboxStatus;
+  /**
+   * A `sent` entry stays until the lists have been fetched again. If its row vanished when the signal dropped in
+   * between, the member would log it a second time.
+   */
+  status: 'pending' | 'failed' | 'sent';
   savedAt: string;
-  failure?: OutboxFailure;
+  failure?: { message: string };
 };
 
 /** A record in a list. `outboxEntry` is set while the record, or a change to it, is in the outbox. */

@@ -1,3 +1,16 @@
+import type { QueryKey, QueryMeta } from '@tanstack/react-query';
+
+/** A query's options, apart from its hook, so that it can also be prefetched. */
+export interface QueryDefinition<Data> {
+  queryKey: QueryKey;
+  queryFn(): Promise<Data>;
+  meta?: QueryMeta;
+}
+
+export interface PagedQueryDefinition<Response> extends Omit<QueryDefinition<Response>, 'queryFn'> {
+  fetchPage(cursor: string | undefined): Promise<Response>;
+}
+
 /** The part of a query's result that decides what a screen shows. A TanStack Query result satisfies it. */
 export interface QueryState<Data> {
   data: Data | undefined;

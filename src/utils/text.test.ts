@@ -1,4 +1,4 @@
-import { formatCount, getFirstName, getInitials, groupDigits, matchesSearch } from './text';
+import { formatCount, getFirstName, getInitials, groupDigits } from './text';
 
 it.each([
   ['999', '999'],
@@ -32,12 +32,4 @@ it.each([
   ['CA Farhan Shaikh', 'FS'],
 ])('abbreviates %s to %s', (fullName, expected) => {
   expect(getInitials(fullName)).toBe(expected);
-});
-
-it.each([
-  ['dsouza renee', true],
-  ['BAKE', true],
-  ['renee nair', false],
-])('matching "%s" gives %s', (search, expected) => {
-  expect(matchesSearch(search, ['Renée D’Souza', 'Bakery'])).toBe(expected);
 });

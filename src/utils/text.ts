@@ -40,19 +40,6 @@ export function getInitials(fullName: string): string {
     .toUpperCase();
 }
 
-/** Whether every word of `search` occurs in `texts`, ignoring letter case, Latin accents and apostrophes. */
-export function matchesSearch(search: string, texts: (string | null)[]): boolean {
-  const normalize = (text: string): string =>
-    text
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f'’]/g, '')
-      .toLowerCase();
-  const searchableText = normalize(texts.join(' '));
-  return normalize(search)
-    .split(/\s+/)
-    .every((word) => searchableText.includes(word));
-}
-
 /** "+10 points", or undefined when there is nothing to gain. */
 export function formatPointsGain(points: number | undefined): string | undefined {
   return points ? `+${formatCount(points, 'point')}` : undefined;

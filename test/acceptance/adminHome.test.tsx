@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl, pressTab } from '../support/actions';
+import { fillField, pressButton, pressControl, pressTab, submitWithLostResponse } from '../support/actions';
 import { createChapter, createChapterMembers, createMember, getDateFromToday, giveReferral } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 
@@ -55,6 +55,20 @@ describe('a Super Admin', () => {
 
     expect(await screen.findByText('Nashik Navigators · Last 30 days')).toBeOnTheScreen();
     expect(screen.getByText('Tuesdays, 7:30 am')).toBeOnTheScreen();
+  });
+
+  it('creates a chapter with the name that was corrected after a lost response', async () => {
+    await pressButton('Chapters');
+    await pressButton('New chapter');
+    await fillField('Chapter name', `Surt ${crypto.randomUUID()}`);
+    await fillField('City', 'Surat');
+    await submitWithLostResponse('Create chapter');
+    const name = `Surat ${crypto.randomUUID()}`;
+
+    await fillField('Chapter name', name);
+    await pressButton('Create chapter');
+
+    expect(await screen.findByRole('button', { name: `Chapter: ${name}` })).toBeOnTheScreen();
   });
 
   it('chooses which chapter Admin shows', async () => {

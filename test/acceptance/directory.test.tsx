@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl, pressTab, waitForPersistedCache } from '../support/actions';
+import { fillField, pressButton, pressControl, pressTab, waitForOfflineData } from '../support/actions';
 import { interceptRequests, setAirplaneMode } from '../support/fakeNetwork';
 import { createChapter, createChapterMembers, createMember, giveReferral, runSql } from '../support/fixtures';
+import { PICKED_PHOTO } from '../support/photoFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
 
 const createRoster = () =>
@@ -43,7 +42,7 @@ async function openDirectory() {
 
 async function restartOffline(member) {
   const dependencies = await renderApp(member);
-  await waitForPersistedCache(member, 'Bala Nair', '"options"');
+  await waitForOfflineData(member);
   await setAirplaneMode(true);
   restartApp(dependencies);
 }
@@ -184,8 +183,8 @@ describe('editing the profile', () => {
   it('saves a photo from the gallery', async () => {
     const member = await createMember();
     const { photoPicker } = await openEditProfile(member);
-    const photo = { uri: 'file:///me.png', name: 'me.png', formPart: new Blob([readFileSync('assets/icon.png')]) };
-    photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', value: photo });
+
+    photoPicker.pickPhoto.mockResolvedValue(PICKED_PHOTO);
 
     await pressButton('Gallery');
     await screen.findByLabelText('Your photo');

@@ -1,22 +1,26 @@
-import { readFileSync } from 'node:fs';
-
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { fillField, pickDateOrTime, pressButton, pressTab, waitForPersistedCache } from '../support/actions';
-import { interceptRequests } from '../support/fakeNetwork';
+import {
+  fillField,
+  openAdminArea,
+  pickDateOrTime,
+  pressButton,
+  pressTab,
+  submitWithLostResponse,
+  waitForPersistedCache,
+} from '../support/actions';
+import { dropRequest, interceptRequests, stallRequest } from '../support/fakeNetwork';
 import { createChapterMembers, createMember, getApiUrl, getDateFromToday, runSql } from '../support/fixtures';
 import { addHighlight } from '../support/highlightFixtures';
+import { PICKED_PHOTO } from '../support/photoFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
-
-const PHOTO = { uri: 'file:///photo.png', name: 'photo.png', formPart: new Blob([readFileSync('assets/icon.png')]) };
 
 const createPresident = () => createMember({ role: 'president' });
 
 async function openHighlights(leader) {
   const dependencies = await renderApp(leader);
-  await pressTab('Admin');
-  await pressButton(/^Highlights/);
+  await openAdminArea('Highlights');
   return dependencies;
 }
 
@@ -92,6 +96,18 @@ describe('the editor', () => {
     expect(screen.getByRole('tab', { name: 'Scheduled' })).toBeSelected();
   });
 
+  it('saves one highlight with the later title when it is edited after a lost response', async () => {
+    const president = await createPresident();
+    await openHighlights(president);
+    await startHighlight('Anual dinner');
+    await submitWithLostResponse('Save highlight');
+
+    await fillField('Title', 'Annual dinner');
+    await saveHighlight('Annual dinner');
+
+    expect((await president.api.get('/highlights')).items).toMatchObject([{ title: 'Annual dinner' }]);
+  });
+
   it('moves a highlight to Off when Active is switched off', async () => {
     const president = await createPresident();
     await addHighlight(president);
@@ -133,7 +149,7 @@ describe('a highlight’s photo', () => {
   async function openEditorWithPhotoPicker() {
     const president = await createPresident();
     const dependencies = await openHighlights(president);
-    dependencies.photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', value: PHOTO });
+    dependencies.photoPicker.pickPhoto.mockResolvedValue(PICKED_PHOTO);
     await startHighlight('Annual dinner');
     return { president, ...dependencies };
   }
@@ -145,7 +161,7 @@ describe('a highlight’s photo', () => {
 
   it('can be retried after a failed upload, with the form intact', async () => {
     const { president } = await openEditorWithPhotoPicker();
-    interceptRequests(() => Promise.reject(new TypeError('Network request failed')));
+    interceptRequests(dropRequest);
     await pressButton('Gallery');
     await screen.findByText(/^The photo didn’t upload/);
 
@@ -166,6 +182,19 @@ describe('a highlight’s photo', () => {
     await screen.findByLabelText('Photo upload');
 
     expect(await saveAndGetImageUrl(president)).toMatch(/^\/images\//);
+  });
+
+  it('is not discarded without a question while it uploads', async () => {
+    const { photoPicker, dialogs } = await openHighlights(await createPresident());
+    photoPicker.pickPhoto.mockResolvedValue(PICKED_PHOTO);
+    await pressButton('New highlight');
+    interceptRequests(stallRequest);
+    await pressButton('Gallery');
+    await screen.findByLabelText('Photo upload');
+
+    await pressButton('Close');
+
+    expect(dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ confirmLabel: 'Discard' }));
   });
 
   it('stays, with a link to Settings, when camera access is refused', async () => {

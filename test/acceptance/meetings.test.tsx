@@ -2,16 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { formatDate } from '@/utils/dates';
 
-import { fillField, pickDateOrTime, pressButton, pressControl, pressTab } from '../support/actions';
+import { fillField, openAdminArea, pickDateOrTime, pressButton, pressControl, pressTab } from '../support/actions';
 import { requestLog } from '../support/fakeNetwork';
 import { createChapterMembers, createMember, getDateFromToday, giveReferral } from '../support/fixtures';
 import { addPastMeeting, createMeetingLeader, listMeetings } from '../support/meetingFixtures';
 import { renderApp } from '../support/renderApp';
 
-async function openAdminArea(leader, title) {
+async function renderAdminArea(leader, title) {
   const dependencies = await renderApp(leader);
-  await pressTab('Admin');
-  await pressButton(title);
+  await openAdminArea(title);
   return dependencies;
 }
 
@@ -30,7 +29,7 @@ async function createHistory(marks, fullName = 'Asha Rao') {
 describe('meeting settings', () => {
   async function openMeetingMenu(leader) {
     const [meeting] = await listMeetings(leader);
-    await openAdminArea(leader, /^Meeting settings/);
+    await renderAdminArea(leader, 'Meeting settings');
     await pressButton(formatDate(meeting.date, 'd MMMM'));
     return meeting;
   }
@@ -75,7 +74,7 @@ describe('meeting settings', () => {
   });
 
   it('changes the default day and time', async () => {
-    await openAdminArea(await createMeetingLeader(2), /^Meeting settings/);
+    await renderAdminArea(await createMeetingLeader(2), 'Meeting settings');
 
     await pressButton('Change');
     await pressButton(/^Meeting day:/);
@@ -121,7 +120,7 @@ describe('the attendance report', () => {
   const findRow = (name) => screen.findByRole('listitem', { name });
 
   async function openReport(leader) {
-    const dependencies = await openAdminArea(leader, /^Attendance/);
+    const dependencies = await renderAdminArea(leader, 'Attendance');
     await pressButton('Attendance report');
     return dependencies;
   }
@@ -179,7 +178,7 @@ describe('the chapter report', () => {
   it('shares the totals since the last meeting as text', async () => {
     const { leader, member } = await createHistory(['absent', 'present']);
     await giveReferral(member, leader);
-    const { sharing } = await openAdminArea(leader, /^Chapter report/);
+    const { sharing } = await renderAdminArea(leader, 'Chapter report');
 
     await pressButton('Share summary');
 

@@ -2,7 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addToDate, formatDate } from '@/utils/dates';
 
-import { fillField, pickDateOrTime, pressButton, pressControl, pressTab } from '../support/actions';
+import {
+  fillField,
+  openAdminArea,
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  pressTab,
+  submitWithLostResponse,
+  waitForOfflineData,
+} from '../support/actions';
 import { createChapter, createChapterMembers, getDateFromToday, listSentMail } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 
@@ -15,8 +24,7 @@ const getCurrentRecord = (member) => member.api.get('/members/me');
 
 async function openMembers(leader) {
   const dependencies = await renderApp(leader);
-  await pressTab('Admin');
-  await pressButton(/^Members/);
+  await openAdminArea('Members');
   return dependencies;
 }
 
@@ -27,11 +35,15 @@ async function openMember(leader, fullName = 'Dev Patel') {
 }
 
 describe('inviting', () => {
-  async function sendInvite(leader, email) {
+  async function fillInvite(leader, email) {
     await openMembers(leader);
     await pressButton('Invite');
     await fillField('Full name', 'Gauri Sathe');
     await fillField('Email', email);
+  }
+
+  async function sendInvite(leader, email) {
+    await fillInvite(leader, email);
     await pressButton('Send invitation');
   }
 
@@ -43,6 +55,18 @@ describe('inviting', () => {
 
     expect(await screen.findByRole('button', { name: 'Gauri Sathe' })).toHaveTextContent(/Invited/);
     await waitFor(async () => expect(await listSentMail(email)).toHaveLength(1));
+  });
+
+  it('emails the address that was corrected after a lost response', async () => {
+    const [leader] = await createLeaderFixture();
+    const email = `invite-${leader.email}`;
+    await fillInvite(leader, `typo-${leader.email}`);
+    await submitWithLostResponse('Send invitation');
+
+    await fillField('Email', email);
+    await pressButton('Send invitation');
+
+    await waitFor(async () => expect(await listSentMail(email)).not.toEqual([]));
   });
 
   it('shows who already has the email', async () => {
@@ -140,6 +164,19 @@ describe('roles', () => {
     await screen.findByRole('tab', { name: 'Home', selected: true });
     await waitFor(() => expect(screen.queryByRole('tab', { name: 'Admin' })).not.toBeOnTheScreen());
     expect((await getCurrentRecord(successor)).role).toBe('president');
+  });
+
+  it('returns a leader to Home when a refusal shows that they have lost their role', async () => {
+    const [leader, vp] = await createLeaderFixture({ role: 'vp' });
+    await renderApp(vp);
+    await waitForOfflineData(vp);
+    await pressTab('Admin');
+    await screen.findByText('2 active');
+    await leader.api.patch(`/members/${vp.id}`, { role: 'member' });
+
+    await pressButton(/^Members/);
+
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
 
   it('shows the Admin tab to a new leader without a new sign-in', async () => {

@@ -2,10 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePushGateway } from '../../dev/fakePush';
 import { findScore, pressButton, pressTab, signOut } from '../support/actions';
-import { createChapterMembers, createMember, giveReferral } from '../support/fixtures';
+import { createMember, createPair, giveReferral } from '../support/fixtures';
 import { renderApp, restartApp } from '../support/renderApp';
-
-const createPair = () => createChapterMembers({ fullName: 'Asha Rao' }, { fullName: 'Bala Nair' });
 
 /** Gives a referral, and records the push message that the server sends for it. */
 async function recordReferralPush(pushGateway, giver, receiver, wasTapped) {
@@ -74,6 +72,18 @@ describe('push registration', () => {
 
     await waitFor(() => expect(pushGateway.registeredTokens.size).toBe(1));
     expect(dialogs.confirm.mock.lastCall[0].message).toMatch(/when you get a referral/);
+  });
+
+  it('asks a new member only after the profile prompt has closed', async () => {
+    const { dialogs } = await renderApp(await createMember({ profileCompletedAt: null }), {
+      pushGateway: createFakePushGateway('undetermined'),
+    });
+    await screen.findByText('Complete your profile');
+    expect(dialogs.confirm).not.toHaveBeenCalled();
+
+    await pressButton('Later');
+
+    await waitFor(() => expect(dialogs.confirm).toHaveBeenCalledTimes(1));
   });
 
   it('does not ask again after "Not now"', async () => {

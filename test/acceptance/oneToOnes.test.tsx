@@ -8,14 +8,12 @@ import {
   pressButton,
   pressControl,
   pressTab,
-  waitForPersistedCache,
+  waitForOfflineData,
 } from '../support/actions';
 import { logOneToOne } from '../support/activityFixtures';
 import { setAirplaneMode } from '../support/fakeNetwork';
-import { createChapterMembers, createMember, getDateFromToday } from '../support/fixtures';
+import { createMember, createPair, getDateFromToday } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
-
-const createPair = () => createChapterMembers({ fullName: 'Asha Rao' }, { fullName: 'Bala Nair' });
 
 async function submitOneToOne() {
   await pressButton('Meeting');
@@ -27,7 +25,7 @@ async function submitOneToOne() {
 async function submitOneToOneOffline(member) {
   await renderApp(member);
   await findScore(0);
-  await waitForPersistedCache(member, 'Bala Nair', 'referralGiven');
+  await waitForOfflineData(member);
   await setAirplaneMode(true);
   await submitOneToOne();
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -9,17 +9,18 @@ import {
   pressButton,
   pressTab,
   signOut,
-  waitForPersistedCache,
+  waitForOfflineData,
 } from '../support/actions';
-import { interceptRequests, requestLog, setAirplaneMode } from '../support/fakeNetwork';
+import { dropRequest, dropResponse, interceptRequests, requestLog, setAirplaneMode } from '../support/fakeNetwork';
 import { createChapterMembers, giveReferral } from '../support/fixtures';
+import { saveSelfReferral } from '../support/referralActions';
 import { renderApp, restartApp } from '../support/renderApp';
 
 async function startAsGiver() {
   const [giver, receiver] = await createChapterMembers({ fullName: 'Asha Rao' }, { fullName: 'Bala Nair' });
   await giveReferral(receiver, giver, { need: 'A cached need' });
   const dependencies = await renderApp(giver);
-  await waitForPersistedCache(giver, receiver.email, 'unreadNotificationCount', 'A cached need');
+  await waitForOfflineData(giver);
   return { giver, receiver, dependencies };
 }
 
@@ -31,6 +32,12 @@ async function saveReferral(contactInfo = '90000 00601') {
   await fillField('What they need', 'Cartons');
   await pressButton(/^Give referral/);
   await screen.findByText('Pending');
+}
+
+function waitForEmptyOutbox(member) {
+  return waitFor(async () =>
+    expect(await AsyncStorage.getItem(`mandali.outbox.${member.id}`)).toContain('"entries":[]'),
+  );
 }
 
 /** An outside contact who is a member passes the form, and is refused by the server. */
@@ -83,6 +90,58 @@ it('keeps an entry pending while a Wi-Fi login page answers', async () => {
   restartApp(dependencies);
 
   expect(await findScore(10)).toBeOnTheScreen();
+});
+
+it('logs a referral offline after an app update', async () => {
+  const { giver, dependencies } = await startAsGiver();
+  screen.unmount();
+  const cacheKey = `mandali.cache.${giver.id}`;
+  const cache = JSON.parse(await AsyncStorage.getItem(cacheKey));
+  await AsyncStorage.setItem(cacheKey, JSON.stringify({ ...cache, buster: '0.9.0' }));
+  await setAirplaneMode(true);
+  await renderApp(undefined, dependencies);
+
+  await saveReferral();
+
+  expect(screen.getByRole('button', { name: 'Referral to Bala Nair' })).toHaveTextContent(/Pending/);
+});
+
+it('scores once when the response to a save is lost', async () => {
+  const { giver, dependencies } = await startAsGiver();
+  interceptRequests(dropResponse);
+  await saveReferral();
+  interceptRequests();
+
+  restartApp(dependencies);
+
+  await waitForEmptyOutbox(giver);
+  expect(await findScore(10)).toBeOnTheScreen();
+});
+
+describe('a sent entry', () => {
+  it('is followed by Home’s request, and only then by each prefetch', async () => {
+    const { giver } = await startAsGiver();
+    requestLog.length = 0;
+
+    await saveSelfReferral();
+    await waitForEmptyOutbox(giver);
+
+    const watchedRequests = ['POST /referrals', 'GET /home', 'GET /members/options', 'GET /leaderboard'];
+    expect(requestLog.filter((request) => watchedRequests.includes(request))).toEqual(watchedRequests);
+  });
+
+  it('stays in its list, through a restart, when the signal drops before the refetch', async () => {
+    const { dependencies } = await startAsGiver();
+    interceptRequests((request, forward) => (request.method === 'POST' ? forward() : dropRequest()));
+    await saveSelfReferral();
+    await screen.findByText('Referral given · +10 points');
+    await setAirplaneMode(true);
+
+    restartApp(dependencies);
+    await pressTab('Activity');
+
+    expect(await screen.findByRole('button', { name: 'Cartons' })).not.toHaveTextContent(/Pending/);
+  });
 });
 
 describe('a failed entry', () => {

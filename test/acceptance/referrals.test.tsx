@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, findScore, pickMember, pressButton, pressControl, pressTab } from '../support/actions';
-import { createChapterMembers, giveReferral, runSql } from '../support/fixtures';
+import { dropRequest, interceptRequests } from '../support/fakeNetwork';
+import { createPair, giveReferral, runSql } from '../support/fixtures';
+import { saveSelfReferral } from '../support/referralActions';
 import { renderApp } from '../support/renderApp';
-
-const createPair = () =>
-  createChapterMembers({ fullName: 'Asha Rao', phone: '+919000000401' }, { fullName: 'Bala Nair' });
 
 async function openReferral(member, segment) {
   const dependencies = await renderApp(member);
@@ -39,7 +38,7 @@ it('acceptance check 1: an inside referral earns 10 points and reaches the recei
 
 describe('the referral form', () => {
   it('prefills an inside referral with the giver’s contact', async () => {
-    const [giver] = await createPair();
+    const [giver] = await createPair({ phone: '+919000000401' });
     await renderApp(giver);
 
     await pressButton('Referral');
@@ -67,12 +66,7 @@ describe('the referral form', () => {
     const [giver] = await createPair();
     await renderApp(giver);
 
-    await pressButton('Referral');
-    await pressTab('Self');
-    await fillField('Contact name', 'Sanjay');
-    await fillField('Phone or email', '90000 00501');
-    await fillField('What they need', 'Cartons');
-    await pressButton(/^Give referral/);
+    await saveSelfReferral();
 
     expect(await findScore(10)).toBeOnTheScreen();
   });
@@ -140,10 +134,11 @@ describe('a referral’s detail', () => {
     expect(await screen.findByText('A smaller office')).toBeOnTheScreen();
   });
 
-  it('removes a deleted referral from the list', async () => {
+  it('removes a deleted referral from the list without waiting for a refetch', async () => {
     const [giver, receiver] = await createPair();
     await giveReferral(giver, receiver);
     await openReferral(giver, 'Given');
+    interceptRequests((request, forward) => (request.method === 'DELETE' ? forward() : dropRequest()));
 
     await pressButton('Delete');
 

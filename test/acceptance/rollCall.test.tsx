@@ -2,9 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as attendanceMarkHooks from '@/hooks/useAttendanceMarks';
 
-import { fillField, pickDateOrTime, pressButton, pressTab, waitForPersistedCache } from '../support/actions';
-import { interceptRequests, setAirplaneMode } from '../support/fakeNetwork';
-import { createMember, getDateFromToday, runSql } from '../support/fixtures';
+import {
+  advanceClock,
+  fillField,
+  openAdminArea,
+  pickDateOrTime,
+  pressButton,
+  submitWithLostResponse,
+  waitForOfflineData,
+} from '../support/actions';
+import { dropResponse, interceptRequests, setAirplaneMode } from '../support/fakeNetwork';
+import { createMember, DAY_MS, getDateFromToday, runSql } from '../support/fixtures';
 import { createMeetingLeader, getSavedMarks, listMeetings, markMembers } from '../support/meetingFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -19,14 +27,9 @@ async function createRoom(daysAhead = 0) {
   return { leader, asha, vp, meeting };
 }
 
-async function navigateToRollCall() {
-  await pressTab('Admin');
-  await pressButton(/^Attendance/);
-}
-
 async function openRollCall(leader) {
   const dependencies = await renderApp(leader);
-  await navigateToRollCall();
+  await openAdminArea('Attendance');
   return dependencies;
 }
 
@@ -93,17 +96,16 @@ it('keeps another leader’s half of the room when “Rest are present” arrive
 it('does not undo another leader’s correction after a response was lost', async () => {
   const { leader, asha, vp, meeting } = await createRoom();
   await openRollCall(leader);
+  await screen.findByText('0 of 3 marked');
+  interceptRequests(dropResponse);
   await pressMark('Asha Rao: Absent');
-  interceptRequests((_request, forward) =>
-    forward().then(() => Promise.reject(new TypeError('Network request failed'))),
-  );
   await pressButton('Save');
   await waitForSavedMarks(leader, { 'Asha Rao': 'absent' });
   await setAirplaneMode(true);
   interceptRequests();
 
   await markMembers(vp, meeting, [[asha, 'present']]);
-  await navigateToRollCall();
+  await openAdminArea('Attendance');
   await pressMark('Bala Nair: Excused');
   await waitForMark('Bala Nair: Excused');
   await setAirplaneMode(false);
@@ -114,7 +116,7 @@ it('does not undo another leader’s correction after a response was lost', asyn
 it('keeps offline taps through a restart, as one outbox entry, and sends them on reconnecting', async () => {
   const { leader } = await createRoom();
   const dependencies = await openRollCall(leader);
-  await waitForPersistedCache(leader, 'rollCall');
+  await waitForOfflineData(leader);
   await setAirplaneMode(true);
   // Both taps arrive before the first is stored.
   fireEvent.press(screen.getByLabelText('Asha Rao: Absent'));
@@ -122,7 +124,7 @@ it('keeps offline taps through a restart, as one outbox entry, and sends them on
   await waitForMark('Bala Nair: Present');
 
   restartApp(dependencies);
-  await navigateToRollCall();
+  await openAdminArea('Attendance');
 
   expect(await screen.findByText('2 of 3 marked · Pending')).toBeOnTheScreen();
   expect(screen.getByText(/1 item will send/)).toBeOnTheScreen();
@@ -133,13 +135,12 @@ it('keeps offline taps through a restart, as one outbox entry, and sends them on
 it('opens on today’s meeting with no signal, days after the app was last online', async () => {
   const { leader } = await createRoom(4);
   const dependencies = await renderApp(leader);
-  await waitForPersistedCache(leader, 'rollCall');
+  await waitForOfflineData(leader);
   await setAirplaneMode(true);
-  const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 4 * 86_400_000);
+  advanceClock(4 * DAY_MS);
 
   restartApp(dependencies);
-  await navigateToRollCall();
+  await openAdminArea('Attendance');
 
   expect(await screen.findByRole('button', { name: '0 of 3 marked' })).toHaveTextContent(/Today, 7:30 am/);
 });
@@ -187,4 +188,19 @@ it('opens a past meeting once it is added', async () => {
   await pressButton('Add and mark attendance');
 
   expect(await screen.findByText(/0 of 3 marked/)).toBeOnTheScreen();
+});
+
+it('adds one past meeting, on the date that was corrected after a lost response', async () => {
+  const { leader } = await createRoom(2);
+  await openRollCall(leader);
+  await pressButton('Add a past meeting');
+  await pickDateOrTime('Date', getDateFromToday(-5));
+  await submitWithLostResponse('Add and mark attendance');
+
+  await pickDateOrTime('Date', getDateFromToday(-12));
+  await pressButton('Add and mark attendance');
+
+  await screen.findByText(/0 of 3 marked/);
+  const { items } = await leader.api.get(`/meetings?chapterId=${leader.chapterId}&to=${getDateFromToday()}&order=desc`);
+  expect(items).toMatchObject([{ date: getDateFromToday(-12) }]);
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, findScore, pickMember, pressButton, pressTab } from '../support/actions';
+import { fillField, findScore, openAdminArea, pickMember, pressButton, pressTab } from '../support/actions';
 import { createChapterMembers, listSentMail, runSql } from '../support/fixtures';
 import { setAirplaneMode } from '../support/fakeNetwork';
 import { renderApp } from '../support/renderApp';
@@ -12,8 +12,7 @@ const findMembers = (email) => runSql('select full_name from members where email
 
 async function openRosterImport(leader) {
   const dependencies = await renderApp(leader);
-  await pressTab('Admin');
-  await pressButton(/^Members/);
+  await openAdminArea('Members');
   await pressButton('Import roster');
   return dependencies;
 }
@@ -148,8 +147,7 @@ describe('an induction', () => {
     const { id } = await logInduction(member);
     await renderApp(leader);
 
-    await pressTab('Admin');
-    await pressButton(/^Members/);
+    await openAdminArea('Members');
     await pressButton(/Manasi Apte/);
     await pressButton('Approve');
 

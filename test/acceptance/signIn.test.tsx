@@ -3,12 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { TOKENS_STORAGE_KEY } from '@/stores/authStore';
 
-import { fillField, findScore, pressButton, signOut, waitForPersistedCache } from '../support/actions';
-import { interceptRequests, requestLog } from '../support/fakeNetwork';
+import { advanceClock, fillField, findScore, pressButton, signOut, waitForPersistedCache } from '../support/actions';
+import { dropRequest, interceptRequests, requestLog } from '../support/fakeNetwork';
 import { createMember, runSql, waitForSignInCode } from '../support/fixtures';
 import { renderApp, restartApp } from '../support/renderApp';
-
-const refuseConnection = () => Promise.reject(new TypeError('Network request failed'));
 
 async function submitEmail(email) {
   await fillField('Email', email);
@@ -64,22 +62,22 @@ describe('signing in', () => {
     await submitEmail(email);
     await screen.findByText(/^Resend code in \d+ s/);
 
-    const clock = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + 30_000);
+    advanceClock(30_000);
     await pressButton('Resend code');
-    clock.mockRestore();
 
     expect(await waitForSignInCode(email, 2)).toMatch(/^\d{6}$/);
   });
 
-  it('shows a spinner while the server is slow, and Retry after the timeout', async () => {
+  it('shows a spinner while the server is slow, and Retry when no answer comes', async () => {
     const { email } = await createMember();
     await renderApp();
-    interceptRequests(
-      ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason))),
-    );
+    let failRequest;
+    const failure = new Promise((resolve) => (failRequest = resolve));
+    interceptRequests(() => failure.then(dropRequest));
 
     await submitEmail(email);
     await screen.findByRole('button', { name: 'Send code', busy: true });
+    failRequest();
     await screen.findByRole('button', { name: 'Retry' });
     interceptRequests();
     await pressButton('Retry');
@@ -94,7 +92,7 @@ describe('a cached sign-in', () => {
     const dependencies = await renderApp(member);
     await waitForPersistedCache(member, 'unreadNotificationCount');
 
-    interceptRequests(refuseConnection);
+    interceptRequests(dropRequest);
     restartApp(dependencies);
 
     expect(await screen.findByText(/Can’t reach Mandali/)).toBeOnTheScreen();

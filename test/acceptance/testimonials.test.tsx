@@ -2,14 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressTab } from '../support/actions';
 import { setAirplaneMode } from '../support/fakeNetwork';
-import { createChapterMembers, getDateFromToday, runSql } from '../support/fixtures';
+import { createPair, getDateFromToday, runSql } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { requestTestimonial, TESTIMONIAL_TEXT, writeTestimonial } from '../support/testimonialFixtures';
 
 const QUOTE = `“${TESTIMONIAL_TEXT}”`;
-
-const createPair = (subjectOverrides = {}) =>
-  createChapterMembers({ fullName: 'Asha Rao' }, { fullName: 'Bala Nair', ...subjectOverrides });
 
 async function openSegment(member, segment) {
   await renderApp(member);
@@ -99,7 +96,7 @@ it('sends an edited testimonial back for approval', async () => {
 });
 
 it('lets an expired member hide a testimonial but not show it again', async () => {
-  const [author, subject] = await createPair({ membershipExpiry: getDateFromToday(-1) });
+  const [author, subject] = await createPair({}, { membershipExpiry: getDateFromToday(-1) });
   await writeTestimonial(author, subject);
   await openSegment(subject, 'Received');
 

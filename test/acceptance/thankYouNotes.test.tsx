@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, findScore, pickMember, pressButton, pressTab, waitForPersistedCache } from '../support/actions';
+import { fillField, findScore, pickMember, pressButton, pressTab, waitForOfflineData } from '../support/actions';
 import { writeThankYouNote } from '../support/activityFixtures';
 import { setAirplaneMode } from '../support/fakeNetwork';
 import { createChapterMembers, giveReferral } from '../support/fixtures';
+import { saveSelfReferral } from '../support/referralActions';
 import { renderApp } from '../support/renderApp';
 
 async function createReferralFixture() {
@@ -118,7 +119,7 @@ describe('offline', () => {
   it('links a cached referral, which shows as won while the note is pending', async () => {
     const { receiver } = await createReferralFixture();
     await renderApp(receiver);
-    await waitForPersistedCache(receiver, 'thankable', '["referrals","list",{"direction":"received"}]');
+    await waitForOfflineData(receiver);
     await setAirplaneMode(true);
 
     await pressButton('Thank-you');
@@ -136,12 +137,7 @@ describe('offline', () => {
     await renderApp(member);
     await findScore(0);
     await setAirplaneMode(true);
-    await pressButton('Referral');
-    await pressTab('Self');
-    await fillField('Contact name', 'Sanjay');
-    await fillField('Phone or email', '90000 00501');
-    await fillField('What they need', 'Cartons');
-    await pressButton(/^Give referral/);
+    await saveSelfReferral();
     await pressButton('Thank-you');
     await linkReferral('Sanjay');
     await fillNote();

@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { NEEDS_CONNECTION_MESSAGE } from '@/constants/messages';
+
+import { dropResponse, interceptRequests } from './fakeNetwork';
 
 /** Waits for the enabled control that has `role` and `name`, and presses it. */
 export async function pressControl(role, name) {
@@ -37,6 +42,11 @@ export function waitForPersistedCache(member, ...texts) {
   });
 }
 
+/** Waits until the last of the queries that the app prefetches for offline use is stored. */
+export function waitForOfflineData(member) {
+  return waitForPersistedCache(member, '"leaderboard"');
+}
+
 /** From Home. */
 export async function openSettings() {
   await pressButton('Your profile');
@@ -49,3 +59,31 @@ export async function signOut() {
   await pressButton('Sign out');
   await screen.findByRole('button', { name: 'Send code' });
 }
+
+/** From any tab. */
+export async function openAdminArea(title) {
+  await pressTab('Admin');
+  await pressButton(new RegExp(`^${title}`));
+}
+
+export function refreshHome() {
+  // Home's is the first: it stays mounted under every other screen.
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh');
+}
+
+/** Submits a form that needs a connection. The server saves it, but the form stays open with an error. */
+export async function submitWithLostResponse(buttonName) {
+  interceptRequests(dropResponse);
+  await pressButton(buttonName);
+  await screen.findByText(NEEDS_CONNECTION_MESSAGE);
+  interceptRequests();
+}
+
+/** Puts the phone's clock ahead for the rest of the test. Timers and the server keep real time. */
+export function advanceClock(durationMs) {
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + durationMs);
+}
+
+afterEach(() => {
+  if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
+});

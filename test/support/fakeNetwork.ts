@@ -39,3 +39,18 @@ export async function setAirplaneMode(isEnabled) {
 export function interceptRequests(handler = undefined) {
   interceptor = handler;
 }
+
+/** A handler under which the request never reaches the server. */
+export function dropRequest() {
+  return Promise.reject(new TypeError('Network request failed'));
+}
+
+/** A handler under which the server processes the request, but its response is lost. */
+export function dropResponse(_request, forward) {
+  return forward().then(dropRequest);
+}
+
+/** A handler that leaves the request unanswered until the app aborts it. */
+export function stallRequest({ signal }) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+}

@@ -21,12 +21,11 @@ const callFixture = (name, body) => sendJson('POST', `/fixtures/${name}`, body);
 export const createChapter = (overrides = {}) => callFixture('chapter', overrides);
 export const createSession = (email) => callFixture('session', { email });
 export const listSentMail = (email) => callFixture('mail', { email });
-export const runJob = (name, payload = {}) => callFixture('job', { name, payload });
 /** Runs SQL as the schema owner. The database is shared by all test files, so change only your own rows. */
 export const runSql = (text, values = []) => callFixture('sql', { text, values });
 
 /** An API client signed in as `email`. Each call returns the response body, and throws on an error status. */
-export async function createApiClient(email) {
+async function createApiClient(email) {
   const { accessToken } = await createSession(email);
   const bindMethod =
     (method) =>
@@ -53,6 +52,14 @@ export async function createChapterMembers(...overridesList) {
   return Promise.all(overridesList.map((overrides) => createMember({ chapterId, ...overrides })));
 }
 
+/** Creates Asha Rao and Bala Nair in one new chapter. */
+export function createPair(firstOverrides = {}, secondOverrides = {}) {
+  return createChapterMembers(
+    { fullName: 'Asha Rao', ...firstOverrides },
+    { fullName: 'Bala Nair', ...secondOverrides },
+  );
+}
+
 export function giveReferral(giver, receiver, overrides = {}) {
   return giver.api.post('/referrals', {
     id: crypto.randomUUID(),
@@ -66,9 +73,11 @@ export function giveReferral(giver, receiver, overrides = {}) {
   });
 }
 
+export const DAY_MS = 86_400_000;
+
 /** Today's date in India plus `dayCount` days. */
 export function getDateFromToday(dayCount = 0) {
-  return new Date(Date.now() + dayCount * 86_400_000).toLocaleDateString('en-CA', { timeZone: 'Asia/Kolkata' });
+  return new Date(Date.now() + dayCount * DAY_MS).toLocaleDateString('en-CA', { timeZone: 'Asia/Kolkata' });
 }
 
 /** Waits for the member's `codeCount`th sign-in mail, and returns its code. */

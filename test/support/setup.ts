@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import './fixtures';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -13,5 +14,22 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
+// A slow machine must not turn a save into Pending, and no test should wait out a debounce.
+jest.mock('@/constants/timings', () => ({
+  ...jest.requireActual('@/constants/timings'),
+  SUBMIT_TIMEOUT_MS: 20_000,
+  ATTENDANCE_SEND_DELAY_MS: 300,
+  PREFETCH_DELAY_MS: 300,
+  CACHE_WRITE_INTERVAL_MS: 100,
+}));
+
+// The garbage-collection timer of a search outlives its test, and must not keep the worker running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,10 +1,8 @@
-import type { NavigationProp } from '@react-navigation/native';
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import type { RootStackParamList } from '@/types/navigation';
 import type { ActivityParams, ActivitySectionName } from '@/types/navigation/core';
 
 /** What the Activity tab gives to the section that it shows. */
@@ -20,7 +18,7 @@ export interface ActivitySection {
   addLabel: string;
   /** What the header's filter button offers. Without it there is no button. */
   filterBy?: 'status' | 'period';
-  openForm(navigation: Pick<NavigationProp<RootStackParamList>, 'navigate'>): void;
+  formRouteName: 'ReferralForm' | 'ThankYouNoteForm' | 'OneToOneForm' | 'TestimonialForm' | 'InductionForm';
   Content: ComponentType<ActivitySectionProps>;
 }
 

@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useDependencies } from '@/context/DependenciesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConfirmedAction } from '@/hooks/useAsyncAction';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
 import { formatDate } from '@/utils/dates';
 
@@ -33,19 +32,19 @@ export function EditActions({
   deleteRecord,
 }: EditActionsProps): ReactNode {
   const navigation = useNavigation();
-  const { dialogs } = useDependencies();
   const runIfActive = useRunIfActive();
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+  const deletion = useConfirmedAction(
+    {
       title: `Delete this ${recordName}?`,
       message: deleteConsequence,
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteRecord();
-    if (navigation.isFocused()) navigation.goBack();
-  });
+    },
+    async () => {
+      await deleteRecord();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  );
 
   if (isPast(editableUntil)) {
     return (

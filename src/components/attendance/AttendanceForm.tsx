@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { AdminExpiryBanner } from '@/components/meetings/AdminExpiryBanner';
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useAttendanceSync } from '@/hooks/useAttendanceMarks';
 import { isExpectedOn } from '@/utils/rollCall';
-import { matchesSearch } from '@/utils/text';
+import { matchesSearch } from '@/utils/search';
 
 import { RollCallFooter } from './RollCallFooter';
 import { RollCallRow } from './RollCallRow';

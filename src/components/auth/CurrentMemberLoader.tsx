@@ -9,12 +9,14 @@ import { useAuth } from '@/context/AuthContext';
 import { MemberProvider } from '@/context/MemberContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useCurrentMemberQuery } from '@/hooks/useCurrentMember';
+import { useRefetchOnClaimsChange } from '@/hooks/useRefetchOnClaimsChange';
 
 /** Renders its children once the member's record is at hand, which after the first sign-in is from the cache. */
 export function CurrentMemberLoader({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const query = useCurrentMemberQuery();
   const signOut = useAuth((state) => state.signOut);
+  useRefetchOnClaimsChange();
   if (query.data) return <MemberProvider member={query.data}>{children}</MemberProvider>;
 
   const isUnavailable = query.isError || query.isPaused;

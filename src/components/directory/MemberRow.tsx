@@ -9,7 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MEMBER_STATUS_PILLS } from '@/constants/members';
 import { SPACING } from '@/constants/theme';
 import type { Member } from '@/types/api';
-import { joinDetails, matchesSearch } from '@/utils/text';
+import { matchesSearch } from '@/utils/search';
+import { joinDetails } from '@/utils/text';
 
 export interface MemberRowProps {
   member: Member;

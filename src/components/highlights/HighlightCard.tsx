@@ -6,8 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RADII, SPACING } from '@/constants/theme';
-import { useDependencies } from '@/context/DependenciesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction, useConfirmedAction } from '@/hooks/useAsyncAction';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import { useDeleteHighlight, useUpdateHighlight } from '@/hooks/useHighlights';
 import { useOptionSheet } from '@/hooks/usePickers';
@@ -22,7 +21,6 @@ import { HighlightButton } from './HighlightButton';
 export function HighlightCard({ highlight }: { highlight: Highlight }): ReactNode {
   const { id, chapterId, title, startsOn, endsOn, active } = highlight;
   const navigation = useNavigation();
-  const { dialogs } = useDependencies();
   const today = useToday();
   const runIfActive = useRunIfActive('admin');
   const openOptionSheet = useOptionSheet();
@@ -30,15 +28,15 @@ export function HighlightCard({ highlight }: { highlight: Highlight }): ReactNod
   const { mutateAsync: deleteHighlight } = useDeleteHighlight(id);
 
   const toggle = useAsyncAction(() => updateHighlight({ active: !active }));
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+  const deletion = useConfirmedAction(
+    {
       title: 'Delete this highlight?',
       message: `“${title}” will be removed for everyone in the chapter. This can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (isConfirmed) await deleteHighlight();
-  });
+    },
+    () => deleteHighlight(),
+  );
   const actions = {
     edit: () => navigation.navigate('EditHighlight', { highlight }),
     duplicate: () => navigation.navigate('NewHighlight', { chapterId, original: highlight }),

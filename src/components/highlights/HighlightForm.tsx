@@ -42,6 +42,7 @@ export function HighlightForm({ defaultValues, save, ...screenProps }: Highlight
   }
   const formSubmit = useFormSubmit(form, {
     save: async (values) => save({ ...values, imageUrl: await upload.waitForImageUrl() }),
+    hasPendingInput: upload.isPending,
     onSaved: closeForm,
   });
 

@@ -6,33 +6,34 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { useOpenTab } from '@/hooks/useOpenTab';
-import type { WaitingGroup } from '@/types/api';
+import type { RemainingGroup } from '@/hooks/useWaitingGroups';
 import type { ActivityParams } from '@/types/navigation/core';
 import { formatDayDistance } from '@/utils/dates';
 import { formatCount, getFirstName } from '@/utils/text';
 
-export function WaitingGroupRow({ group: { kind, count, oldest } }: { group: WaitingGroup }): ReactNode {
+export function WaitingGroupRow({ group: { kind, count, oldest } }: { group: RemainingGroup }): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const today = useToday();
   const member = useCurrentMember();
-  const name = oldest.counterpart.id === member.id ? 'you' : getFirstName(oldest.counterpart.fullName);
-  const origin = `${count > 1 ? 'Oldest from' : 'From'} ${name}, ${formatDayDistance(oldest.date, today)}`;
+  const name = oldest && (oldest.counterpart.id === member.id ? 'you' : getFirstName(oldest.counterpart.fullName));
+  const origin = oldest && `${count > 1 ? 'Oldest from' : 'From'} ${name}, ${formatDayDistance(oldest.date, today)}`;
 
   const openActivity = (params: ActivityParams) => openTab({ screen: 'Activity', params });
-  const openOldestReferral = () => navigation.navigate('ReferralDetail', { id: oldest.id });
-  const openUncontactedReferrals = () => openActivity({ section: 'referrals', segment: 'received', status: 'given' });
+  const openReferrals = (status: ActivityParams['status']) =>
+    openActivity({ section: 'referrals', segment: 'received', status });
+  const openReferral = (id: string) => navigation.navigate('ReferralDetail', { id });
 
-  const propsByKind: Record<WaitingGroup['kind'], ListRowProps> = {
+  const propsByKind: Record<RemainingGroup['kind'], ListRowProps> = {
     uncontactedReferrals: {
       title: `${formatCount(count, 'referral is', 'referrals are')} waiting`,
       leading: <IconDisc icon="flame" tone="danger" />,
-      onPress: count > 1 ? openUncontactedReferrals : openOldestReferral,
+      onPress: () => (oldest && count === 1 ? openReferral(oldest.id) : openReferrals('given')),
     },
     unthankedReferrals: {
       title: `${formatCount(count, 'won referral')} to thank`,
       leading: <IconDisc {...ACTIVITY_ICONS.thankYouNote} />,
-      onPress: openOldestReferral,
+      onPress: () => (oldest ? openReferral(oldest.id) : openReferrals('closedWon')),
     },
     testimonialRequests: {
       title: `${formatCount(count, 'testimonial')} to write`,

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ROLE_LABELS } from '@/constants/members';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { useFilteredOutboxEntries } from '@/hooks/useOutbox';
+import { useWaitingGroups } from '@/hooks/useWaitingGroups';
 import type { Home } from '@/types/api';
 import { countDaysUntil, formatDayDistance } from '@/utils/dates';
 import { formatCount, getFirstName } from '@/utils/text';
@@ -23,6 +24,7 @@ export function WaitingSection({ home }: { home: Home | undefined }): ReactNode 
   const failedCount = useFilteredOutboxEntries(({ status }) => status === 'failed').length;
   const daysUntilExpiry = countDaysUntil(membershipExpiry, today);
   const isActive = daysUntilExpiry >= 0;
+  const waitingGroups = useWaitingGroups(home?.waitingGroups);
   const contact = home?.renewalContact;
 
   return (
@@ -43,7 +45,7 @@ export function WaitingSection({ home }: { home: Home | undefined }): ReactNode 
           onPress={contact ? () => navigation.navigate('Profile', { memberId: contact.id }) : undefined}
         />
       )}
-      {isActive && home?.waitingGroups.map((group) => <WaitingGroupRow key={group.kind} group={group} />)}
+      {isActive && waitingGroups.map((group) => <WaitingGroupRow key={group.kind} group={group} />)}
     </HomeSection>
   );
 }

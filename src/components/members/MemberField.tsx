@@ -7,6 +7,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useMemberPicker } from '@/hooks/usePickers';
 import type { MemberSummary } from '@/types/api';
 import type { MemberPickerOptions } from '@/types/navigation/core';
+import { toMemberSummary } from '@/utils/memberSummary';
 
 const AVATAR_SIZE = 36;
 
@@ -31,8 +32,8 @@ export function MemberField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const member: MemberSummary | undefined = field.value;
 
-  function selectMember({ id, fullName, businessName, photoUrl }: MemberSummary): void {
-    const summary = { id, fullName, businessName, photoUrl };
+  function selectMember(selectedMember: MemberSummary): void {
+    const summary = toMemberSummary(selectedMember);
     field.onChange(summary);
     onSelect?.(summary);
   }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 
-import { SelectField } from '@/components/ui/SelectField';
+import { OptionField } from '@/components/ui/OptionField';
 import { TextField } from '@/components/ui/TextField';
 import { CATEGORY_LABELS } from '@/constants/members';
-import { useOptionSheet } from '@/hooks/usePickers';
 import { MAX_PROFILE_TEXT_LENGTH, type MemberDetailsValues } from '@/schemas/profile';
 import { toOptions } from '@/utils/options';
 
@@ -13,8 +12,6 @@ const CATEGORY_OPTIONS = toOptions(CATEGORY_LABELS);
 /** The fields of `memberDetailsSchema`, for the form in the surrounding `FormProvider`. */
 export function MemberDetailsFields(): ReactNode {
   const { control, setFocus } = useFormContext<MemberDetailsValues>();
-  const openOptionSheet = useOptionSheet();
-  const { field: category } = useController({ control, name: 'category' });
   const textProps = { control, characterLimit: MAX_PROFILE_TEXT_LENGTH, returnKeyType: 'next' } as const;
   return (
     <>
@@ -42,16 +39,7 @@ export function MemberDetailsFields(): ReactNode {
         hint="What members will search for, such as “Architect”."
         onSubmitEditing={() => setFocus('city')}
       />
-      <SelectField
-        label="Category"
-        title={CATEGORY_LABELS[category.value]}
-        onPress={() =>
-          openOptionSheet(
-            { title: 'Category', options: CATEGORY_OPTIONS, selectedValue: category.value },
-            category.onChange,
-          )
-        }
-      />
+      <OptionField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <TextField
         {...textProps}
         name="city"

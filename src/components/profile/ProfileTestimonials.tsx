@@ -31,15 +31,16 @@ interface ProfileTestimonialsProps {
 export function ProfileTestimonials({ profile, isOwn, fallback }: ProfileTestimonialsProps): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const outboxEntry = useOutboxTestimonials().find(({ aboutMemberId }) => aboutMemberId === profile.id)?.outboxEntry;
+  const { outboxEntry, text } = useOutboxTestimonials().find(({ aboutMemberId }) => aboutMemberId === profile.id) ?? {};
   const { verifiedCount = 0, newest = [], writtenByCaller, isRequestedByCaller } = profile.testimonials ?? {};
+  const isSaved = writtenByCaller?.text === text;
   const firstName = getFirstName(profile.fullName);
   const openReceived = () => openTab({ screen: 'Activity', params: { section: 'testimonials', segment: 'received' } });
 
   const actions = isOwn ? (
     <TextButton label="Manage" isInline onPress={openReceived} />
   ) : (
-    <TestimonialActions profile={profile} canWrite={!outboxEntry} />
+    <TestimonialActions profile={profile} canWrite={!outboxEntry || isSaved} />
   );
 
   return (

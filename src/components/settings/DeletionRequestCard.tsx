@@ -7,8 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
-import { useDependencies } from '@/context/DependenciesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConfirmedAction } from '@/hooks/useAsyncAction';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import { useCompleteDeletion } from '@/hooks/useDeletionRequests';
 import type { DeletionRequest } from '@/types/api';
@@ -18,19 +17,18 @@ const URGENT_DAY_COUNT = 7;
 
 export function DeletionRequestCard({ request }: { request: DeletionRequest }): ReactNode {
   const { id, member, requestedAt, dueOn, completionBlockedReason } = request;
-  const { dialogs } = useDependencies();
   const today = useToday();
   const runIfActive = useRunIfActive('admin');
   const { mutateAsync: completeDeletion } = useCompleteDeletion();
-  const completion = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+  const completion = useConfirmedAction(
+    {
       title: `Delete ${member.fullName}’s data?`,
       message: 'Their profile, sign-in and everything they wrote will be erased. This can’t be undone.',
       confirmLabel: 'Delete data',
       isDestructive: true,
-    });
-    if (isConfirmed) await completeDeletion(id);
-  });
+    },
+    () => completeDeletion(id),
+  );
 
   return (
     <Card>

@@ -5,8 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { useDependencies } from '@/context/DependenciesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConfirmedAction } from '@/hooks/useAsyncAction';
 import { useCurrentMember, useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import { useCloseTestimonialRequest } from '@/hooks/useTestimonials';
 import type { Testimonial } from '@/types/api';
@@ -18,7 +17,6 @@ import { TestimonialParty } from './TestimonialParty';
 /** An open request, to the signed-in member or from them. */
 export function RequestCard({ testimonial: request }: { testimonial: Testimonial }): ReactNode {
   const navigation = useNavigation();
-  const { dialogs } = useDependencies();
   const runIfActive = useRunIfActive();
   const isIncoming = request.authorId === useCurrentMember().id;
   const counterpart = isIncoming ? request.aboutMember : request.author;
@@ -30,15 +28,15 @@ export function RequestCard({ testimonial: request }: { testimonial: Testimonial
     request.id,
     isIncoming ? 'Request declined' : 'Request withdrawn',
   );
-  const closing = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+  const closing = useConfirmedAction(
+    {
       title: `${closeLabel} this request?`,
       message: `It will be removed for both of you, and ${firstName} will be told.`,
       confirmLabel: closeLabel,
       isDestructive: true,
-    });
-    if (isConfirmed) await closeRequest();
-  });
+    },
+    () => closeRequest(),
+  );
   const openForm = () => navigation.navigate('TestimonialForm', { aboutMember: counterpart });
 
   return (

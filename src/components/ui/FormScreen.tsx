@@ -4,11 +4,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useConnection';
 import type { FormSubmit } from '@/hooks/useFormSubmit';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { OfflineBanner } from './OfflineBanner';
 import { Screen, ScreenFooter } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -31,17 +30,13 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const [footerHeight, setFooterHeight] = useState(0);
-  const offlineMessage = worksOffline
-    ? 'You’re offline. This will send when you’re back.'
-    : 'You’re offline. Saving this needs a connection.';
 
   return (
     <Screen
       header={<ScreenHeader title={title} trailing={headerTrailing} isForm />}
       hasConnectionBanner={false}
-      controls={!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={offlineMessage} />}
+      controls={<OfflineBanner consequence={worksOffline ? 'This will send when you’re back.' : undefined} />}
     >
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SPACING.xl}

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useIsOnline } from '@/hooks/useConnection';
 import type { FormSubmit } from '@/hooks/useFormSubmit';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { OfflineBanner } from './OfflineBanner';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps extends PropsWithChildren, FormSubmit {
@@ -23,16 +22,13 @@ export function FormSheet({
   children,
   ...headings
 }: FormSheetProps): ReactNode {
-  const isOnline = useIsOnline();
   const variant = isDestructive ? 'danger' : 'primary';
   return (
     <Sheet
       {...headings}
       footer={<Button label={submitLabel} variant={variant} isLoading={isSubmitting} onPress={submit} />}
     >
-      {!isOnline && (
-        <Banner tone="warning" icon="cloud-offline-outline" message="You’re offline. Saving this needs a connection." />
-      )}
+      <OfflineBanner />
       {children}
     </Sheet>
   );

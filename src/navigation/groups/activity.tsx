@@ -1,4 +1,7 @@
 import { FORM_OPTIONS, Stack } from '@/navigation/navigators';
+import { EditInductionScreen } from '@/screens/inductions/EditInductionScreen';
+import { InductionDetailScreen } from '@/screens/inductions/InductionDetailScreen';
+import { InductionFormScreen } from '@/screens/inductions/InductionFormScreen';
 import { EditOneToOneScreen } from '@/screens/oneToOnes/EditOneToOneScreen';
 import { OneToOneDetailScreen } from '@/screens/oneToOnes/OneToOneDetailScreen';
 import { OneToOneFormScreen } from '@/screens/oneToOnes/OneToOneFormScreen';
@@ -22,5 +25,8 @@ export const activityScreens = (
     <Stack.Screen name="OneToOneForm" component={OneToOneFormScreen} options={FORM_OPTIONS} />
     <Stack.Screen name="EditOneToOne" component={EditOneToOneScreen} options={FORM_OPTIONS} />
     <Stack.Screen name="OneToOneDetail" component={OneToOneDetailScreen} />
+    <Stack.Screen name="InductionForm" component={InductionFormScreen} options={FORM_OPTIONS} />
+    <Stack.Screen name="EditInduction" component={EditInductionScreen} options={FORM_OPTIONS} />
+    <Stack.Screen name="InductionDetail" component={InductionDetailScreen} />
   </>
 );

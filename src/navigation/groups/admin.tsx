@@ -1,7 +1,6 @@
-import { FORM_OPTIONS, SHEET_OPTIONS, Stack, Tab } from '@/navigation/navigators';
+import { FORM_OPTIONS, SHEET_OPTIONS, Stack } from '@/navigation/navigators';
 import { ActivityRecordScreen } from '@/screens/admin/ActivityRecordScreen';
 import { ActivityReviewScreen } from '@/screens/admin/ActivityReviewScreen';
-import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
 import { ChapterFormScreen } from '@/screens/admin/ChapterFormScreen';
 import { ChaptersScreen } from '@/screens/admin/ChaptersScreen';
 import { EditScoringRuleScreen } from '@/screens/admin/EditScoringRuleScreen';
@@ -21,5 +20,3 @@ export const adminScreens = (
     <Stack.Screen name="EditTiers" component={EditTiersScreen} options={FORM_OPTIONS} />
   </>
 );
-
-export const adminTab = <Tab.Screen name="Admin" component={AdminHomeScreen} />;

@@ -6,6 +6,7 @@ import { InviteMemberScreen } from '@/screens/memberAdmin/InviteMemberScreen';
 import { MemberHistoryScreen } from '@/screens/memberAdmin/MemberHistoryScreen';
 import { RenewMembershipsScreen } from '@/screens/memberAdmin/RenewMembershipsScreen';
 import { TransferRoleScreen } from '@/screens/memberAdmin/TransferRoleScreen';
+import { RosterImportScreen } from '@/screens/roster/RosterImportScreen';
 
 export const memberAdminScreens = (
   <>
@@ -16,5 +17,6 @@ export const memberAdminScreens = (
     <Stack.Screen name="RenewMemberships" component={RenewMembershipsScreen} options={SHEET_OPTIONS} />
     <Stack.Screen name="TransferRole" component={TransferRoleScreen} />
     <Stack.Screen name="MemberHistory" component={MemberHistoryScreen} />
+    <Stack.Screen name="RosterImport" component={RosterImportScreen} />
   </>
 );

@@ -1,6 +1,4 @@
-import { CompleteProfilePrompt } from '@/components/profile/CompleteProfilePrompt';
-import { FORM_OPTIONS, Stack, Tab } from '@/navigation/navigators';
-import { DirectoryScreen } from '@/screens/directory/DirectoryScreen';
+import { FORM_OPTIONS, Stack } from '@/navigation/navigators';
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { MemberTestimonialsScreen } from '@/screens/testimonials/MemberTestimonialsScreen';
@@ -14,7 +12,3 @@ export const profileScreens = (
     <Stack.Screen name="TestimonialForm" component={TestimonialFormScreen} options={FORM_OPTIONS} />
   </>
 );
-
-export const directoryTab = <Tab.Screen name="Directory" component={DirectoryScreen} />;
-
-export const profileOverlays = <CompleteProfilePrompt />;

@@ -1,7 +1,5 @@
-import { TierWatcher } from '@/components/score/TierWatcher';
-import { SHEET_OPTIONS, Stack, Tab } from '@/navigation/navigators';
+import { SHEET_OPTIONS, Stack } from '@/navigation/navigators';
 import { HowPointsWorkScreen } from '@/screens/score/HowPointsWorkScreen';
-import { ScoreScreen } from '@/screens/score/ScoreScreen';
 import { TierCelebrationScreen } from '@/screens/score/TierCelebrationScreen';
 
 export const scoreScreens = (
@@ -10,7 +8,3 @@ export const scoreScreens = (
     <Stack.Screen name="TierCelebration" component={TierCelebrationScreen} options={SHEET_OPTIONS} />
   </>
 );
-
-export const scoreTab = <Tab.Screen name="Score" component={ScoreScreen} />;
-
-export const scoreOverlays = <TierWatcher />;

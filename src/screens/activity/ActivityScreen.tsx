@@ -35,7 +35,7 @@ export function ActivityScreen({
     period && `Last ${PERIOD_LABELS[period]}`,
   );
 
-  const openForm = () => runIfActive(() => section.openForm(navigation));
+  const openForm = () => runIfActive(() => navigation.navigate(section.formRouteName));
 
   const headerButtons = (
     <>

@@ -1,10 +1,9 @@
 import type { ActivitySection } from '@/components/activity/ActivitySection';
+import { InductionsSection } from '@/components/inductions/InductionsSection';
 import { OneToOnesSection } from '@/components/oneToOnes/OneToOnesSection';
 import { ReferralsSection } from '@/components/referrals/ReferralsSection';
+import { TestimonialsSection } from '@/components/testimonials/TestimonialsSection';
 import { ThankYouNotesSection } from '@/components/thankYouNotes/ThankYouNotesSection';
-
-import { inductionSections } from './inductionSections';
-import { testimonialSections } from './testimonialSections';
 
 export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
   {
@@ -12,7 +11,7 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     label: 'Referrals',
     addLabel: 'New referral',
     filterBy: 'status',
-    openForm: (navigation) => navigation.navigate('ReferralForm'),
+    formRouteName: 'ReferralForm',
     Content: ReferralsSection,
   },
   {
@@ -20,7 +19,7 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     label: 'Thank-yous',
     addLabel: 'New thank-you',
     filterBy: 'period',
-    openForm: (navigation) => navigation.navigate('ThankYouNoteForm'),
+    formRouteName: 'ThankYouNoteForm',
     Content: ThankYouNotesSection,
   },
   {
@@ -28,9 +27,22 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     label: '1-to-1s',
     addLabel: 'New 1-to-1',
     filterBy: 'period',
-    openForm: (navigation) => navigation.navigate('OneToOneForm'),
+    formRouteName: 'OneToOneForm',
     Content: OneToOnesSection,
   },
-  ...testimonialSections,
-  ...inductionSections,
+  {
+    value: 'testimonials',
+    label: 'Testimonials',
+    addLabel: 'Write a testimonial',
+    formRouteName: 'TestimonialForm',
+    Content: TestimonialsSection,
+  },
+  {
+    value: 'inductions',
+    label: 'Inductions',
+    addLabel: 'New induction',
+    filterBy: 'period',
+    formRouteName: 'InductionForm',
+    Content: InductionsSection,
+  },
 ];

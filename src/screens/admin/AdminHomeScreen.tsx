@@ -1,29 +1,28 @@
 import type { ReactNode } from 'react';
 
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 import { AdminMenu } from '@/components/admin/AdminMenu';
 import { AttentionBanners } from '@/components/admin/AttentionBanners';
 import { ChapterTotalsCard } from '@/components/admin/ChapterTotalsCard';
-import { OverviewFallback } from '@/components/admin/OverviewFallback';
-import { Banner } from '@/components/ui/Banner';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SelectField } from '@/components/ui/SelectField';
+import { HeroSkeleton } from '@/components/ui/Skeleton';
 import { CHAPTER_ADMIN_AREAS, SUPER_ADMIN_AREAS } from '@/constants/adminAreas';
 import { ROLE_LABELS } from '@/constants/members';
-import { MEMBERSHIP_EXPIRED_MESSAGE } from '@/constants/messages';
 import { useAdminOverview } from '@/hooks/useAdmin';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useChapterPicker, useChooseAdminChapter } from '@/hooks/useChapters';
-import { useCurrentMember, useIsMembershipExpired, useToday } from '@/hooks/useCurrentMember';
+import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { describeAdminAreas } from '@/utils/adminOverview';
 
 export function AdminHomeScreen(): ReactNode {
   const { role } = useCurrentMember();
   const today = useToday();
-  const isExpired = useIsMembershipExpired();
   const chapter = useAdminChapter();
   const openChapterPicker = useChapterPicker();
   const chooseChapter = useChooseAdminChapter();
@@ -42,14 +41,14 @@ export function AdminHomeScreen(): ReactNode {
             onPress={() => openChapterPicker('Choose a chapter', chooseChapter)}
           />
         )}
-        {isExpired && !isSuperAdmin && <Banner tone="danger" icon="lock-closed" message={MEMBERSHIP_EXPIRED_MESSAGE} />}
+        <AdminExpiryBanner />
         {overview ? (
           <>
             <ChapterTotalsCard chapterName={chapter.name} totals={overview.totals} />
             <AttentionBanners overview={overview} />
           </>
         ) : (
-          <OverviewFallback query={query} />
+          <SectionFallback query={query} skeleton={<HeroSkeleton height={166} />} subject="The chapter’s figures" />
         )}
         <AdminMenu areas={CHAPTER_ADMIN_AREAS} subtitles={overview && describeAdminAreas(overview, today)} />
         {isSuperAdmin && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AdminExpiryBanner } from '@/components/meetings/AdminExpiryBanner';
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 import { MeetingRow } from '@/components/meetings/MeetingRow';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';

@@ -38,6 +38,7 @@ export function EditProfileScreen({ route, navigation }: ScreenProps<'EditProfil
   const upload = usePhotoUpload({ size: 'thumbnail', imageUrl: photoField.value, onChange: photoField.onChange });
   const formSubmit = useFormSubmit(form, {
     save: async (values) => updateProfile({ ...values, photoUrl: await upload.waitForImageUrl() }),
+    hasPendingInput: upload.isPending,
   });
 
   return (

@@ -5,14 +5,14 @@ import { OwnProfileActions } from '@/components/profile/OwnProfileActions';
 import { ProfileDetails } from '@/components/profile/ProfileDetails';
 import { ProfileHero } from '@/components/profile/ProfileHero';
 import { ProfileTestimonials } from '@/components/profile/ProfileTestimonials';
-import { SectionFallback } from '@/components/profile/SectionFallback';
 import { SharedActivitySection } from '@/components/profile/SharedActivitySection';
 import { UnlistedProfile } from '@/components/profile/UnlistedProfile';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
-import { CardsSkeleton, HeroSkeleton } from '@/components/ui/Skeleton';
+import { SectionFallback } from '@/components/ui/SectionFallback';
+import { CardsSkeleton, HeroSkeleton, RowsSkeleton } from '@/components/ui/Skeleton';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
@@ -45,7 +45,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
 
   function renderProfile(profile: CachedProfile): ReactNode {
     if (listing !== 'listed') return <UnlistedProfile fullName={profile.fullName} reason={listing} />;
-    const fallback = <SectionFallback query={query} />;
+    const fallback = <SectionFallback query={query} skeleton={<RowsSkeleton count={1} />} />;
     return (
       <>
         <ProfileHero profile={profile} />

@@ -5,28 +5,23 @@ import { RosterPreview } from '@/components/roster/RosterPreview';
 import { RosterResult } from '@/components/roster/RosterResult';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { HeroSkeleton, RowsSkeleton, SkeletonPulse } from '@/components/ui/Skeleton';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
 import { useRosterImport, useRosterPreview } from '@/hooks/useRoster';
 import { getErrorMessage } from '@/services/api/errors';
 
 export function RosterImportScreen(): ReactNode {
-  const isOnline = useIsOnline();
   return (
     <Screen
       header={<ScreenHeader title="Import roster" />}
       hasConnectionBanner={false}
-      controls={
-        !isOnline && (
-          <Banner tone="warning" icon="cloud-offline-outline" message="You’re offline. Importing needs a connection." />
-        )
-      }
+      controls={<OfflineBanner consequence="Importing needs a connection." />}
     >
       <ImportStep />
     </Screen>

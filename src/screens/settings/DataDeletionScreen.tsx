@@ -8,8 +8,7 @@ import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
-import { useDependencies } from '@/context/DependenciesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction, useConfirmedAction } from '@/hooks/useAsyncAction';
 import { useCancelDeletion, useOwnDeletionRequest, useRequestDeletion } from '@/hooks/useDeletionRequests';
 import { formatDate } from '@/utils/dates';
 
@@ -36,20 +35,19 @@ const RETAINED_DATA: Notice = {
 };
 
 export function DataDeletionScreen(): ReactNode {
-  const { dialogs } = useDependencies();
   const query = useOwnDeletionRequest();
   const openRequest = query.data?.request;
   const { mutateAsync: requestDeletion } = useRequestDeletion();
   const cancellation = useAsyncAction(useCancelDeletion().mutateAsync);
-  const submission = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+  const submission = useConfirmedAction(
+    {
       title: 'Request deletion?',
       message: 'A leader can complete it at any time from now. After that you can’t sign in, and it can’t be undone.',
       confirmLabel: 'Request deletion',
       isDestructive: true,
-    });
-    if (isConfirmed) await requestDeletion();
-  });
+    },
+    () => requestDeletion(),
+  );
 
   return (
     <Screen header={<ScreenHeader title="Delete my data" />}>

@@ -23,7 +23,21 @@ export function configureApiClient(newOptions: ApiClientOptions): void {
 
 /** Sends a request that needs no token. */
 export async function sendPublicRequest<Result = void>(request: AxiosRequestConfig): Promise<Result> {
-  return (await send<Result>(request)).data;
+  const { baseUrl, onReachabilityChange } = options;
+  try {
+    const response = await httpClient.request<Result>({ ...request, baseURL: baseUrl });
+    // A Wi-Fi login page answers 200 with HTML.
+    if (response.status !== 204 && !API_CONTENT_TYPE.test(String(response.headers['content-type'])))
+      throw new ConnectionError();
+    onReachabilityChange(true);
+    refreshStaleClaims(response);
+    return response.data;
+  } catch (cause) {
+    const error = toRequestError(cause);
+    if (!axios.isCancel(cause)) onReachabilityChange(!(error instanceof ConnectionError));
+    if (axios.isAxiosError(cause)) refreshStaleClaims(cause.response);
+    throw error;
+  }
 }
 
 /**
@@ -49,24 +63,11 @@ async function sendAsMember<Result>(memberId: string | undefined, request: Axios
     throw new Error('The member who made the request has signed out');
 
   const headers = { ...request.headers, Authorization: `Bearer ${credentials.accessToken}` };
-  const response = await send<Result>({ ...request, headers });
-  // If this refresh fails, the next response carries the header again.
-  if (response.headers[STALE_CLAIMS_HEADER]) options.refreshTokens().catch(() => undefined);
-  return response.data;
+  return sendPublicRequest({ ...request, headers });
 }
 
-async function send<Result>(request: AxiosRequestConfig): Promise<AxiosResponse<Result>> {
-  const { baseUrl, onReachabilityChange } = options;
-  try {
-    const response = await httpClient.request<Result>({ ...request, baseURL: baseUrl });
-    // A Wi-Fi login page answers 200 with HTML.
-    if (response.status !== 204 && !API_CONTENT_TYPE.test(String(response.headers['content-type'])))
-      throw new ConnectionError();
-    onReachabilityChange(true);
-    return response;
-  } catch (cause) {
-    const error = toRequestError(cause);
-    if (!axios.isCancel(cause)) onReachabilityChange(!(error instanceof ConnectionError));
-    throw error;
-  }
+/** A refusal carries the header too, as when a leader has lost their role. */
+function refreshStaleClaims(response: AxiosResponse | undefined): void {
+  // If this refresh fails, the next response carries the header again.
+  if (response?.headers[STALE_CLAIMS_HEADER]) options.refreshTokens().catch(() => undefined);
 }

@@ -1,5 +1,6 @@
 import type { CreateInduction, Induction, MemberSummary, Page, QueryOf, UpdateInduction } from '@/types/api';
 import type { OutboxWrite } from '@/types/outbox';
+import { toMemberSummary } from '@/utils/memberSummary';
 
 import { sendRequest } from './client';
 
@@ -40,7 +41,7 @@ export function buildInductionWrite(body: CreateInduction, inductedBy: MemberSum
     method: 'post',
     path: '/inductions',
     body,
-    preview: { inductedBy },
+    preview: { inductedBy: toMemberSummary(inductedBy) },
     title: `Induction of ${body.fullName}`,
   };
 }

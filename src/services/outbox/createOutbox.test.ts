@@ -5,6 +5,8 @@ import { createOutboxStore } from '@/stores/outboxStore';
 
 import { createOutbox } from './createOutbox';
 
+jest.unmock('@/constants/timings');
+
 const STORAGE_KEY = 'mandali.outbox.member-1';
 
 const buildWrite = (id, overrides = {}) => ({
@@ -24,13 +26,14 @@ function startOutbox({ isOnline = true } = {}) {
   const network = { isOnline };
   const store = createOutboxStore('member-1');
   const sendWrite = jest.fn().mockResolvedValue('response');
+  const onAnswered = jest.fn();
   const getEntries = () => store.getState().entries;
   const outbox = createOutbox({
     getEntries,
     updateEntries: store.getState().updateEntries,
     sendWrite,
     isOnline: () => network.isOnline,
-    refetchLists: async () => undefined,
+    onAnswered,
   });
   outbox.start();
   const reconnect = () => {
@@ -40,6 +43,7 @@ function startOutbox({ isOnline = true } = {}) {
   return {
     outbox,
     sendWrite,
+    onAnswered,
     getEntries,
     reconnect,
     listSentIds: () => sendWrite.mock.calls.map(([write]) => write.id),
@@ -78,6 +82,27 @@ describe('submit', () => {
     expect(getEntries()).toEqual([]);
   });
 
+  it('does not take the answer to the entry that it replaced', async () => {
+    const { outbox, sendWrite } = startOutbox();
+    let result;
+    sendWrite.mockRejectedValue(new ConnectionError());
+    sendWrite.mockImplementationOnce(async () => void (result = outbox.submit(buildWrite('a'))));
+
+    void outbox.submit(buildWrite('a'));
+    await flushPromises();
+
+    expect(await result).toEqual({ status: 'pending' });
+  });
+
+  it('reports a refusal as an answer, so that the lists are refetched', async () => {
+    const { outbox, sendWrite, onAnswered } = startOutbox();
+    sendWrite.mockRejectedValue(buildApiError(409));
+
+    await outbox.submit(buildWrite('a')).catch(flushPromises);
+
+    expect(onAnswered).toHaveBeenCalledTimes(1);
+  });
+
   it('throws and shows no entry when the disk write fails', async () => {
     const { outbox, getEntries } = startOutbox();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
@@ -90,7 +115,7 @@ describe('submit', () => {
 describe('replay', () => {
   it('sends entries in the order in which they were saved', async () => {
     const { outbox, reconnect, listSentIds } = startOutbox({ isOnline: false });
-    await Promise.all(['a', 'b', 'c'].map((id) => outbox.enqueue(buildWrite(id))));
+    await Promise.all(['a', 'b', 'c'].map((id) => outbox.submit(buildWrite(id))));
 
     await reconnect();
 
@@ -103,7 +128,7 @@ describe('replay', () => {
       const { outbox, sendWrite, getEntries } = startOutbox();
       sendWrite.mockRejectedValue(error);
 
-      await outbox.enqueue(buildWrite('a'));
+      await outbox.submit(buildWrite('a'));
       await jest.advanceTimersByTimeAsync(20 * 60_000);
 
       expect(getEntries()).toMatchObject([{ status: 'pending' }]);
@@ -114,7 +139,7 @@ describe('replay', () => {
   it('lets a failed entry block only the entries that depend on it', async () => {
     const { outbox, sendWrite, getEntries, reconnect } = startOutbox({ isOnline: false });
     for (const write of [buildWrite('a'), buildWrite('b', { dependsOnId: 'a' }), buildWrite('c')])
-      await outbox.enqueue(write);
+      await outbox.submit(write);
     sendWrite.mockRejectedValueOnce(buildApiError(409));
 
     await reconnect();
@@ -122,17 +147,38 @@ describe('replay', () => {
     expect(getEntries()).toMatchObject([
       { id: 'a', status: 'failed', failure: { message: 'The reason' } },
       { id: 'b', status: 'pending' },
+      { id: 'c', status: 'sent' },
     ]);
   });
 
   it('sends an entry again when it was replaced in flight', async () => {
     const { outbox, sendWrite } = startOutbox();
-    sendWrite.mockImplementationOnce(() => outbox.enqueue(buildWrite('a', { body: 'second' })));
+    sendWrite.mockImplementationOnce(async () => void outbox.submit(buildWrite('a', { body: 'second' })));
 
-    await outbox.enqueue(buildWrite('a', { body: 'first' }));
+    await outbox.submit(buildWrite('a', { body: 'first' }));
     await flushPromises();
 
     expect(sendWrite.mock.calls.map(([write]) => write.body)).toEqual(['first', 'second']);
+  });
+});
+
+describe('removeSentEntriesAfter', () => {
+  it('keeps a sent entry when the refetch fails', async () => {
+    const { outbox, getEntries } = startOutbox();
+    await outbox.submit(buildWrite('a'));
+
+    await outbox.removeSentEntriesAfter(() => Promise.reject(new ConnectionError())).catch(flushPromises);
+
+    expect(getEntries()).toMatchObject([{ id: 'a', status: 'sent' }]);
+  });
+
+  it('removes only the entries that were sent before the refetch started', async () => {
+    const { outbox, getEntries } = startOutbox();
+    await outbox.submit(buildWrite('a'));
+
+    await outbox.removeSentEntriesAfter(() => outbox.submit(buildWrite('b')));
+
+    expect(getEntries()).toMatchObject([{ id: 'b', status: 'sent' }]);
   });
 });
 
@@ -152,7 +198,7 @@ describe('the stored outbox', () => {
     await AsyncStorage.setItem(STORAGE_KEY, '{"version":2}');
     const { outbox } = startOutbox();
 
-    await expect(outbox.enqueue(buildWrite('a'))).rejects.toThrow('version 2');
+    await expect(outbox.submit(buildWrite('a'))).rejects.toThrow('version 2');
     expect(await AsyncStorage.getItem(STORAGE_KEY)).toBe('{"version":2}');
   });
 });

@@ -1,17 +1,16 @@
+import { SUBMIT_TIMEOUT_MS } from '@/constants/timings';
 import { ApiError, isTransientError } from '@/services/api/errors';
 import type { OutboxEntry, OutboxWrite } from '@/types/outbox';
 
 import { findNextEntry, getRetryDelayMs, upsertEntry } from './queue';
-
-const SUBMIT_TIMEOUT_MS = 2000;
 
 export interface OutboxOptions {
   getEntries(): OutboxEntry[];
   updateEntries(change: (entries: OutboxEntry[]) => OutboxEntry[]): Promise<void>;
   sendWrite(write: OutboxWrite): Promise<unknown>;
   isOnline(): boolean;
-  /** Called after a run that sent at least one entry. */
-  refetchLists(): Promise<void>;
+  /** Called after a run in which the server accepted or refused at least one entry. */
+  onAnswered(): void;
 }
 
 export type SubmitResult<Response> = { status: 'sent'; response: Response } | { status: 'pending' };
@@ -23,17 +22,17 @@ export interface Outbox {
    * A refusal within that time is thrown, and leaves no new entry behind, because the form still holds the input.
    */
   submit<Response>(write: OutboxWrite): Promise<SubmitResult<Response>>;
-  /** Stores the write and returns without waiting for the server. */
-  enqueue(write: OutboxWrite): Promise<void>;
   discard(id: string): Promise<void>;
+  /** Runs `refetchLists`, and if it resolves, removes the entries that had been sent before it started. */
+  removeSentEntriesAfter(refetchLists: () => Promise<void>): Promise<void>;
   /** Sends the pending entries now, one at a time and in order. */
   replay(): Promise<void>;
   /** Loads the stored entries and starts sending. Returns the function that stops it. */
   start(): () => void;
 }
 
-export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, refetchLists }: OutboxOptions): Outbox {
-  const resultListeners = new Map<string, (result: SendResult) => void>();
+export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, onAnswered }: OutboxOptions): Outbox {
+  const resultListeners = new Map<OutboxEntry, (result: SendResult) => void>();
   let isStarted = false;
   let isReplaying = false;
   let failureCount = 0;
@@ -52,35 +51,34 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, r
     );
     // After sign-out another outbox instance may own the stored entries; it replays this one harmlessly.
     if (!isStarted) return;
-    const failure =
-      result.status === 'failed' ? { message: result.error.message, fields: result.error.fields } : undefined;
+    const failure = result.status === 'failed' ? { message: result.error.message } : undefined;
     // Compared by reference: an entry that was replaced while in flight must still be sent.
     await updateEntries((entries) =>
       entries.map((other) => (other === entry ? { ...entry, status: result.status, failure } : other)),
     );
-    resultListeners.get(entry.id)?.(result);
+    resultListeners.get(entry)?.(result);
   }
 
-  async function removeSentEntries(): Promise<void> {
+  async function removeSentEntriesAfter(refetchLists: () => Promise<void>): Promise<void> {
     const sentEntries = getEntries().filter(({ status }) => status === 'sent');
-    if (sentEntries.length === 0) return;
     await refetchLists();
-    if (isStarted) await updateEntries((entries) => entries.filter((entry) => !sentEntries.includes(entry)));
+    if (sentEntries.length === 0 || !isStarted) return;
+    await updateEntries((entries) => entries.filter((entry) => !sentEntries.includes(entry)));
   }
 
   async function replay(): Promise<void> {
     if (isReplaying || !isStarted) return;
     isReplaying = true;
     clearTimeout(retryTimer);
+    let hasAnswer = false;
     try {
       // An update that changes nothing loads the stored entries on the first run.
       await updateEntries((entries) => entries);
-      for (
-        let entry = findNextEntry(getEntries());
-        entry && isStarted && isOnline();
-        entry = findNextEntry(getEntries())
-      ) {
+      while (isStarted && isOnline()) {
+        const entry = findNextEntry(getEntries());
+        if (!entry) break;
         await sendEntry(entry);
+        hasAnswer = true;
         failureCount = 0;
       }
     } catch {
@@ -89,34 +87,29 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, r
       for (const listener of resultListeners.values()) listener({ status: 'pending' });
     }
     isReplaying = false;
-    // If this fails, the next run removes them.
-    await removeSentEntries().catch(() => undefined);
+    if (hasAnswer) onAnswered();
   }
 
-  async function enqueue(write: OutboxWrite): Promise<void> {
-    const entry: OutboxEntry = { savedAt: new Date().toISOString(), ...write, status: 'pending', failure: undefined };
-    await updateEntries((entries) => upsertEntry(entries, entry));
-    void replay();
-  }
-
-  function waitForResult(id: string): Promise<SendResult> {
+  function waitForResult(entry: OutboxEntry): Promise<SendResult> {
     return new Promise((resolve) => {
       const finish = (result: SendResult): void => {
         clearTimeout(timer);
-        resultListeners.delete(id);
+        resultListeners.delete(entry);
         resolve(result);
       };
       const timer = setTimeout(() => finish({ status: 'pending' }), SUBMIT_TIMEOUT_MS);
-      resultListeners.set(id, finish);
+      resultListeners.set(entry, finish);
     });
   }
 
   async function submit<Response>(write: OutboxWrite): Promise<SubmitResult<Response>> {
-    const isNewEntry = !getEntries().some(({ id }) => id === write.id);
-    await enqueue(write);
+    const isNewEntry = !getEntries().some(({ id, status }) => id === write.id && status !== 'sent');
+    const entry: OutboxEntry = { savedAt: new Date().toISOString(), ...write, status: 'pending', failure: undefined };
+    await updateEntries((entries) => upsertEntry(entries, entry));
     if (!isOnline()) return { status: 'pending' };
 
-    const result = await waitForResult(write.id);
+    void replay();
+    const result = await waitForResult(entry);
     if (result.status !== 'failed') return result as SubmitResult<Response>;
     if (isNewEntry) await discard(write.id);
     throw result.error;
@@ -131,5 +124,5 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, r
     };
   }
 
-  return { submit, enqueue, discard, replay, start };
+  return { submit, discard, removeSentEntriesAfter, replay, start };
 }

@@ -22,6 +22,6 @@ export async function readOutbox(memberId: string): Promise<OutboxEntry[]> {
 }
 
 export function writeOutbox(memberId: string, entries: OutboxEntry[]): Promise<void> {
-  const stored: StoredOutbox = { version: FORMAT_VERSION, entries: entries.filter(({ status }) => status !== 'sent') };
+  const stored: StoredOutbox = { version: FORMAT_VERSION, entries };
   return AsyncStorage.setItem(getOutboxKey(memberId), JSON.stringify(stored));
 }

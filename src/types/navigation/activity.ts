@@ -1,7 +1,9 @@
 import type {
+  CreateInduction,
   CreateOneToOne,
   CreateReferral,
   CreateThankYouNote,
+  Induction,
   MemberSummary,
   OneToOne,
   Referral,
@@ -23,4 +25,7 @@ export type ActivityParamList = {
   OneToOneForm: { withMember?: MemberSummary; draft?: Partial<CreateOneToOne> } | undefined;
   EditOneToOne: { oneToOne: OneToOne };
   OneToOneDetail: { id: string };
+  InductionForm: { inductedBy?: MemberSummary; draft?: Partial<CreateInduction> } | undefined;
+  EditInduction: { induction: Induction };
+  InductionDetail: { id: string };
 };

@@ -43,4 +43,5 @@ export type CoreParamList = {
   OptionSheet: OptionSheetOptions & { callbackId: string };
   MemberPicker: MemberPickerOptions & { callbackId: string };
   Outbox: undefined;
+  Assistant: undefined;
 };

@@ -9,4 +9,5 @@ export type MemberAdminParamList = {
   RenewMemberships: { members: AdminMember[]; callbackId?: string };
   TransferRole: { holder: AdminMember };
   MemberHistory: { memberId: string };
+  RosterImport: undefined;
 };

@@ -1,3 +1,0 @@
-export type AssistantParamList = {
-  Assistant: undefined;
-};

@@ -1,3 +1,0 @@
-export type RosterParamList = {
-  RosterImport: undefined;
-};
