@@ -71,7 +71,7 @@ export function createCachePersistence(memberId: string): CachePersistence {
 
 export function clearPersistedCache(memberId: string): Promise<void> {
   activeStorage = undefined;
-return AsyncStorage.removeItem(getCacheKey(memberId));
+  return AsyncStorage.removeItem(getCacheKey(memberId));
 }
 
 /** Serialises the queries that fit in MAX_CACHE_CHARACTERS: the essential ones, then the most recently fetched. */
