@@ -29,11 +29,15 @@ revoke all on procedure enable_row_security from public;
 alter table pgmigrations enable row level security;
 
 -- graphile-worker accepts jobs only from the owner of its schema.
-create function enqueue_job(job_name text, payload json, max_attempts integer, priority integer)
+create function enqueue_jobs(job_name text, payloads json, max_attempts integer, priority integer)
 returns void language plpgsql security definer set search_path = '' as $$
 begin
-  perform graphile_worker.add_job(job_name, payload, max_attempts => max_attempts, priority => priority);
+  -- The null fields are queue_name, run_at, job_key and flags.
+  perform graphile_worker.add_jobs(array(
+    select (job_name, payload, null, null, max_attempts, null, priority, null)::graphile_worker.job_spec
+    from json_array_elements(payloads) as payload
+  ));
 end
 $$;
-revoke all on function enqueue_job from public;
-grant execute on function enqueue_job to mandali_system;
+revoke all on function enqueue_jobs from public;
+grant execute on function enqueue_jobs to mandali_system;

@@ -26,8 +26,11 @@ create table referrals (
   void_reason text,
   constraint referrals_self_type check ((type = 'self') = (giver_id = receiver_id))
 );
-create index referrals_giver_index on referrals (giver_id, occurred_on, created_at, id);
-create index referrals_receiver_index on referrals (receiver_id, occurred_on, created_at, id);
+-- Each party's index includes the columns of activity_entries, so that totals and reports read no table page.
+create index referrals_giver_index on referrals (giver_id, occurred_on, created_at, id)
+  include (receiver_id, status, deleted_at, voided_by);
+create index referrals_receiver_index on referrals (receiver_id, occurred_on, created_at, id)
+  include (giver_id, status, deleted_at, voided_by);
 create index referrals_waiting_index on referrals (receiver_id, status, occurred_on)
   where status in ('given', 'closedWon') and deleted_at is null;
 
@@ -48,8 +51,10 @@ create table thank_you_notes (
   constraint thank_you_notes_self_is_linked check (from_member_id <> to_member_id or referral_id is not null)
 );
 create unique index thank_you_notes_one_per_referral on thank_you_notes (referral_id) where deleted_at is null;
-create index thank_you_notes_from_index on thank_you_notes (from_member_id, occurred_on, created_at, id);
-create index thank_you_notes_to_index on thank_you_notes (to_member_id, occurred_on, created_at, id);
+create index thank_you_notes_from_index on thank_you_notes (from_member_id, occurred_on, created_at, id)
+  include (to_member_id, amount_inr, deleted_at, voided_by);
+create index thank_you_notes_to_index on thank_you_notes (to_member_id, occurred_on, created_at, id)
+  include (from_member_id, amount_inr, deleted_at, voided_by);
 
 create type one_to_one_mode as enum ('inPerson', 'virtual');
 
@@ -69,8 +74,10 @@ create table one_to_ones (
 create unique index one_to_ones_one_per_pair_and_date
   on one_to_ones (least(from_member_id, with_member_id), greatest(from_member_id, with_member_id), date)
   where deleted_at is null;
-create index one_to_ones_from_index on one_to_ones (from_member_id, date, created_at, id);
-create index one_to_ones_with_index on one_to_ones (with_member_id, date, created_at, id);
+create index one_to_ones_from_index on one_to_ones (from_member_id, date, created_at, id)
+  include (with_member_id, deleted_at, voided_by);
+create index one_to_ones_with_index on one_to_ones (with_member_id, date, created_at, id)
+  include (from_member_id, deleted_at, voided_by);
 
 call enable_row_security('referrals');
 grant

@@ -52,7 +52,7 @@ describe('the database', () => {
     'delete from sign_in_failures',
     'delete from rate_limits',
     'select * from graphile_worker.jobs',
-    `select enqueue_job('sendPush', '{}', 1, 0)`,
+    `select enqueue_jobs('sendPush', '[{}]', 1, 0)`,
   ])('refuses a member’s "%s"', async (statement) => {
     await expect(queryAsMember(await createMember(), statement)).rejects.toMatchObject(PRIVILEGE_ERROR);
   });

@@ -7,6 +7,8 @@ import type { DB } from './schema.generated.js';
 export type Database = Kysely<DB>;
 
 const POOL_SIZE = 15;
+/** Longer than pg's 10 seconds, because a new connection has to plan every statement again. */
+const IDLE_TIMEOUT_MS = 180_000;
 /** Bounds PostgreSQL's memory for prepared statements. Statements past it are planned on each call. */
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 50;
@@ -20,7 +22,13 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE, connectionTimeoutMillis: 30_000, types });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 30_000,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    types,
+  });
   // Without these listeners a dropped connection, idle or in use, would end the process.
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection failed');
   pool.on('error', logError);

@@ -28,7 +28,7 @@ export async function enqueueJobs<Payload extends object>(
   payloads: Payload[],
 ): Promise<void> {
   if (payloads.length === 0) return;
-  await sql`
-    select enqueue_job(${job.name}, payload, ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS}, ${job.isUrgent ? -1 : 0})
-    from json_array_elements(${JSON.stringify(payloads)}) as payload`.execute(system);
+  const { name, maxAttempts = DEFAULT_MAX_ATTEMPTS } = job;
+  const priority = job.isUrgent ? -1 : 0;
+  await sql`select enqueue_jobs(${name}, ${JSON.stringify(payloads)}, ${maxAttempts}, ${priority})`.execute(system);
 }

@@ -15,6 +15,9 @@ const RESIZE_OPTIONS: Record<ImageSize, ResizeOptions> = {
 /** The first bytes, in hexadecimal, of a JPEG, a PNG and a WebP file. No other format reaches a decoder. */
 const FILE_SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
 
+// No image is decoded twice, so the cache of libvips would only hold memory.
+sharp.cache(false);
+
 /** Checks an upload and re-encodes it as two upright JPEGs without metadata. Throws a 400 or a 413 for a bad file. */
 export async function encodeImage(content: Buffer): Promise<Record<ImageSize, Buffer>> {
   const firstBytes = content.toString('hex', 0, 12);
