@@ -1,4 +1,6 @@
 const { expo: releaseConfig } = require('../app.json');
 
-// Asset paths in the release config are relative to the repository root.
-module.exports = { ...releaseConfig, icon: `../${releaseConfig.icon}`, platforms: [...releaseConfig.platforms, 'web'] };
+// Expo Go and the browser use no native settings, whose asset paths are relative to the repository root.
+const { android, ios, plugins, ...sharedConfig } = releaseConfig;
+
+module.exports = { ...sharedConfig, icon: `../${sharedConfig.icon}`, platforms: [...sharedConfig.platforms, 'web'] };

@@ -1,10 +1,13 @@
-// Exports the release bundles for Android and iOS, and fails if one is too large or holds a file from dev/.
+// Exports the release bundles for Android and iOS, and fails if one is too large, has an extra font or holds a
+// file from dev/.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 const PLATFORMS = ['android', 'ios'];
 const MAX_BUNDLE_BYTES = 6_000_000;
+/** The entries of FONT_ASSETS in src/config/fonts.ts. */
+const EXPECTED_FONT_COUNT = 5;
 const NON_RELEASE_SOURCE = /^\/?(dev|test|e2e|server|node_modules\/(react-dom|react-native-web))\//;
 
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
@@ -31,6 +34,7 @@ for (const platform of PLATFORMS) {
   const problems = sources.filter((source) => NON_RELEASE_SOURCE.test(source)).map((source) => `holds ${source}`);
   if (!sources.includes('/src/App.tsx')) problems.push('has a source map whose paths this check does not recognise');
   if (size > MAX_BUNDLE_BYTES) problems.push(`is larger than ${MAX_BUNDLE_BYTES} bytes`);
+  if (fontCount !== EXPECTED_FONT_COUNT) problems.push(`has ${fontCount} fonts instead of ${EXPECTED_FONT_COUNT}`);
   for (const problem of problems) console.error(`The ${platform} bundle ${problem}`);
   if (problems.length > 0) process.exitCode = 1;
 }

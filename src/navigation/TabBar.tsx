@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,6 +30,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const paddingBottom = useTabBarOffset();
+
+  function selectTab({ key, name, params }: Route<string>): void {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name, params);
+  }
+
   return (
     <LinearGradient
       colors={[colors.transparentBackground, colors.background]}
@@ -36,7 +44,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       style={[styles.bar, { paddingBottom }]}
     >
       <View role="tablist" style={styles.pill}>
-        {state.routes.map(({ key, name, params }, index) => {
+        {state.routes.map((route, index) => {
+          const { key, name } = route;
           const isSelected = index === state.index;
           const color = isSelected ? 'tabActive' : 'tabInactive';
           const icons = TAB_ICONS[name as keyof TabParamList];
@@ -46,7 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-label={name}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name, params)}
+              onPress={() => selectTab(route)}
               style={styles.tab}
             >
               <Icon name={isSelected ? icons.selected : icons.unselected} size={22} color={color} />

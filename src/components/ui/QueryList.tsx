@@ -15,6 +15,9 @@ import { CardsSkeleton, RowsSkeleton } from './Skeleton';
 import { TextButton } from './TextButton';
 import { useScrollProps } from './useScrollProps';
 
+/** Skips the cells whose item and `renderItem` are unchanged. FlatList has this prop, but its default types omit it. */
+const MEMOIZED_CELL_PROPS = { strictMode: true };
+
 interface QueryListProps<Item> {
   query: ListQuery<Item>;
   getKey(item: Item): string;
@@ -47,6 +50,7 @@ export function QueryList<Item>({
   return (
     <FlatList
       {...scrollProps}
+      {...MEMOIZED_CELL_PROPS}
       keyboardDismissMode="on-drag"
       data={query.data}
       keyExtractor={getKey}

@@ -1,0 +1,13 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { AppText } from './AppText';
+
+it.each([
+  ['Meera', 32],
+  ['स्नेहा', 39],
+  ['முருகன்', 39],
+])('gives a title that names %s a line height of %d', (name, lineHeight) => {
+  render(<AppText variant="title">Hello, {name}</AppText>);
+
+  expect(screen.root).toHaveStyle({ lineHeight });
+});
