@@ -85,9 +85,14 @@ test('outbox', async ({ app }) => {
   await app.capture('outbox');
 });
 
-test('first launch without the server', async ({ app }) => {
-  await app.failRequests('/members/me');
+test('first launch without the server', async ({ app, page }) => {
+  await app.stallRequests('/members/me');
   await app.open('priya@example.com');
+  await page.getByLabel('Loading').waitFor();
+  await app.capture('launch-loading', { isLoading: true });
+
+  await app.failRequests('/members/me');
+  await app.open();
   await app.expectText('Retry');
   await app.capture('launch-error');
 });

@@ -1,3 +1,4 @@
+import { createChapterMembers } from '../../test/support/fixtures';
 import { expect, test } from '../support/test';
 
 async function openAssistant(app, email) {
@@ -70,4 +71,16 @@ test('assistant for an expired member', async ({ app, page }) => {
   await openAssistant(app, 'anil@example.com');
   await app.capture('assistant-start-expired');
   await captureConversations({ app, page }, { expired: ['thank priya for 50k', 'who is the treasurer'] });
+});
+
+test('a saved draft', async ({ app }) => {
+  const [member] = await createChapterMembers({}, { fullName: 'Dev Patel' });
+  await openAssistant(app, member.email);
+  await sendMessage(app, 'thank dev for 50k');
+  await app.pressButton('Review and save');
+  await app.pressButton('Send thank-you');
+  await app.pressButton(/^Back$/);
+  await app.pressButton(/^Assistant$/);
+  await app.expectText('Saved · view it');
+  await app.capture('assistant-draft-saved');
 });

@@ -83,6 +83,27 @@ test('an expired member’s referral', async ({ app }) => {
   await app.capture('referral-detail-expired', { hasToast: true });
 });
 
+test('waiting referrals offline', async ({ app, page }) => {
+  const receivedListResponse = page.waitForResponse('**/referrals?direction=received');
+  await app.open('meera@example.com');
+  await (await receivedListResponse).finished();
+  await app.expectText('Biz Score');
+  await app.setAirplaneMode(true);
+  await app.pressButton('referrals are waiting');
+  await app.expectText('Kavita Joshi');
+  await app.capture('referrals-waiting-offline');
+});
+
+test('a referral that its giver has deleted', async ({ app }) => {
+  const [giver, receiver] = await createChapterMembers({}, {});
+  const { id } = await giveReferral(giver, receiver);
+  await app.open(receiver.email);
+  await app.expectText('1 referral is waiting');
+  await giver.api.delete(`/referrals/${id}`);
+  await app.pressButton('1 referral is waiting');
+  await app.capture('referral-detail-deleted');
+});
+
 test('referral list states', async ({ app }) => {
   const { email } = await createMember();
   await app.open(email);

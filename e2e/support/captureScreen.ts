@@ -14,7 +14,7 @@ const VARIANTS = [
 function scaleText(scale) {
   document.getElementById('text-scale')?.remove();
   if (scale === 1) return;
-  const rules = [...document.querySelectorAll('[dir="auto"]')].map((element, index) => {
+  const rules = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')].map((element, index) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.textIndex = String(index);
     if (fontFamily.includes('ionicons') || element.dataset.testid === 'fixed-size-text') return '';

@@ -13,6 +13,7 @@ export function useOpenNotification(): (notification: { kind: string; targetId: 
   const openReferral = (id: string) => navigation.navigate('ReferralDetail', { id });
   const openInduction = (id: string) => navigation.navigate('InductionDetail', { id });
   const openProfile = (memberId: string) => navigation.navigate('Profile', { memberId });
+  const openHome = () => openTab({ screen: 'Home' });
   const openTestimonials = (segment: ActivityParams['segment']) =>
     openTab({ screen: 'Activity', params: { section: 'testimonials', segment } });
 
@@ -34,8 +35,9 @@ export function useOpenNotification(): (notification: { kind: string; targetId: 
     testimonialApproved: () => openTestimonials('written'),
     testimonialHidden: () => openTestimonials('written'),
     chapterMeetingChanged: () => navigation.navigate('MeetingSchedule'),
-    membershipExpiring: openProfile,
-    membershipExpired: openProfile,
+    // Home names the leader who can renew the membership.
+    membershipExpiring: openHome,
+    membershipExpired: openHome,
     membershipRenewed: openProfile,
     roleChanged: openProfile,
     deletionRequested: () => navigation.navigate('DeletionRequests'),

@@ -65,6 +65,17 @@ it('opens the prefilled form from a draft, after asking which member, and saves 
   expect(requestLog).not.toContain('POST /thanks');
 });
 
+it('opens the record from a draft that has been saved, so that it is not saved twice', async () => {
+  await openAssistant();
+  await sendMessage('thank rahul mehta for 2.5 lakh');
+  await pressButton('Review and save');
+  await pressButton('Send thank-you');
+
+  await pressButton('Saved · view it');
+
+  expect(await screen.findByText('To Rahul Mehta')).toBeOnTheScreen();
+});
+
 it('calls a member whom a starter question found', async () => {
   const { dependencies } = await openAssistant();
 

@@ -6,5 +6,5 @@ import { formatPointsGain } from '@/utils/text';
 /** What a record earned the signed-in member, or nothing for zero. */
 export function PointsPill({ points }: { points: number }): ReactNode {
   const label = formatPointsGain(points);
-  return label ? <Pill label={label} tone="primary" /> : null;
+  return label ? <Pill label={label} tone="success" /> : null;
 }

@@ -7,11 +7,18 @@ import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { RADII } from '@/constants/theme';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
+import { useDraftRecord } from '@/hooks/useDraftRecord';
 import type { AssistantDraftCard } from '@/types/assistant';
 import { formatPhone } from '@/utils/contactLinks';
 import { formatDay } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
+
+const DETAIL_ROUTES = {
+  thankYouNoteDraft: 'ThankYouNoteDetail',
+  referralDraft: 'ReferralDetail',
+  oneToOneDraft: 'OneToOneDetail',
+} as const;
 
 function describeDraft(card: AssistantDraftCard, today: string): { title: string; headline?: string; text?: string } {
   const formatTitle = (kind: string, preposition: string) =>
@@ -34,15 +41,17 @@ function describeDraft(card: AssistantDraftCard, today: string): { title: string
   }
 }
 
-export function DraftCard({ card }: { card: AssistantDraftCard }): ReactNode {
+export function DraftCard({ card, draftKey }: { card: AssistantDraftCard; draftKey: string }): ReactNode {
   const { navigate } = useNavigation();
   const runIfActive = useRunIfActive();
+  const { id, isSaved } = useDraftRecord(draftKey);
   const { title, headline, text } = describeDraft(card, useToday());
 
   function openForm(): void {
-    if (card.type === 'thankYouNoteDraft') navigate('ThankYouNoteForm', { toMember: card.member, draft: card.draft });
-    else if (card.type === 'referralDraft') navigate('ReferralForm', { receiver: card.member, draft: card.draft });
-    else navigate('OneToOneForm', { withMember: card.member, draft: card.draft });
+    const { type, member, draft } = card;
+    if (type === 'thankYouNoteDraft') navigate('ThankYouNoteForm', { toMember: member, draft: { ...draft, id } });
+    else if (type === 'referralDraft') navigate('ReferralForm', { receiver: member, draft: { ...draft, id } });
+    else navigate('OneToOneForm', { withMember: member, draft: { ...draft, id } });
   }
 
   return (
@@ -69,7 +78,17 @@ export function DraftCard({ card }: { card: AssistantDraftCard }): ReactNode {
           {card.detail}
         </AppText>
       </HeroCard>
-      <Button size="small" label="Review and save" onPress={() => runIfActive(openForm)} />
+      {isSaved ? (
+        <Button
+          size="small"
+          variant="secondary"
+          icon="checkmark"
+          label="Saved · view it"
+          onPress={() => navigate(DETAIL_ROUTES[card.type], { id })}
+        />
+      ) : (
+        <Button size="small" label="Review and save" onPress={() => runIfActive(openForm)} />
+      )}
     </>
   );
 }

@@ -22,14 +22,19 @@ interface ExchangeBubblesProps extends ChoiceProps {
   onRetry(exchange: Exchange): void;
 }
 
-function ReplyBubble({ response, canChoose, onChoose }: ChoiceProps & { response: ChatResponse }): ReactNode {
+function ReplyBubble({
+  exchangeId,
+  response,
+  canChoose,
+  onChoose,
+}: ChoiceProps & { exchangeId: number; response: ChatResponse }): ReactNode {
   const { reply, shortReply, cards, outcome, suggestions } = response;
   const choices = outcome === 'ambiguous' ? suggestions : [];
   return (
     <Bubble sender="assistant" isWide={cards.length + choices.length > 0}>
       <ReplyText text={shortReply ?? reply} />
       {cards.map((card, index) => (
-        <ReplyCard key={index} card={card} />
+        <ReplyCard key={index} card={card} cardKey={`${exchangeId}.${index}`} />
       ))}
       {choices.map((choice) => (
         <Button
@@ -54,7 +59,7 @@ export function ExchangeBubbles({ exchange, canRetry, onRetry, ...choiceProps }:
           {message}
         </AppText>
       </Bubble>
-      {response && <ReplyBubble response={response} {...choiceProps} />}
+      {response && <ReplyBubble exchangeId={exchange.id} response={response} {...choiceProps} />}
       {errorMessage !== undefined && (
         <Column gap="sm" align="flex-end">
           <AppText variant="caption" color="danger" align="right">

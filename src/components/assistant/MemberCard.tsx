@@ -24,7 +24,9 @@ export function MemberCard({ card: { member, detail, phone, action } }: { card: 
         member={member}
         subtitle={detail}
         onPress={() => navigate(action === 'manage' ? 'AdminMember' : 'Profile', { memberId: member.id })}
-        control={callMember && <IconButton icon="call" variant="tinted" label={callLabel} onPress={callMember} />}
+        control={
+          callMember && <IconButton icon="call-outline" variant="tinted" label={callLabel} onPress={callMember} />
+        }
       />
     );
   }

@@ -17,8 +17,8 @@ function LinkButton({ screen }: { screen: AssistantScreen }): ReactNode {
   return screen in links && <Button variant="secondary" size="small" {...links[screen]} />;
 }
 
-/** Draws nothing for a card or a screen that only a newer server knows. */
-export function ReplyCard({ card }: { card: AssistantCard }): ReactNode {
+/** Draws nothing for a card or a screen that only a newer server knows. `cardKey` is unique across chats. */
+export function ReplyCard({ card, cardKey }: { card: AssistantCard; cardKey: string }): ReactNode {
   const { navigate } = useNavigation();
   switch (card.type) {
     case 'member':
@@ -39,6 +39,6 @@ export function ReplyCard({ card }: { card: AssistantCard }): ReactNode {
     case 'thankYouNoteDraft':
     case 'referralDraft':
     case 'oneToOneDraft':
-      return <DraftCard card={card} />;
+      return <DraftCard card={card} draftKey={cardKey} />;
   }
 }

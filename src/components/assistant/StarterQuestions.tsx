@@ -8,7 +8,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { STARTER_QUESTIONS } from '@/constants/assistant';
 import { SPACING } from '@/constants/theme';
 import { useCurrentMember, useIsMembershipExpired } from '@/hooks/useCurrentMember';
@@ -31,7 +31,7 @@ export function StarterQuestions({ canSend, onSend }: { canSend: boolean; onSend
             : 'Ask about your figures, find the right member, or tell me whom you met or want to thank and I’ll draft it.'}
         </AppText>
       </HeroCard>
-      <SectionLabel>Try asking</SectionLabel>
+      <SectionHeading>Try asking</SectionHeading>
       <RowGroup>
         {(isExpired ? STARTER_QUESTIONS.expired : activeQuestions).map(({ text, icon, tone }) => (
           <ListRow

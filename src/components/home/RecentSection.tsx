@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { ACTIVITY_ICONS, OUTBOX_ICONS, type ActivityIcon } from '@/constants/activity';
 import { ONE_TO_ONE_MODES } from '@/constants/oneToOnes';
-import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
+import { useCurrentMember, useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useFilteredOutboxEntries } from '@/hooks/useOutbox';
 import type { RecentActivity } from '@/types/api';
@@ -40,7 +40,9 @@ const OUTBOX_ROUTES: Partial<Record<OutboxKind, DetailRouteName>> = {
 
 /** The outbox's entries, then the member's newest records. `activity` is undefined until Home has loaded. */
 export function RecentSection({ activity }: { activity: RecentActivity[] | undefined }): ReactNode {
+  const navigation = useNavigation();
   const openTab = useOpenTab();
+  const runIfActive = useRunIfActive();
   const entries = useFilteredOutboxEntries(({ status, kind }) => status !== 'sent' || kind in OUTBOX_ROUTES);
   const rows = mergeOutboxRecords<OutboxEntry | RecentActivity>(entries, activity);
 
@@ -49,8 +51,9 @@ export function RecentSection({ activity }: { activity: RecentActivity[] | undef
       <HomeSection label="Recent">
         <ListRow
           title="Nothing logged yet"
-          subtitle="A 1-to-1 with another member is the quickest way to start"
-          leading={<IconDisc {...ACTIVITY_ICONS.oneToOne} tone="neutral" />}
+          subtitle="Start by logging a 1-to-1"
+          leading={<IconDisc {...ACTIVITY_ICONS.oneToOne} />}
+          onPress={() => runIfActive(() => navigation.navigate('OneToOneForm'))}
         />
       </HomeSection>
     );

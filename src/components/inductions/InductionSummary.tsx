@@ -11,12 +11,14 @@ import { Column } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { INDUCTION_STATUSES } from '@/constants/inductions';
+import { useCurrentMember } from '@/hooks/useCurrentMember';
 import type { ListedInduction } from '@/hooks/useInductions';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 export function InductionSummary({ induction }: { induction: ListedInduction }): ReactNode {
   const { newMember, inductedBy, email, date, points, status, outboxEntry } = induction;
+  const isOwnInduction = inductedBy.id === useCurrentMember().id;
   return (
     <>
       <HeroCard>
@@ -40,10 +42,10 @@ export function InductionSummary({ induction }: { induction: ListedInduction }):
       </HeroCard>
       <RowGroup>
         {status === 'joined' && <MemberLinkRow member={newMember} title="View profile" />}
-        <MemberLinkRow member={inductedBy} title={`Inducted by ${inductedBy.fullName}`} />
+        <MemberLinkRow member={inductedBy} title={`Inducted by ${isOwnInduction ? 'you' : inductedBy.fullName}`} />
       </RowGroup>
       <RowGroup>
-        <DetailRow label="Date" value={formatDate(date, 'EEE d MMM yyyy')} />
+        <DetailRow label="Date" value={formatDate(date)} />
         {points > 0 && <DetailRow label="Earned" value={formatCount(points, 'point')} />}
       </RowGroup>
     </>

@@ -8,8 +8,9 @@ import { joinDetails } from '@/utils/text';
 /** Tells a detail screen's reader that the record, or a change to it, has not reached the server. */
 export function OutboxEntryBanner({ entry }: { entry: OutboxEntry | undefined }): ReactNode {
   const navigation = useNavigation();
+  const openOutbox = () => navigation.navigate('Outbox');
   if (entry?.status === 'pending') {
-    return <Banner tone="warning" icon="time" message="Pending · saved on your phone, and will send by itself." />;
+    return <Banner tone="warning" icon="time" message="Pending · it will send by itself" onPress={openOutbox} />;
   }
   if (entry?.status !== 'failed') return null;
   return (
@@ -17,7 +18,7 @@ export function OutboxEntryBanner({ entry }: { entry: OutboxEntry | undefined })
       tone="danger"
       icon="alert-circle"
       message={joinDetails('Failed', entry.failure?.message)}
-      onPress={() => navigation.navigate('Outbox')}
+      onPress={openOutbox}
     />
   );
 }

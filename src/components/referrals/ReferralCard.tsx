@@ -44,7 +44,7 @@ export function ReferralCard({ referral }: { referral: ListedReferral }): ReactN
         <TextPreview text={referral.need} />
       </Touchable>
       <Divider />
-      <Row>
+      <Row justify="flex-end" wrap>
         <Touchable onPress={openDetail} style={styles.counterpart}>
           <Byline member={counterpart} date={referral.occurredOn} isSelfReferral={referral.type === 'self'} />
         </Touchable>
@@ -77,7 +77,7 @@ function NextStepButton({ referral, openDetail }: { referral: ListedReferral; op
   return (
     <Button
       {...appearance}
-      label={referral.type === 'self' ? 'Add value' : 'Say thanks'}
+      label={referral.type === 'self' ? 'Add the value' : 'Say thanks'}
       onPress={() => runIfActive(openNoteForm)}
     />
   );
@@ -86,6 +86,7 @@ function NextStepButton({ referral, openDetail }: { referral: ListedReferral; op
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.sm },
   summary: { gap: 6, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
-  counterpart: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  // With large text, the button wraps before the name loses this width.
+  counterpart: { flexGrow: 1, flexBasis: 140, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
   shrinkable: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { useOpenLink } from '@/hooks/useOpenLink';
 import type { Referral } from '@/types/api';
 import type { IconName } from '@/types/ui';
 import { buildCallUrl, buildEmailUrl, buildWhatsAppUrl, formatPhone, isEmailAddress } from '@/utils/contactLinks';
+import { isReferralOpen } from '@/utils/referrals';
 
 /** A longer contact name takes a smaller font, so that it does not fill the screen. */
 const MAX_TITLE_LENGTH = 24;
@@ -31,7 +32,7 @@ export function ReferralSummaryCard({ referral }: { referral: Referral }): React
     <Card>
       <Row wrap>
         <Pill {...REFERRAL_STATUSES[referral.status]} />
-        <Pill {...REFERRAL_HEATS[referral.heat]} />
+        {isReferralOpen(referral) && <Pill {...REFERRAL_HEATS[referral.heat]} />}
         <Pill label={REFERRAL_TYPES[referral.type].label} />
       </Row>
       <Column gap="xs">

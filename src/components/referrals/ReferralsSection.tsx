@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityList } from '@/components/activity/ActivityList';
 import type { ActivitySectionProps } from '@/components/activity/ActivitySection';
 import { ACTIVITY_ICONS } from '@/constants/activity';
+import { useIsOnline } from '@/hooks/useConnection';
 import { useReferrals } from '@/hooks/useReferrals';
 
 import { ReferralCard } from './ReferralCard';
@@ -14,13 +15,16 @@ const EMPTY_MESSAGES = {
 
 export function ReferralsSection({ segment, onAdd, ...filterProps }: ActivitySectionProps): ReactNode {
   const direction = segment === 'received' ? 'received' : 'given';
-  const query = useReferrals({ direction, status: filterProps.status, period: filterProps.period });
+  const { status, period } = filterProps;
+  // Offline, a status narrows the unfiltered list, which is the one kept on the phone.
+  const query = useReferrals({ direction, period, status: useIsOnline() ? status : undefined });
+  const referrals = query.data?.filter((referral) => !status || referral.status === status);
   return (
     <ActivityList
       {...filterProps}
       pluralName="referrals"
       direction={direction}
-      query={query}
+      query={{ ...query, data: referrals }}
       renderItem={(referral) => <ReferralCard referral={referral} />}
       empty={{
         ...ACTIVITY_ICONS.referral,

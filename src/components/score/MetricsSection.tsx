@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Layout';
 import { QueryContent } from '@/components/ui/ScrollContent';
 import { HeroSkeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADII } from '@/constants/theme';
@@ -47,11 +48,22 @@ export function MetricsSection({ period, emptyAction, onOpenHistory }: MetricsSe
 }
 
 function MetricsSkeleton(): ReactNode {
+  const tile = (
+    <Column fill>
+      <SkeletonBlock height={66} radius={RADII.card} />
+    </Column>
+  );
+  const tileRow = (
+    <Row>
+      {tile}
+      {tile}
+    </Row>
+  );
   return (
     <>
       <HeroSkeleton height={122} />
-      <SkeletonBlock height={66} radius={RADII.card} />
-      <SkeletonBlock height={66} radius={RADII.card} />
+      {tileRow}
+      {tileRow}
       <SkeletonBlock height={190} radius={RADII.card} />
     </>
   );

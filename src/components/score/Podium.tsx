@@ -49,7 +49,7 @@ function PodiumEntry({ entry, onPress }: { entry: LeaderboardEntry; onPress(): v
           {entry.rank}
         </AppText>
       </View>
-      <AppText variant="captionStrong" color="onHero" numberOfLines={1} style={styles.line}>
+      <AppText variant="captionStrong" color="onHero" align="center" numberOfLines={2} style={styles.line}>
         {entry.fullName}
       </AppText>
       <AppText variant="heading" color="onHero">

@@ -9,7 +9,6 @@ import { TESTIMONIAL_STATUS_PILLS } from '@/constants/testimonials';
 import { useToday } from '@/hooks/useCurrentMember';
 import type { ListedTestimonial } from '@/hooks/useTestimonials';
 import { formatDay } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 import { TestimonialParty } from './TestimonialParty';
 
@@ -28,10 +27,11 @@ export function TestimonialCard({ testimonial, party = 'author', children }: Tes
     <Card>
       <AppText variant="quote" selectable>{`“${testimonial.text}”`}</AppText>
       <Row>
-        <TestimonialParty
-          member={member}
-          caption={party === 'author' ? member.businessName || day : joinDetails('From you', day)}
-        />
+        {party === 'author' ? (
+          <TestimonialParty member={member} caption={member.businessName || day} />
+        ) : (
+          <TestimonialParty member={member} title={`About ${member.fullName}`} caption={day} />
+        )}
         <OutboxPill
           entry={testimonial.outboxEntry}
           fallback={<Pill {...TESTIMONIAL_STATUS_PILLS[testimonial.status]} />}

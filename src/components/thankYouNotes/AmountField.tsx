@@ -34,7 +34,7 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
 
   return (
     <Column gap="sm">
-      <AmountCard label="Business closed" caption={amountInWords ?? 'Type the value of the order'}>
+      <AmountCard label="Business closed" caption={amountInWords ?? 'What was the business worth?'}>
         <TextInput
           ref={ref}
           aria-label="Amount in rupees"

@@ -16,8 +16,7 @@ export function ConnectionBanner(): ReactNode {
   if (isOnline && isApiReachable) return null;
 
   const cause = isOnline ? 'Can’t reach Mandali.' : 'You’re offline.';
-  const effect =
-    pendingCount > 0 ? `${formatCount(pendingCount, 'item')} will send when you’re back.` : 'Showing what’s saved.';
+  const effect = pendingCount > 0 ? `${formatCount(pendingCount, 'item')} will send later.` : 'Showing what’s saved.';
   return (
     <Banner
       tone="warning"

@@ -35,9 +35,13 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl } });
+const styles = StyleSheet.create({ container: { padding: SPACING.xl }, action: { minWidth: 160 } });

@@ -33,7 +33,7 @@ function CrashNotice({ onRestart }: { onRestart(): void }): ReactNode {
         icon="construct"
         tone="danger"
         title="Something went wrong"
-        message="Everything you saved is safe, including entries that are waiting to send."
+        message="Everything you saved is safe, including items that are waiting to send."
         action={{ label: 'Back to Home', onPress: onRestart }}
       />
     </View>

@@ -49,11 +49,14 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 export function useInputBoxStyle({
   hasError,
   isFocused,
+  isLocked,
 }: {
   hasError?: boolean;
   isFocused?: boolean;
+  isLocked?: boolean;
 }): StyleProp<ViewStyle> {
   const { colors } = useTheme();
+  if (isLocked) return [styles.box, { borderColor: colors.border, backgroundColor: colors.surfaceMuted }];
   const restingColor = isFocused ? colors.primary : colors.inputBorder;
   return [
     styles.box,

@@ -32,7 +32,7 @@ export function SelectField({
   onClear,
   ...fieldProps
 }: SelectFieldProps): ReactNode {
-  const boxStyle = useInputBoxStyle({ hasError: Boolean(fieldProps.error) });
+  const boxStyle = useInputBoxStyle({ hasError: Boolean(fieldProps.error), isLocked });
   const isClearable = onClear && title !== undefined && !isLocked;
 
   function openPicker(): void {

@@ -44,7 +44,7 @@ function ToastCard({ icon, tone, message }: { icon: IconName; tone: Tone; messag
   return (
     <Touchable role="alert" onPress={() => Toast.hide()} style={styles.toast}>
       <IconDisc icon={icon} tone={tone} size={28} />
-      <AppText variant="captionStrong" color="tabActive" style={styles.message}>
+      <AppText variant="captionStrong" color="background" style={styles.message}>
         {message}
       </AppText>
     </Touchable>
@@ -53,6 +53,7 @@ function ToastCard({ icon, tone, message }: { icon: IconName; tone: Tone; messag
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -60,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.md,
     paddingRight: SPACING.lg,
     borderRadius: RADII.card,
-    backgroundColor: colors.tabBar,
+    backgroundColor: colors.text,
     boxShadow: SHADOWS.floating,
   },
   message: { flexShrink: 1 },

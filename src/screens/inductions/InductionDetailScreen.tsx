@@ -19,7 +19,7 @@ export function InductionDetailScreen({ route, navigation }: ScreenProps<'Induct
   const { mutateAsync: deleteInduction } = useDeleteInduction(route.params.id);
 
   return (
-    <Screen header={<ScreenHeader title="Induction" />}>
+    <Screen header={<ScreenHeader title="Induction" />} hasConnectionBanner={!query.data?.outboxEntry}>
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {(induction) => (
           <>

@@ -21,7 +21,7 @@ import { formatCount, getFirstName } from '@/utils/text';
 export function OneToOneDetailScreen({ route }: ScreenProps<'OneToOneDetail'>): ReactNode {
   const query = useOneToOne(route.params.id);
   return (
-    <Screen header={<ScreenHeader title="1-to-1" />}>
+    <Screen header={<ScreenHeader title="1-to-1" />} hasConnectionBanner={!query.data?.outboxEntry}>
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {(oneToOne) => <OneToOneDetail oneToOne={oneToOne} />}
       </QueryContent>

@@ -27,7 +27,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const sendNow = useAsyncAction(replay);
   const explanation = (
     <AppText color="textSecondary">
-      These are saved on your phone. Pending entries send by themselves, and count towards the score once they have.
+      These are saved on your phone. Pending items send by themselves, and then earn their points.
     </AppText>
   );
 

@@ -26,7 +26,7 @@ export function ReferralDetailScreen({ route, navigation }: ScreenProps<'Referra
   const { mutateAsync: deleteReferral } = useDeleteReferral(route.params.id);
 
   return (
-    <Screen header={<ScreenHeader title="Referral" />}>
+    <Screen header={<ScreenHeader title="Referral" />} hasConnectionBanner={!query.data?.outboxEntry}>
       <QueryContent query={query} skeleton={<CardsSkeleton count={3} />}>
         {(referral) => {
           const { thankYouNote } = referral;

@@ -12,7 +12,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { useUnsentEntries } from '@/hooks/useOutbox';
@@ -44,9 +44,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   return (
     <Screen header={<ScreenHeader title="Settings" />} hasConnectionBanner={false}>
       <ScrollContent>
-        <SectionLabel>Theme</SectionLabel>
+        <SectionHeading>Theme</SectionHeading>
         <SegmentedControl options={THEME_OPTIONS} value={preference} onChange={setPreference} />
-        <SectionLabel>This phone</SectionLabel>
+        <SectionHeading>This phone</SectionHeading>
         <RowGroup>
           <NotificationPermissionRow />
           <ListRow
@@ -56,7 +56,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('Outbox')}
           />
         </RowGroup>
-        <SectionLabel>Your data</SectionLabel>
+        <SectionHeading>Your data</SectionHeading>
         <RowGroup>
           <ListRow
             title="Privacy notice"
@@ -71,6 +71,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('DataDeletion')}
           />
         </RowGroup>
+        <SectionHeading>Account</SectionHeading>
         <Button label="Sign out" icon="log-out-outline" variant="danger" onPress={signOut.run} />
         <Column align="center" gap="md">
           <AppText variant="caption" color="textTertiary" align="center">{`Signed in as ${email}`}</AppText>

@@ -26,7 +26,7 @@ import { formatCount, getFirstName } from '@/utils/text';
 export function ThankYouNoteDetailScreen({ route }: ScreenProps<'ThankYouNoteDetail'>): ReactNode {
   const query = useThankYouNote(route.params.id);
   return (
-    <Screen header={<ScreenHeader title="Thank-you" />}>
+    <Screen header={<ScreenHeader title="Thank-you" />} hasConnectionBanner={!query.data?.outboxEntry}>
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {(note) => <NoteDetail note={note} />}
       </QueryContent>
@@ -51,7 +51,6 @@ function NoteDetail({ note }: { note: ListedThankYouNote }): ReactNode {
       >
         <HeroFigure>{formatRupees(amountInr)}</HeroFigure>
       </AmountCard>
-      <TextCard label={isAuthor ? 'Your note' : 'Their note'} text={note.note} />
       <RowGroup>
         {!isSelfNote && (
           <MemberLinkRow member={counterpart} title={`${isAuthor ? 'To' : 'From'} ${counterpart.fullName}`} />
@@ -65,6 +64,7 @@ function NoteDetail({ note }: { note: ListedThankYouNote }): ReactNode {
           />
         )}
       </RowGroup>
+      <TextCard label={isAuthor ? 'Your note' : 'Their note'} text={note.note} />
       <RowGroup>
         <DetailRow label="Date" value={formatDate(note.occurredOn)} />
         {!isSelfNote && !outboxEntry && (
