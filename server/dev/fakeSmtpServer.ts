@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 
 import type { Mail } from '../src/gateways/mailSender.js';
 
-export interface FakeSmtpServer {
+interface FakeSmtpServer {
   url: string;
   close(): Promise<void>;
 }

@@ -1,8 +1,11 @@
-/** For a route that reads a chapter's admin data: a role, its status in its own chapter, and its status in another. */
-export const LEADER_ACCESS_CASES = [
-  ['member', 403, 403],
-  ['president', 200, 403],
-  ['vp', 200, 403],
-  ['treasury', 200, 403],
-  ['superAdmin', 200, 200],
-];
+/**
+ * The cases for a route that only leaders may call: a role, its status in its own chapter, and its status in another.
+ * `otherChapterStatus` is 404 for a record whose existence is hidden from other chapters.
+ */
+export function listLeaderAccessCases(otherChapterStatus = 403) {
+  return [
+    ['member', 403, 403],
+    ...['president', 'vp', 'treasury'].map((role) => [role, 200, otherChapterStatus]),
+    ['superAdmin', 200, 200],
+  ];
+}

@@ -1,22 +1,16 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 
 import { expect, it } from 'vitest';
 
 import { extractSignInCode } from '../dev/fakeSmtpServer.js';
+import { postCodeRequest } from './authFixtures.js';
+import { runCreateAdmin } from './commands.js';
 import { postReferral } from './referralFixtures.js';
 import { buildRosterRows, saveRoster } from './rosterFixtures.js';
-import { createClient, dependencies, listSentMail, runQueuedJobs } from './testServer.js';
-
-function runCreateAdmin(email) {
-  const options = ['--email', email, '--name', 'Lakshmi Iyer', '--chapter', 'Founders', '--city', 'Mumbai'];
-  const env = { DATABASE_URL: dependencies.config.DATABASE_URL };
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/commands/createAdmin.ts', ...options], { env });
-}
+import { createClient, listSentMail, runQueuedJobs } from './testServer.js';
 
 async function signInByMail(email) {
-  await createClient().post('/auth/code').send({ email });
+  await postCodeRequest({ email });
   await runQueuedJobs();
   const code = listSentMail(email).map(extractSignInCode).find(Boolean);
   const { body: tokens } = await createClient().post('/auth/verify').send({ email, code }).expect(200);
@@ -24,7 +18,7 @@ async function signInByMail(email) {
 }
 
 it('goes from an empty database through a 60-row import to an imported member’s first referral', async () => {
-  await runCreateAdmin('founder@example.com');
+  await runCreateAdmin({ email: 'founder@example.com', name: 'Lakshmi Iyer', chapter: 'Founders', city: 'Mumbai' });
   const admin = await signInByMail('founder@example.com');
 
   const chapter = {

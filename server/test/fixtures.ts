@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import { getDateFromToday, insertChapter, insertMember } from './factories.js';
 import { createClient, database, dependencies } from './testServer.js';
 
 export { getDateFromToday };
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
 
 export function createChapter(overrides = {}) {
   return insertChapter(database, overrides);

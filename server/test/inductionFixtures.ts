@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createChapterMembers, getDateFromToday } from './fixtures.js';
+import { createChapterMembers, createEmail, getDateFromToday } from './fixtures.js';
 
 export function postInduction(author, overrides = {}) {
   return author.api.post('/inductions').send({
     id: randomUUID(),
     fullName: 'Manasi Apte',
-    email: `${randomUUID()}@example.com`,
+    email: createEmail(),
     inductedByMemberId: author.id,
     date: getDateFromToday(),
     ...overrides,

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { runSystemTransaction } from '../src/database/transactions.js';
-import { startSession } from '../src/features/auth/sessionService.js';
 import { createChapterMembers } from './fixtures.js';
-import { createClient, database, dependencies } from './testServer.js';
+import { database } from './testServer.js';
 
 /** A President and one more member of their chapter. */
 export async function createLeaderFixture(memberOverrides = {}) {
@@ -37,10 +35,14 @@ export function getMemberRow(member) {
   return database.selectFrom('members').selectAll().where('id', '=', member.id).executeTakeFirstOrThrow();
 }
 
-/** Signs `member` in, and returns a function that tries to refresh that session. */
-export async function createSessionRefresher(member) {
-  const { refreshToken } = await runSystemTransaction(database, (system) =>
-    startSession(system, dependencies.tokenSigner, { ...member, memberId: member.id }),
-  );
-  return () => createClient().post('/auth/refresh').send({ refreshToken });
+/** Leaves the database with exactly `count` Super Admins. */
+export async function resetSuperAdmins(count) {
+  const superAdmins = await createChapterMembers(...Array(count).fill({ role: 'superAdmin' }));
+  await database
+    .updateTable('members')
+    .set({ role: 'member' })
+    .where('role', '=', 'superAdmin')
+    .where('chapterId', '<>', superAdmins[0].chapterId)
+    .execute();
+  return superAdmins;
 }

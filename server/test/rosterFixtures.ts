@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import * as XLSX from '@e965/xlsx';
 import { stringify } from 'csv-stringify/sync';
 
-export const createEmail = () => `${randomUUID()}@example.com`;
+import { createEmail } from './fixtures.js';
 
 /** Uploads `file`, which is bytes, text, or rows to write as CSV, into the member's own chapter unless `query` says otherwise. */
 export function postRoster(member, file, query = {}) {

@@ -23,8 +23,6 @@ export interface DemoContext {
   getRandom(): number;
 }
 
-export type SeedStep = (demo: DemoContext) => Promise<void>;
-
 export function createSeededRandom(seed: number): () => number {
   let state = seed;
   return () => {

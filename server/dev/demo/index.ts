@@ -2,8 +2,14 @@ import { sql } from 'kysely';
 
 import type { Dependencies } from '../../src/dependencies.js';
 import { createSeededRandom, type DemoContext } from './context.js';
+import { seedActivity } from './seedActivity.js';
+import { seedDeletionRequest } from './seedDeletionRequest.js';
+import { seedHighlights } from './seedHighlights.js';
+import { seedInductions } from './seedInductions.js';
+import { seedMeetings } from './seedMeetings.js';
+import { seedMemberHistory } from './seedMemberHistory.js';
 import { applyFinalExpiries, DEMO_TIME_ZONE, seedMembers } from './seedMembers.js';
-import { seedSteps } from './steps/index.js';
+import { seedTestimonials } from './seedTestimonials.js';
 
 const RANDOM_SEED = 730;
 
@@ -17,7 +23,13 @@ export function seedDemoData(dependencies: Dependencies): Promise<void> {
       .executeTakeFirstOrThrow();
     const members = await seedMembers(transaction, today);
     const demo: DemoContext = { dependencies, transaction, today, members, getRandom: createSeededRandom(RANDOM_SEED) };
-    for (const seedStep of seedSteps) await seedStep(demo);
+    await seedActivity(demo);
+    await seedMeetings(demo);
+    await seedInductions(demo);
+    await seedTestimonials(demo);
+    await seedHighlights(demo);
+    await seedMemberHistory(demo);
+    await seedDeletionRequest(demo);
     await applyFinalExpiries(demo);
     // Mail and push for months-old demo activity would only fill the console.
     await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(transaction);

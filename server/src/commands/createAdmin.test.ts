@@ -1,18 +1,10 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { describe, expect, it } from 'vitest';
 
+import { runCreateAdmin } from '../../test/commands.js';
 import { createChapter, createMember } from '../../test/fixtures.js';
-import { database, dependencies } from '../../test/testServer.js';
+import { database } from '../../test/testServer.js';
 import { runSystemTransaction } from '../database/transactions.js';
 import { createSuperAdmin } from '../features/chapters/setupService.js';
-
-function runCommand(...options) {
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/commands/createAdmin.ts', ...options], {
-    env: { DATABASE_URL: dependencies.config.DATABASE_URL },
-  });
-}
 
 function runSetup(overrides) {
   const setup = { name: 'Lakshmi Iyer', chapter: 'Founders', city: 'Pune', ...overrides };
@@ -25,7 +17,7 @@ function listProfiles(email) {
 
 describe('the create-admin command', () => {
   it('creates a chapter and its Super Admin with only DATABASE_URL set', async () => {
-    await runCommand('--email', 'First@Example.com', '--name', 'Lakshmi Iyer', '--chapter', 'Kings', '--city', 'Kochi');
+    await runCreateAdmin({ email: 'First@Example.com', name: 'Lakshmi Iyer', chapter: 'Kings', city: 'Kochi' });
 
     expect(await listProfiles('first@example.com')).toMatchObject([
       { fullName: 'Lakshmi Iyer', role: 'superAdmin', status: 'invited', chapterName: 'Kings', city: 'Kochi' },
@@ -33,9 +25,7 @@ describe('the create-admin command', () => {
   });
 
   it('names each invalid option and fails', async () => {
-    await expect(
-      runCommand('--email', 'lakshmi', '--name', 'Lakshmi Iyer', '--chapter', 'Kings'),
-    ).rejects.toMatchObject({
+    await expect(runCreateAdmin({ email: 'lakshmi', name: 'Lakshmi Iyer', chapter: 'Kings' })).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringMatching(/--email: .*\n--city: .*\nUsage: /),
     });

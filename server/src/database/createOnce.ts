@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-
 import { createIdConflictError } from '../http/errors.js';
+import { acquireAdvisoryLock } from './locks.js';
 import type { RequestContext } from './transactions.js';
 
 interface CreateSteps<Record> {
@@ -21,7 +20,7 @@ export async function createOnce<Record>(
   { id, findOwn, create }: CreateSteps<Record>,
 ): Promise<Record> {
   // Concurrent replays wait here, and then find the committed record.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, id);
   const existing = await findOwn();
   if (existing) return existing;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 /** A page's query reads one extra row, whose presence means that another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 

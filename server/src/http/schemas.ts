@@ -8,12 +8,19 @@ const LATEST_DATE = '2199-12-31';
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-/** As input, which only a cursor has, it is in the form of `toISOString()`: PostgreSQL refuses some other ISO forms. */
-export const timestampSchema = z.iso.datetime({ precision: 3 }).refine((timestamp) => timestamp >= EARLIEST_DATE);
+export const chapterQuerySchema = z.object({ chapterId: idSchema });
+export const timestampSchema = z.iso.datetime({ offset: true });
+/** Only the form of `toISOString()`, because PostgreSQL refuses some other ISO forms. */
+export const cursorTimestampSchema = z.iso.datetime({ precision: 3 }).refine((timestamp) => timestamp >= EARLIEST_DATE);
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a valid time');
 export const dateSchema = z.iso
   .date('Enter a valid date')
   .refine((date) => date >= EARLIEST_DATE && date <= LATEST_DATE, 'Enter a valid date');
+
+export const dateOrderCheck = z.refine<{ from?: string; to?: string }>(({ from, to }) => !from || !to || from <= to, {
+  path: ['to'],
+  error: 'The end date can’t be before the start date',
+});
 
 /** An amount in a response: rupees as a decimal string with two decimals. */
 export const amountSchema = z.string().meta({ example: '250000.00' });

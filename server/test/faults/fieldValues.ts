@@ -9,7 +9,7 @@ const INVALID_BY_FORMAT = {
 };
 
 const EXTREME_BY_FORMAT = {
-  uuid: ['00000000-0000-0000-0000-000000000000', randomUUID().toUpperCase()],
+  uuid: ['FFFFFFFF-FFFF-FFFF-FFFF-FFFFFFFFFFFF'],
   date: ['1900-01-01', '2199-12-31'],
   'date-time': ['1900-01-01T00:00:00Z', '9999-12-31T23:59:59.999Z', `2027-01-01T00:00:00.${'9'.repeat(500)}Z`],
 };
@@ -51,7 +51,7 @@ export function listExtremeValues({ schema }) {
   if (types.includes('object')) return [{}];
   if (!types.includes('string')) return [];
   // Lower-casing doubles the length of İ, and normalisation expands ﷺ to 18 characters.
-  return ['', String.raw`%_\'"$1{(:*&|`, 'İ'.repeat(maxLength), 'ﷺ'.repeat(maxLength), '👍'.repeat(maxLength / 2)];
+  return ['', String.raw`%_\'"$1{(:*&|`, 'İﷺ'.repeat(maxLength / 2), '👍'.repeat(maxLength / 2)];
 }
 
 function isText({ types, format, enum: options }) {

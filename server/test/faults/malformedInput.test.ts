@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { routes } from '../../src/features/index.js';
 import { listExtremeValues, listInvalidJsonValues, listInvalidUrlValues } from './fieldValues.js';
 import { listFields, operations } from './openApiOperations.js';
 import { createPlausibleInput, createScalar } from './plausibleInput.js';
@@ -125,12 +126,14 @@ describe.each(operations)('$operationId', (operation) => {
     return { caller, operation, input, fields: await findCursorFields(caller, operation, input) };
   }
 
-  it('accepts a plausible input', async () => {
+  it('answers a plausible input with the documented fields and no others', async () => {
     const { caller, input } = await createPlausibleInput(operation);
 
     const response = await sendInput(caller, operation, input);
 
     expect(response.ok, response.text).toBe(true);
+    const route = routes.find(({ operationId }) => operationId === operation.operationId);
+    if (response.type === 'application/json') expect(response.body).toEqual(route.response.parse(response.body));
   });
 
   if (urlFields.length > 0) {

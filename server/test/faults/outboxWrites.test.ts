@@ -6,8 +6,7 @@ import express from 'express';
 import { decodeJwt, SignJWT } from 'jose';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { runSystemTransaction } from '../../src/database/transactions.js';
-import { startSession } from '../../src/features/auth/sessionService.js';
+import { createSession } from '../authFixtures.js';
 import { createChapterMembers, getDateFromToday, getPoints } from '../fixtures.js';
 import { buildReferral } from '../referralFixtures.js';
 import { dependencies } from '../testServer.js';
@@ -99,9 +98,7 @@ async function sendUntilAccepted(proxyUrl, tokens, { path, body }) {
 }
 
 async function replayOutbox(proxyUrl, member, writes) {
-  const tokens = await runSystemTransaction(dependencies.database, (system) =>
-    startSession(system, dependencies.tokenSigner, { ...member, memberId: member.id }),
-  );
+  const tokens = await createSession(member);
   for (const [index, write] of writes.entries()) {
     if (index % TOKEN_EXPIRY_INTERVAL === 0) tokens.accessToken = await expireToken(tokens.accessToken);
     await sendUntilAccepted(proxyUrl, tokens, write);

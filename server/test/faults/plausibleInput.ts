@@ -4,7 +4,7 @@ import { extractSignInCode } from '../../dev/fakeSmtpServer.js';
 import { postOneToOne, postThankYouNote } from '../activityFixtures.js';
 import { createSession, postCodeRequest } from '../authFixtures.js';
 import { postDeletionRequest } from '../deletionFixtures.js';
-import { createChapterMembers, getDateFromToday } from '../fixtures.js';
+import { createChapterMembers, createEmail, getDateFromToday } from '../fixtures.js';
 import { createPlainImage, postHighlight, uploadPlainImage } from '../highlightFixtures.js';
 import { postInduction } from '../inductionFixtures.js';
 import { postMeeting } from '../meetingFixtures.js';
@@ -54,7 +54,7 @@ const FIELD_VALUES = {
   contactInfo: () => '98220 12345',
   defaultTime: () => '08:00',
   dryRun: () => 'false',
-  email: () => `${randomUUID()}@example.com`,
+  email: createEmail,
   fullName: () => 'Manasi Apte',
   imageUrl: getImageUrl,
   inductedByMemberId: getPartnerId,
@@ -124,5 +124,5 @@ export function createScalar(schema) {
 
 function createFile({ path }) {
   if (path === '/images') return createPlainImage().jpeg().toBuffer();
-  return Buffer.from(`Name,Email\nAsha Rao,${randomUUID()}@example.com`);
+  return Buffer.from(`Name,Email\nAsha Rao,${createEmail()}`);
 }

@@ -35,7 +35,7 @@ it('saves one 1-to-1 when both members log it at the same moment', async () => {
 it.each([
   ['deletion', ({ giver, referral }) => giver.api.delete(`/referrals/${referral.id}`)],
   ['loss', ({ receiver, referral }) => putReferralStatus(receiver, referral, 'closedLost')],
-])('accepts only one of a linked note and the referral’s concurrent %s', async (_name, changeReferral) => {
+])('accepts only one of a linked note and the referral’s concurrent %s', async (_description, changeReferral) => {
   const fixture = await createReferralFixture();
 
   const responses = await Promise.all([postLinkedNote(fixture), changeReferral(fixture)]);

@@ -1,10 +1,20 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
 import { getPeriodStart } from './rules.js';
 import type { ActivityListQuery } from './schemas.js';
 
 export const editDeadline = sql<string>`get_edit_deadline(created_at)`;
+
+/** An aggregate over `activity_entries`. */
+export function countEntries(kind: string): RawBuilder<number> {
+  return sql<number>`count(*) filter (where kind = ${sql.lit(kind)})`;
+}
+
+/** An aggregate over `activity_entries`. */
+export function sumAmounts(kind: string): RawBuilder<string> {
+  return sql<string>`coalesce(sum(amount_inr) filter (where kind = ${sql.lit(kind)}), 0.00)`;
+}
 
 /** Restricts a single-table `query` to one page of a period, newest first by `dateColumn`. */
 export function selectActivityPage<Schema, Table extends keyof Schema, Row>(

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 
-type ActivityTable = 'referrals' | 'thankYouNotes' | 'oneToOnes';
+type ActivityTable = 'referrals' | 'thankYouNotes' | 'oneToOnes' | 'inductions';
 
 export interface VoidDetails {
   voidedBy: string;
@@ -11,7 +11,11 @@ export interface VoidDetails {
 }
 
 /** Locks the record until the transaction ends. A row that the caller may not update is not locked. */
-export async function lockRecord(transaction: Database, table: ActivityTable, id: string): Promise<void> {
+export async function lockRecord(
+  transaction: Database,
+  table: ActivityTable | 'testimonials',
+  id: string,
+): Promise<void> {
   await transaction.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
 }
 

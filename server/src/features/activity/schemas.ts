@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { createCursorSchema } from '../../http/pagination.js';
-import { dateSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { cursorTimestampSchema, dateSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 
 export const periodSchema = z.enum(['6m', '12m', 'lifetime']).meta({ id: 'Period' });
 
-const activityCursorSchema = z.object({ date: dateSchema, createdAt: timestampSchema, id: idSchema });
+const activityCursorSchema = z.object({ date: dateSchema, createdAt: cursorTimestampSchema, id: idSchema });
 
 /** The query parameters that every list of activity records takes. */
 export const activityListQuerySchema = z.object({

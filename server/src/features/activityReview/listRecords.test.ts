@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { LEADER_ACCESS_CASES } from '../../../test/accessCases.js';
+import { listLeaderAccessCases } from '../../../test/accessCases.js';
 import { postLinkedNote, postOneToOne } from '../../../test/activityFixtures.js';
 import { createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
 import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
@@ -15,7 +15,7 @@ async function createReviewFixture() {
 }
 
 describe('GET /activity-records', () => {
-  it.each(LEADER_ACCESS_CASES)(
+  it.each(listLeaderAccessCases())(
     'answers a %s with %i for their chapter and %i for another',
     async (role, ownStatus, otherStatus) => {
       const [reader, outsider] = [await createMember({ role }), await createMember()];

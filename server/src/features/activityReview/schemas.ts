@@ -27,6 +27,5 @@ export const activityRecordSchema = z
   })
   .meta({ id: 'ActivityRecord' });
 
-export type RecordKind = z.output<typeof recordKindSchema>;
 export type ActivityRecord = z.output<typeof activityRecordSchema>;
 export type ActivityRecordListQuery = z.output<typeof activityRecordListQuerySchema>;

@@ -1,8 +1,9 @@
 import { runAsSystem, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createForbiddenError, createNotFoundError } from '../../http/errors.js';
-import { PAGE_QUERY_LIMIT, toPage, type Page } from '../../http/pagination.js';
+import { PAGE_QUERY_LIMIT, type Page } from '../../http/pagination.js';
 import { addToDate, formatDate } from '../../utils/dates.js';
+import { toActivityPage } from '../activity/pagination.js';
 import { voidInduction } from '../inductions/reversalService.js';
 import { notifyMembers } from '../notifications/service.js';
 import { voidOneToOne } from '../oneToOnes/service.js';
@@ -26,7 +27,7 @@ export async function listActivityRecords(
 ): Promise<Page<ActivityRecord>> {
   assertChapterAccess(context.caller, query.chapterId);
   const records = await repository.listRecords(context.transaction, await listPageIds(context, query));
-  return toPage(records, ({ occurredOn, createdAt, id }) => ({ date: occurredOn, createdAt, id }));
+  return toActivityPage(records);
 }
 
 /** Voiding a voided record changes nothing and keeps the first reason. */

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { listLeaderAccessCases } from '../../../test/accessCases.js';
 import { createOneToOneFixture, postLinkedNote } from '../../../test/activityFixtures.js';
 import { createMember, expireMember, getPoints, listNotifications, updateMember } from '../../../test/fixtures.js';
 import { postInduction } from '../../../test/inductionFixtures.js';
@@ -14,18 +15,17 @@ async function listVoidNotifications(member) {
 }
 
 describe('who can void a record', () => {
-  it.each([
-    ['member', 403, 403],
-    ['president', 200, 404],
-    ['vp', 200, 404],
-    ['treasury', 200, 404],
-    ['superAdmin', 200, 200],
-  ])('answers a %s with %i in the parties’ chapter and %i in another', async (role, ownStatus, otherStatus) => {
-    const { giver, referral } = await createReferralFixture();
+  it.each(listLeaderAccessCases(404))(
+    'answers a %s with %i in the parties’ chapter and %i in another',
+    async (role, ownStatus, otherStatus) => {
+      const { giver, referral } = await createReferralFixture();
 
-    expect((await postVoid(await createMember({ role }), referral)).status).toBe(otherStatus);
-    expect((await postVoid(await createMember({ role, chapterId: giver.chapterId }), referral)).status).toBe(ownStatus);
-  });
+      expect((await postVoid(await createMember({ role }), referral)).status).toBe(otherStatus);
+      expect((await postVoid(await createMember({ role, chapterId: giver.chapterId }), referral)).status).toBe(
+        ownStatus,
+      );
+    },
+  );
 
   it.each([
     ['president', 'giver', 403],

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { LEADER_ACCESS_CASES } from '../../../test/accessCases.js';
+import { listLeaderAccessCases } from '../../../test/accessCases.js';
 import { postOneToOne, postThankYouNote } from '../../../test/activityFixtures.js';
 import { createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
 
 const getOverview = (reader, chapterId = reader.chapterId) => reader.api.get('/admin/overview').query({ chapterId });
 
 describe('GET /admin/overview', () => {
-  it.each(LEADER_ACCESS_CASES)(
+  it.each(listLeaderAccessCases())(
     'answers a %s with %i for their chapter and %i for another',
     async (role, ownStatus, otherStatus) => {
       const [reader, outsider] = [await createMember({ role }), await createMember()];

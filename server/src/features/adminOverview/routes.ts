@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
-import { adminOverviewQuerySchema, adminOverviewSchema } from './schemas.js';
+import { chapterQuerySchema } from '../../http/schemas.js';
+import { adminOverviewSchema } from './schemas.js';
 import { getAdminOverview } from './service.js';
 
 export const adminOverviewRoutes = [
@@ -9,7 +10,7 @@ export const adminOverviewRoutes = [
     method: 'get',
     path: '/admin/overview',
     access: 'leader',
-    query: adminOverviewQuerySchema,
+    query: chapterQuerySchema,
     response: adminOverviewSchema,
     handler: ({ context, query }) => getAdminOverview(context, query.chapterId),
   }),

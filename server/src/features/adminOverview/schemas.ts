@@ -4,8 +4,6 @@ import { amountSchema, dateSchema, idSchema, timeSchema } from '../../http/schem
 import { percentageSchema } from '../attendance/schemas.js';
 import { highlightCountsSchema } from '../highlights/schemas.js';
 
-export const adminOverviewQuerySchema = z.object({ chapterId: idSchema });
-
 export const adminOverviewSchema = z
   .object({
     defaultWeekday: z.int(),

@@ -1,10 +1,11 @@
+import { lockMembers } from '../../database/locks.js';
 import type { AttendanceMark } from '../../database/schema.generated.js';
 import { runAsSystem, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import type { ChapterMeeting } from '../meetings/schemas.js';
 import * as meetingService from '../meetings/service.js';
-import { lockMembers, reversePoints } from '../scoring/service.js';
+import { reversePoints } from '../scoring/service.js';
 import * as repository from './repository.js';
 import type { MarkAttendance, RollCall, RollCallQuery } from './schemas.js';
 import { isExpectedOn, type MarksByMember } from './summary.js';

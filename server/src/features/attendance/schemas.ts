@@ -1,18 +1,13 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '../../http/schemas.js';
-import { chapterMeetingSchema, chapterQuerySchema } from '../meetings/schemas.js';
+import { chapterQuerySchema, dateOrderCheck, dateSchema, idSchema } from '../../http/schemas.js';
+import { chapterMeetingSchema } from '../meetings/schemas.js';
 import { memberSummarySchema } from '../members/schemas.js';
 
 const MAX_MARK_COUNT = 1000;
 
 const markSchema = z.enum(['present', 'absent', 'substitute', 'excused']).meta({ id: 'AttendanceMark' });
 const optionalMarkSchema = z.union([markSchema, z.null()]);
-
-export const dateOrderCheck = z.refine<{ from?: string; to?: string }>(({ from, to }) => !from || !to || from <= to, {
-  path: ['to'],
-  error: 'The end date can’t be before the start date',
-});
 
 const dateRangeShape = { from: dateSchema, to: dateSchema };
 export const dateRangeQuerySchema = z.object(dateRangeShape).check(dateOrderCheck);

@@ -2,18 +2,14 @@ import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { createSession, postRefresh } from '../../../test/authFixtures.js';
 import { createMember, updateMember } from '../../../test/fixtures.js';
 import { createClient, database, dependencies } from '../../../test/testServer.js';
-import { runSystemTransaction } from '../../database/transactions.js';
-import { startSession } from './sessionService.js';
-
-const postRefresh = (refreshToken) => createClient().post('/auth/refresh').send({ refreshToken });
+import { deleteExpiredCredentialsJob } from './jobs.js';
 
 async function createSessionFixture() {
   const member = await createMember();
-  const { refreshToken } = await runSystemTransaction(database, (system) =>
-    startSession(system, dependencies.tokenSigner, { ...member, memberId: member.id }),
-  );
+  const { refreshToken } = await createSession(member);
   return { member, refreshToken };
 }
 
@@ -58,6 +54,21 @@ describe('POST /auth/refresh', () => {
 
     expect(decodeJwt(body.accessToken).role).toBe('treasury');
   });
+});
+
+it('deletes only expired refresh tokens in the daily job', async () => {
+  const { member } = await createSessionFixture();
+  await database
+    .updateTable('refreshTokens')
+    .set({ expiresAt: '2020-01-01' })
+    .where('memberId', '=', member.id)
+    .execute();
+  await createSession(member);
+
+  await deleteExpiredCredentialsJob.run(dependencies, {});
+
+  const tokens = database.selectFrom('refreshTokens').select(sql`expires_at > now()`.as('isValid'));
+  expect(await tokens.where('memberId', '=', member.id).execute()).toEqual([{ isValid: true }]);
 });
 
 describe('an access token', () => {

@@ -3,15 +3,15 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { extractSignInCode } from '../../../dev/fakeSmtpServer.js';
+import { postCodeRequest } from '../../../test/authFixtures.js';
 import { findTablesContaining } from '../../../test/databaseScan.js';
 import { createMember, expireMember } from '../../../test/fixtures.js';
 import { createClient, database, listSentMail, logLines, runQueuedJobs } from '../../../test/testServer.js';
 
-const postEmail = (email) => createClient().post('/auth/code').send({ email });
 const postCode = ({ email }, code) => createClient().post('/auth/verify').send({ email, code });
 
 async function requestCode({ email }) {
-  await postEmail(email).expect(204);
+  await postCodeRequest({ email }).expect(204);
   await runQueuedJobs();
   return extractSignInCode(listSentMail(email).at(-1));
 }
@@ -26,7 +26,7 @@ function endLockout(member) {
 
 describe('POST /auth/code', () => {
   it('refuses an email that was not invited', async () => {
-    const response = await postEmail('stranger@example.com');
+    const response = await postCodeRequest({ email: 'stranger@example.com' });
 
     expect(response).toMatchObject({ status: 403, body: { message: 'Ask your chapter admin for an invite' } });
   });
@@ -36,21 +36,21 @@ describe('POST /auth/code', () => {
     async (state) => {
       const member = await createMember(state);
 
-      expect((await postEmail(member.email)).status).toBe(403);
+      expect((await postCodeRequest(member)).status).toBe(403);
     },
   );
 
   it('ignores letter case and surrounding spaces in the email', async () => {
     const member = await createMember();
 
-    expect((await postEmail(` ${member.email.toUpperCase()} `)).status).toBe(204);
+    expect((await postCodeRequest({ email: ` ${member.email.toUpperCase()} ` })).status).toBe(204);
   });
 
   it('refuses the eleventh code in an hour', async () => {
     const member = await createMember();
-    for (let count = 0; count < 10; count += 1) await postEmail(member.email).expect(204);
+    for (let count = 0; count < 10; count += 1) await postCodeRequest(member).expect(204);
 
-    expect((await postEmail(member.email)).status).toBe(429);
+    expect((await postCodeRequest(member)).status).toBe(429);
   });
 
   it('stores and logs no code in clear', async () => {
@@ -158,7 +158,7 @@ describe('POST /auth/verify', () => {
 
   it('lets 100 members sign in from one IP address', async () => {
     const members = await Promise.all(Array.from({ length: 100 }, () => createMember()));
-    await Promise.all(members.map(({ email }) => postEmail(email)));
+    await Promise.all(members.map(postCodeRequest));
     await Promise.all(Array.from({ length: 8 }, runQueuedJobs));
 
     const responses = await Promise.all(

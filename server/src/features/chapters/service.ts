@@ -6,7 +6,7 @@ import { generateRegularMeetings } from '../meetings/service.js';
 import * as repository from './repository.js';
 import type { Chapter, ChapterListQuery, CreateChapter, UpdateChapter } from './schemas.js';
 
-export async function getChapter({ transaction }: RequestContext, id: string): Promise<Chapter> {
+async function getChapter({ transaction }: RequestContext, id: string): Promise<Chapter> {
   const chapter = await repository.findChapter(transaction, id);
   if (!chapter) throw createNotFoundError('chapter');
   return chapter;

@@ -26,10 +26,11 @@ export async function createSuperAdmin(
 ): Promise<boolean> {
   const [existing] = await findManagedMembersByEmail(system, [email]);
   if (existing?.role === 'superAdmin') return false;
-  if (existing)
+  if (existing) {
     throw new Error(
       `--email ${email} belongs to a member of ${existing.chapterName}. Use another email, then change that member's role in the app.`,
     );
+  }
 
   const chapterId = await findOrCreateChapter(system, chapter, city);
   const defaults = await getInviteDefaults(system, chapterId);

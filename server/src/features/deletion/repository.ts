@@ -14,7 +14,7 @@ export type DeletionRequestRow = Omit<DeletionRequest, 'completionBlockedReason'
   role: MemberRole;
 };
 
-export interface DeletionQueueSummary {
+interface DeletionQueueSummary {
   openCount: number;
   nextDueOn: string | null;
 }
@@ -94,14 +94,4 @@ export async function hasRemainingSuperAdmin(transaction: Database, memberId: st
     .where('id', 'not in', transaction.selectFrom('deletionRequests').select('memberId').where(isOpen))
     .executeTakeFirst();
   return superAdmin !== undefined;
-}
-
-export async function listLeaderIds(transaction: Database, chapterId: string): Promise<string[]> {
-  const leaders = await transaction
-    .selectFrom('members')
-    .select('id')
-    .where('chapterId', '=', chapterId)
-    .where('role', '<>', 'member')
-    .execute();
-  return leaders.map(({ id }) => id);
 }

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
+import { listLeaderAccessCases } from '../../../test/accessCases.js';
+import { postCompletion, postDeletionRequest } from '../../../test/deletionFixtures.js';
 import {
   backdateRow,
   createChapterMembers,
@@ -10,22 +10,21 @@ import {
   getDateFromToday,
   listNotifications,
 } from '../../../test/fixtures.js';
+import { resetSuperAdmins } from '../../../test/memberAdminFixtures.js';
 import { dependencies, PRIVILEGE_ERROR, queryAsMember, runQueuedJobs } from '../../../test/testServer.js';
 import { queueDueDeletionsJob } from './jobs.js';
 
-const postRequest = (member) => member.api.post('/deletion-requests').send({ id: randomUUID() });
-const completeRequest = (leader, request) => leader.api.post(`/deletion-requests/${request.id}/complete`);
-
 async function createRequestFixture(memberOverrides = {}) {
   const [member, president] = await createChapterMembers(memberOverrides, { role: 'president' });
-  const { body: request } = await postRequest(member).expect(201);
+  const { body: request } = await postDeletionRequest(member).expect(201);
   return { member, president, request };
 }
 
 describe('requesting deletion', () => {
-  // First in the file, because later tests add Super Admins to its database.
   it('is refused for the last Super Admin', async () => {
-    expect((await postRequest(await createMember({ role: 'superAdmin' }))).body.code).toBe('lastSuperAdmin');
+    const [superAdmin] = await resetSuperAdmins(1);
+
+    expect((await postDeletionRequest(superAdmin)).body.code).toBe('lastSuperAdmin');
   });
 
   it('puts the request in the leaders’ queue, due in 30 days', async () => {
@@ -46,66 +45,53 @@ describe('requesting deletion', () => {
     const member = await createMember();
     await expireMember(member);
 
-    expect((await postRequest(member)).status).toBe(201);
+    expect((await postDeletionRequest(member)).status).toBe(201);
   });
 
   it('allows one open request a member', async () => {
     const { member } = await createRequestFixture();
 
-    expect((await postRequest(member)).status).toBe(409);
+    expect((await postDeletionRequest(member)).status).toBe(409);
   });
 
   it('cannot be completed after the member cancels', async () => {
     const { member, president, request } = await createRequestFixture();
     await member.api.delete(`/deletion-requests/${request.id}`).expect(204);
 
-    expect((await completeRequest(president, request)).status).toBe(404);
+    expect((await postCompletion(president, request)).status).toBe(404);
   });
 });
 
 describe.each([
-  { role: 'member', isOwnChapter: true, expectedStatus: 403 },
-  ...['president', 'vp', 'treasury', 'superAdmin'].map((role) => ({ role, isOwnChapter: true, expectedStatus: 200 })),
-  ...['member', 'president', 'vp', 'treasury'].map((role) => ({ role, isOwnChapter: false, expectedStatus: 403 })),
-  { role: 'superAdmin', isOwnChapter: false, expectedStatus: 200 },
-])('a $role, with isOwnChapter $isOwnChapter', ({ role, isOwnChapter, expectedStatus }) => {
-  async function createCallerFixture() {
-    const member = await createMember();
-    const { body: request } = await postRequest(member);
-    return {
-      member,
-      request,
-      caller: await createMember({ role, ...(isOwnChapter && { chapterId: member.chapterId }) }),
-    };
-  }
+  ['GET /deletion-requests', (caller, { chapterId }) => caller.api.get('/deletion-requests').query({ chapterId })],
+  [
+    'POST /deletion-requests/{id}/complete',
+    async (caller, member) => postCompletion(caller, (await postDeletionRequest(member)).body),
+  ],
+])('%s', (_description, sendRequest) => {
+  it.each(listLeaderAccessCases())(
+    'answers a %s with %i in their own chapter and %i in another',
+    async (role, ownStatus, otherStatus) => {
+      const [caller, colleague] = await createChapterMembers({ role }, {});
 
-  it(`gets ${expectedStatus} from the queue`, async () => {
-    const { caller, member } = await createCallerFixture();
-
-    expect((await caller.api.get('/deletion-requests').query({ chapterId: member.chapterId })).status).toBe(
-      expectedStatus,
-    );
-  });
-
-  it(`gets ${expectedStatus} from completing`, async () => {
-    const { caller, request } = await createCallerFixture();
-
-    expect((await completeRequest(caller, request)).status).toBe(expectedStatus);
-  });
+      expect((await sendRequest(caller, colleague)).status).toBe(ownStatus);
+      expect((await sendRequest(caller, await createMember())).status).toBe(otherStatus);
+    },
+  );
 });
 
 describe('completing a request', () => {
   it('is refused for a leader’s own request', async () => {
     const { member, request } = await createRequestFixture({ role: 'vp' });
 
-    expect((await completeRequest(member, request)).status).toBe(403);
+    expect((await postCompletion(member, request)).status).toBe(403);
   });
 
   it('is refused for a President when the member is a Super Admin', async () => {
     await createMember({ role: 'superAdmin' });
     const { president, request } = await createRequestFixture({ role: 'superAdmin' });
 
-    expect((await completeRequest(president, request)).status).toBe(403);
+    expect((await postCompletion(president, request)).status).toBe(403);
   });
 
   it.each([

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createCursorSchema } from '../../http/pagination.js';
-import { dateSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { cursorTimestampSchema, dateSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 import { memberSummarySchema } from '../members/schemas.js';
 
 export const deletionRequestSchema = z
@@ -18,7 +18,7 @@ export const deletionRequestSchema = z
 
 export const deletionQueueQuerySchema = z.object({
   chapterId: idSchema.optional().describe('The caller’s chapter by default.'),
-  cursor: createCursorSchema(z.object({ requestedAt: timestampSchema, id: idSchema })),
+  cursor: createCursorSchema(z.object({ requestedAt: cursorTimestampSchema, id: idSchema })),
 });
 
 export type DeletionRequest = z.output<typeof deletionRequestSchema>;

@@ -8,6 +8,7 @@ import { erasePersonalAuditValues } from '../audit/service.js';
 import { revokeCredentials } from '../auth/sessionService.js';
 import { deleteUnusedUploads } from '../images/service.js';
 import { guardLastSuperAdmin } from '../memberAdmin/changeService.js';
+import { listLeaderIds } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
 import * as erasure from './erasureRepository.js';
 import { eraseMentions } from './mentionRepository.js';
@@ -50,7 +51,7 @@ export function createDeletionRequest(context: RequestContext, id: string): Prom
         'deletion_requests_one_open_per_member',
         () => createConflictError('deletionAlreadyRequested', 'You have already asked for your data to be deleted'),
       );
-      const leaderIds = await repository.listLeaderIds(transaction, caller.chapterId);
+      const leaderIds = await listLeaderIds(transaction, caller.chapterId);
       const notification = {
         kind: 'deletionRequested',
         actorId: caller.id,

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
 import { addToDate } from '../../utils/dates.js';
+import { countEntries, sumAmounts } from '../activity/expressions.js';
 import { isListedMember, MEMBER_COLUMNS } from '../members/expressions.js';
 import type { Member } from '../members/schemas.js';
 import { allTiers } from '../scoring/expressions.js';
@@ -52,8 +53,6 @@ export function findProfile(
 }
 
 export function getSharedActivity({ transaction, caller }: RequestContext, memberId: string): Promise<SharedActivity> {
-  const countEntries = (kind: string) => sql<number>`count(*) filter (where kind = ${kind})`;
-  const sumAmounts = (kind: string) => sql<string>`coalesce(sum(amount_inr) filter (where kind = ${kind}), 0.00)`;
   return transaction
     .selectFrom('activityEntries')
     .select([

@@ -51,7 +51,7 @@ describe.each(['chapter', 'worldwide'])('%s search', (scope) => {
     ['a literal percent sign', '%', 'Maria D’Souza'],
     ['a literal underscore', '_', "Mario O'Brien"],
     ['an exact word, without its near matches', 'maria', 'Maria D’Souza'],
-  ])('matches %s', async (_, search, fullName) => {
+  ])('matches %s', async (_description, search, fullName) => {
     const { body } = await getPage({ scope, search });
 
     expect(body).toMatchObject({ items: [{ fullName }], isApproximate: false });
@@ -66,7 +66,7 @@ describe.each(['chapter', 'worldwide'])('%s search', (scope) => {
     ['a typo in the second word', 'priya niar', 'Priya Nair'],
     ['a Devanagari vowel sign', 'सुनिता', 'सुनीता देशपांडे'],
     ['a Tamil consonant', 'முறுகன்', 'செல்வி முருகன்'],
-  ])('corrects %s', async (_, search, fullName) => {
+  ])('corrects %s', async (_description, search, fullName) => {
     const { body } = await getPage({ scope, search });
 
     expect(body).toMatchObject({ items: [{ fullName }], isApproximate: true });

@@ -3,6 +3,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { RequestContext } from '../../database/transactions.js';
 import { selectLiveHighlights } from '../highlights/expressions.js';
+import { isOfficeHolder } from '../members/expressions.js';
 import { selectRecentActivity } from './recentExpressions.js';
 import type { Home } from './schemas.js';
 import { selectWaitingGroups } from './waitingExpressions.js';
@@ -33,7 +34,7 @@ function selectRenewalContact({ transaction, caller }: RequestContext) {
       .selectFrom('members')
       .select(['id', 'fullName', 'role', 'phone'])
       .where('chapterId', '=', caller.chapterId)
-      .where(sql<boolean>`role in ('president', 'vp', 'treasury')`)
+      .where(isOfficeHolder)
       .where('id', '<>', caller.id)
       .orderBy(sql`membership_expiry < ${caller.today}, phone is null, role <> 'treasury', role`)
       .limit(sql.lit(1)),

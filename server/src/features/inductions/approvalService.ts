@@ -1,11 +1,11 @@
+import { lockMembers } from '../../database/locks.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { sendInvitations } from '../memberAdmin/inviteService.js';
-import { listLeaderIds } from '../members/leaderService.js';
+import { listLeaderIds } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
-import { lockMembers } from '../scoring/service.js';
 import { approvePendingInvite, revokePendingInvite } from './inviteRepository.js';
 import * as repository from './repository.js';
 import { reverseInductionOf } from './reversalService.js';
@@ -30,8 +30,9 @@ export async function getInductionOf({ transaction, caller }: RequestContext, ne
 
 export async function approveInduction(context: RequestContext, id: string): Promise<Induction> {
   const induction = await getManagedInduction(context, id);
-  if (induction.status === 'rejected')
+  if (induction.status === 'rejected') {
     throw createConflictError('inductionRejected', 'This induction was already rejected');
+  }
   if (induction.status !== 'pendingApproval') return induction;
 
   await runAsSystem(context, (system) => approveInvite(system, context.caller.id, induction));

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { postCodeRequest } from '../../../test/authFixtures.js';
 import {
   backdateRow,
   createChapterMembers,
+  createEmail,
   createMember,
   expireMember,
   getDateFromToday,
@@ -15,11 +17,10 @@ import {
 import { createInductionFixture, postInduction, postInductionDecision } from '../../../test/inductionFixtures.js';
 import { getMemberRow, postMember, postMemberAction } from '../../../test/memberAdminFixtures.js';
 import { postReferral } from '../../../test/referralFixtures.js';
-import { createClient, database, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
+import { database, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
 import { runSystemTransaction } from '../../database/transactions.js';
 import { voidInduction } from './reversalService.js';
 
-const requestCode = ({ email }) => createClient().post('/auth/code').send({ email });
 const patchInduction = (member, { id }, changes) => member.api.patch(`/inductions/${id}`).send(changes);
 
 async function countInvitations({ email }) {
@@ -44,7 +45,7 @@ describe('a member’s induction', () => {
   it('sends no invitation and allows no sign-in before approval', async () => {
     const { induction } = await createInductionFixture();
 
-    await requestCode(induction).expect(403);
+    await postCodeRequest(induction).expect(403);
     expect(await countInvitations(induction)).toBe(0);
   });
 
@@ -56,7 +57,7 @@ describe('a member’s induction', () => {
 
   it('scores once when it is replayed', async () => {
     const member = await createMember();
-    const input = { id: randomUUID(), email: `${randomUUID()}@example.com` };
+    const input = { id: randomUUID(), email: createEmail() };
 
     await Promise.all([1, 2, 3].map(() => postInduction(member, input).expect(201)));
 
@@ -133,7 +134,7 @@ describe('approval', () => {
 
     await postInductionDecision(leader, induction, 'approve');
 
-    expect((await requestCode(induction)).ok).toBe(true);
+    expect((await postCodeRequest(induction)).ok).toBe(true);
   });
 
   it.each([
@@ -261,7 +262,7 @@ describe('the author', () => {
 
     await member.api.delete(`/inductions/${induction.id}`);
 
-    await requestCode(induction).expect(403);
+    await postCodeRequest(induction).expect(403);
     await postInduction(member, { email: induction.email }).expect(201);
   });
 
@@ -271,7 +272,7 @@ describe('the author', () => {
 
     await member.api.delete(`/inductions/${induction.id}`).expect(204);
 
-    expect((await requestCode(induction)).ok).toBe(true);
+    expect((await postCodeRequest(induction)).ok).toBe(true);
   });
 
   it('can neither edit nor delete after 7 days', async () => {

@@ -4,33 +4,15 @@ import { sql, type Insertable } from 'kysely';
 import type { Members } from '../../database/schema.generated.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 
-/**
- * Inserts a pending invite, or reuses the row of an invite that was rejected or revoked before any sign-in.
- * A row that is party to private records is reused only within its chapter.
- * Returns the member's id, or undefined when the email belongs to anyone else.
- */
-export async function upsertPendingInvite(
+/** Returns the new member's id, or undefined when the email is in use. */
+export async function insertPendingInvite(
   system: SystemTransaction,
   invite: Omit<Insertable<Members>, 'id'>,
 ): Promise<string | undefined> {
-  const values = {
-    ...invite,
-    status: 'invited',
-    isPendingApproval: true,
-    invitedAt: null,
-    accessRevokedAt: null,
-  } as const;
   const member = await system
     .insertInto('members')
-    .values({ ...values, id: sql`gen_random_uuid()` })
-    .onConflict((conflict) =>
-      conflict
-        .column('email')
-        .doUpdateSet(values)
-        .where('members.accessRevokedAt', 'is not', null)
-        .where('members.authId', 'is', null)
-        .where(sql<boolean>`(members.chapter_id = excluded.chapter_id or not has_private_records(members.id))`),
-    )
+    .values({ ...invite, id: sql`gen_random_uuid()`, isPendingApproval: true })
+    .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
   return member?.id;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { listLeaderAccessCases } from '../../../test/accessCases.js';
 import { backdateRow, createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
 import { createInductionFixture, postInduction, postInductionDecision } from '../../../test/inductionFixtures.js';
 import { PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
@@ -19,21 +20,18 @@ describe.each([
   ['POST /inductions/{id}/approve', (member, induction) => postInductionDecision(member, induction, 'approve')],
   ['POST /inductions/{id}/reject', (member, induction) => postInductionDecision(member, induction, 'reject')],
   ['GET /members/{id}/induction', (member, induction) => member.api.get(`/members/${induction.newMemberId}/induction`)],
-])('%s', (_, sendRequest) => {
-  it.each([
-    ['member', 403, 403],
-    ['president', 200, 404],
-    ['vp', 200, 404],
-    ['treasury', 200, 404],
-    ['superAdmin', 200, 200],
-  ])('answers a %s with %i in their own chapter and %i in another', async (role, ownStatus, otherStatus) => {
-    const [caller, colleague] = await createChapterMembers({ role }, {});
-    const { body: ownInduction } = await postInduction(colleague);
-    const { body: otherInduction } = await postInduction(await createMember());
+])('%s', (_description, sendRequest) => {
+  it.each(listLeaderAccessCases(404))(
+    'answers a %s with %i in their own chapter and %i in another',
+    async (role, ownStatus, otherStatus) => {
+      const [caller, colleague] = await createChapterMembers({ role }, {});
+      const { body: ownInduction } = await postInduction(colleague);
+      const { body: otherInduction } = await postInduction(await createMember());
 
-    await sendRequest(caller, ownInduction).expect(ownStatus);
-    await sendRequest(caller, otherInduction).expect(otherStatus);
-  });
+      await sendRequest(caller, ownInduction).expect(ownStatus);
+      await sendRequest(caller, otherInduction).expect(otherStatus);
+    },
+  );
 });
 
 describe('direct SQL on inductions', () => {
@@ -60,7 +58,7 @@ describe('direct SQL on inductions', () => {
     ['of an existing member', {}, {}, {}],
     ['by an expired member', { membershipExpiry: '2020-01-01' }, PENDING_INVITE, {}],
     ['with a future date', {}, PENDING_INVITE, { date: getDateFromToday({ days: 2 }) }],
-  ])('refuses an induction %s', async (_, authorOverrides, newMemberOverrides, options) => {
+  ])('refuses an induction %s', async (_description, authorOverrides, newMemberOverrides, options) => {
     const [member, newMember] = await createChapterMembers(authorOverrides, newMemberOverrides);
 
     await expect(insertInduction(member, newMember, options)).rejects.toMatchObject(PRIVILEGE_ERROR);

@@ -8,11 +8,6 @@ import type { ActivityListQuery } from '../activity/schemas.js';
 import { selectMemberSummary } from '../members/expressions.js';
 import type { Induction } from './schemas.js';
 
-export interface VoidDetails {
-  voidedBy: string;
-  voidReason: string;
-}
-
 const isVisible = sql<boolean>`(deleted_at is null or rejected_at is not null)`;
 
 const newMemberEmail = sql<string | null>`(select email from members where members.id = new_member_id)`;
@@ -75,15 +70,6 @@ export async function updateDate(transaction: Database, id: string, date: string
   await transaction
     .updateTable('inductions')
     .set({ date })
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-}
-
-export async function markDeleted(transaction: Database, id: string, voidDetails?: VoidDetails): Promise<void> {
-  await transaction
-    .updateTable('inductions')
-    .set({ ...voidDetails, deletedAt: sql`now()` })
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow();

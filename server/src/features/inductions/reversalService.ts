@@ -1,5 +1,7 @@
 // What other features call. It is apart from service.ts, which imports member administration.
+import { lockMembers } from '../../database/locks.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { markRecordVoided, type VoidDetails } from '../activity/records.js';
 import { notifyMembers } from '../notifications/service.js';
 import { reversePoints } from '../scoring/service.js';
 import { revokePendingInvite } from './inviteRepository.js';
@@ -27,15 +29,13 @@ export function reverseInductionOf(context: RequestContext, newMemberId: string)
 }
 
 /** Voids an induction and reverses its points. An invite that still awaits approval is revoked with it. */
-export async function voidInduction(
-  system: SystemTransaction,
-  id: string,
-  voidDetails: repository.VoidDetails,
-): Promise<void> {
+export async function voidInduction(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
   const induction = await repository.findInduction(system, id);
-  if (!induction || induction.status === 'rejected') return;
+  if (!induction) return;
+  await lockMembers(system, [induction.newMemberId]);
+  const isNewlyVoided = await markRecordVoided(system, 'inductions', id, details);
+  if (!isNewlyVoided) return;
 
   await revokePendingInvite(system, induction.newMemberId);
-  await repository.markDeleted(system, id, voidDetails);
   await reversePoints(system, { kind: 'induction', sourceId: id });
 }

@@ -2,17 +2,19 @@ import { createOnce } from '../../database/createOnce.js';
 import { runAsSystem, type Caller, type RequestContext } from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
-import { toPage, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
+import { toActivityPage } from '../activity/pagination.js';
+import { markRecordDeleted } from '../activity/records.js';
 import { assertEditable, assertNotFuture } from '../activity/rules.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { findManagedMembersByEmail, type ManagedMember } from '../memberAdmin/changeService.js';
-import { getInviteDefaults } from '../memberAdmin/inviteService.js';
+import { getInviteDefaults, reopenInvite } from '../memberAdmin/inviteService.js';
 import type { Member } from '../members/schemas.js';
 import { getSelectableMember } from '../members/service.js';
 import { awardPoints, movePointsToDate, reversePoints } from '../scoring/service.js';
 import { approveInvite, findInductionForUpdate, requestApproval } from './approvalService.js';
-import { renamePendingInvite, revokePendingInvite, upsertPendingInvite } from './inviteRepository.js';
+import { insertPendingInvite, renamePendingInvite, revokePendingInvite } from './inviteRepository.js';
 import * as repository from './repository.js';
 import type { CreateInduction, Induction, UpdateInduction } from './schemas.js';
 
@@ -23,11 +25,7 @@ export async function getInduction({ transaction }: RequestContext, id: string):
 }
 
 export async function listInductions(context: RequestContext, query: ActivityListQuery): Promise<Page<Induction>> {
-  return toPage(await repository.listInductions(context, query), ({ date, createdAt, id }) => ({
-    date,
-    createdAt,
-    id,
-  }));
+  return toActivityPage(await repository.listInductions(context, query));
 }
 
 export function createInduction(context: RequestContext, input: CreateInduction): Promise<Induction> {
@@ -85,7 +83,7 @@ export async function deleteInduction(context: RequestContext, id: string): Prom
   }
   assertChangeable(context.caller, induction);
 
-  await repository.markDeleted(context.transaction, id);
+  await markRecordDeleted(context.transaction, 'inductions', id);
   await runAsSystem(context, async (system) => {
     await revokePendingInvite(system, induction.newMemberId);
     await reversePoints(system, { kind: 'induction', sourceId: id });
@@ -111,8 +109,9 @@ function createPendingInvite(
   { fullName, email }: CreateInduction,
 ): Promise<string> {
   return runAsSystem(context, async (system) => {
-    const defaults = await getInviteDefaults(system, chapterId);
-    const memberId = await upsertPendingInvite(system, { ...defaults, chapterId, fullName, email });
+    const invite = { ...(await getInviteDefaults(system, chapterId)), chapterId, fullName, email };
+    const reopenedId = await reopenInvite(system, { ...invite, isPendingApproval: true });
+    const memberId = reopenedId ?? (await insertPendingInvite(system, invite));
     if (!memberId) {
       const [owner] = await findManagedMembersByEmail(system, [email]);
       throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
@@ -130,6 +129,7 @@ function describeEmailOwner(owner: ManagedMember | undefined): string {
 
 function assertChangeable(caller: Caller, { createdBy, editableUntil, status }: Induction): void {
   assertEditable(caller, createdBy, editableUntil);
-  if (status === 'rejected')
+  if (status === 'rejected') {
     throw createConflictError('inductionRejected', 'This induction was rejected, so it can’t be changed');
+  }
 }

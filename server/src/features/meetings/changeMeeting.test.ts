@@ -33,10 +33,8 @@ describe('announcing a change', () => {
 
   it('queues one push for a member’s phone, although the request is repeated', async () => {
     const { leader, member, meeting } = await createScheduleFixture();
-    await database
-      .insertInto('pushTokens')
-      .values({ token: randomUUID(), memberId: member.id, platform: 'ios' })
-      .execute();
+    await member.api.put('/push-tokens').send({ token: randomUUID(), platform: 'ios' }).expect(204);
+    await runQueuedJobs();
 
     await Promise.all([1, 2].map(() => patchMeeting(leader, meeting, emergency).expect(200)));
 

@@ -1,9 +1,8 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { chapterQuerySchema, idParamsSchema } from '../../http/schemas.js';
 import {
   chapterMeetingSchema,
-  chapterQuerySchema,
   createMeetingSchema,
   meetingDefaultsSchema,
   meetingListQuerySchema,

@@ -58,6 +58,12 @@ describe('regular meetings', () => {
     expect(new Set(starts.map((start) => start.getUTCHours()))).toEqual(new Set([22, 23]));
   });
 
+  it('are not listed for a range that ends before it starts', async () => {
+    const [{ api, chapterId }] = await createChapterMembers({});
+
+    await api.get('/meetings').query({ chapterId, from: '2026-02-01', to: '2026-01-31' }).expect(400);
+  });
+
   it.each(['asc', 'desc'])('are listed in pages in %s order', async (order) => {
     const { leader, chapterId, meetings } = await createScheduleFixture();
     const pastMeetings = await Promise.all([-50, -40, -30, -20, -10].map((days) => addMeeting(leader, days)));

@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { createCursorSchema } from '../../http/pagination.js';
 import {
+  chapterQuerySchema,
   createTextSchema,
+  dateOrderCheck,
   dateSchema,
   hasVisibleText,
   idSchema,
@@ -12,14 +14,14 @@ import {
 
 const meetingKindSchema = z.enum(['regular', 'override', 'emergency', 'cancelled']).meta({ id: 'ChapterMeetingKind' });
 
-export const chapterQuerySchema = z.object({ chapterId: idSchema });
-
-export const meetingListQuerySchema = chapterQuerySchema.extend({
-  from: dateSchema.optional(),
-  to: dateSchema.optional(),
-  order: z.enum(['asc', 'desc']).default('asc'),
-  cursor: createCursorSchema(z.object({ date: dateSchema, time: timeSchema, id: idSchema })),
-});
+export const meetingListQuerySchema = chapterQuerySchema
+  .extend({
+    from: dateSchema.optional(),
+    to: dateSchema.optional(),
+    order: z.enum(['asc', 'desc']).default('asc'),
+    cursor: createCursorSchema(z.object({ date: dateSchema, time: timeSchema, id: idSchema })),
+  })
+  .check(dateOrderCheck);
 
 export const createMeetingSchema = z
   .object({ id: idSchema, chapterId: idSchema, date: dateSchema, time: timeSchema })

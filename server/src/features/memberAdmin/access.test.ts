@@ -1,23 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
+import { createSession, postCodeRequest, postRefresh } from '../../../test/authFixtures.js';
 import { getPoints } from '../../../test/fixtures.js';
 import { createInductionFixture, postInductionDecision } from '../../../test/inductionFixtures.js';
-import {
-  createLeaderFixture,
-  createSessionRefresher,
-  getMemberRow,
-  postMemberAction,
-} from '../../../test/memberAdminFixtures.js';
+import { createLeaderFixture, getMemberRow, postMemberAction } from '../../../test/memberAdminFixtures.js';
 import { postReferral } from '../../../test/referralFixtures.js';
-import { createClient } from '../../../test/testServer.js';
 
 async function createRevokedFixture(overrides = {}) {
   const { leader, member } = await createLeaderFixture(overrides);
   await postMemberAction(leader, member, 'revoke').expect(204);
   return { leader, member };
 }
-
-const requestCode = ({ email }) => createClient().post('/auth/code').send({ email });
 
 describe('revoking access', () => {
   it('refuses an access token that has not expired', async () => {
@@ -29,7 +22,7 @@ describe('revoking access', () => {
   it('refuses a new sign-in', async () => {
     const { member } = await createRevokedFixture();
 
-    await requestCode(member).expect(403);
+    await postCodeRequest(member).expect(403);
   });
 
   it('removes an office', async () => {
@@ -58,7 +51,7 @@ describe('revoking access', () => {
   it.each([
     ['pending', false],
     ['approved', true],
-  ])('reverses the inductor’s points for a %s induction’s invite', async (_state, isApproved) => {
+  ])('reverses the inductor’s points for a %s induction’s invite', async (_description, isApproved) => {
     const { member: inductor, leader, induction } = await createInductionFixture();
     if (isApproved) await postInductionDecision(leader, induction, 'approve');
     expect(await getPoints(inductor)).toBe(25);
@@ -93,7 +86,7 @@ describe('restoring access', () => {
 
     await postMemberAction(leader, member, 'restore').expect(204);
 
-    expect((await requestCode(member)).ok).toBe(true);
+    expect((await postCodeRequest(member)).ok).toBe(true);
   });
 
   it('returns the member to the directory’s search', async () => {
@@ -107,11 +100,11 @@ describe('restoring access', () => {
 
   it('does not bring back an earlier session', async () => {
     const { leader, member } = await createLeaderFixture();
-    const refreshSession = await createSessionRefresher(member);
+    const { refreshToken } = await createSession(member);
     await postMemberAction(leader, member, 'revoke');
 
     await postMemberAction(leader, member, 'restore');
 
-    await refreshSession().expect(401);
+    await postRefresh(refreshToken).expect(401);
   });
 });

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraints.js';
+import { lockMembers } from '../../database/locks.js';
 import { runAsSystem, type RequestContext } from '../../database/transactions.js';
 import { createConflictError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEvents, toAuditChanges } from '../audit/service.js';
@@ -31,7 +32,7 @@ export async function getManagedMember(transaction: Database, id: string): Promi
 
 /** Locks the member until the transaction ends, then reads them, so that the checks see current values. */
 export async function getMemberForUpdate(transaction: Database, id: string): Promise<ManagedMember> {
-  await repository.lockMembers(transaction, [id]);
+  await lockMembers(transaction, [id]);
   return getManagedMember(transaction, id);
 }
 

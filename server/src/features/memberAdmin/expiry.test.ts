@@ -101,7 +101,7 @@ describe('expiry notices', () => {
   it.each([
     ['was revoked', { accessRevokedAt: new Date() }],
     ['has never signed in', { authId: null }],
-  ])('skip a member who %s', async (_state, overrides) => {
+  ])('skip a member who %s', async (_description, overrides) => {
     const member = await createExpiringMember(overrides);
 
     await runJob(-7);

@@ -159,7 +159,7 @@ describe('an open invite', () => {
     ['has signed in', {}],
     ['awaits approval', { authId: null, isPendingApproval: true }],
     ['was revoked', { authId: null, accessRevokedAt: new Date() }],
-  ])('is not resent to a member who %s', async (_state, overrides) => {
+  ])('is not resent to a member who %s', async (_description, overrides) => {
     const { leader, member } = await createLeaderFixture(overrides);
 
     await postMemberAction(leader, member, 'invitation').expect(409);

@@ -33,3 +33,7 @@ export function findCreatedMember(
 export async function markInvited(system: SystemTransaction, ids: string[]): Promise<void> {
   await sql`update members set invited_at = now() where id = any(${ids})`.execute(system);
 }
+
+export async function clearInvitedAt(system: SystemTransaction, id: string): Promise<void> {
+  await system.updateTable('members').set({ invitedAt: null }).where('id', '=', id).execute();
+}

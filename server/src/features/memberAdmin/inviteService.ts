@@ -6,7 +6,7 @@ import { enqueueJobs } from '../../jobs/defineJob.js';
 import { recordAuditEvents } from '../audit/service.js';
 import type { Member } from '../members/schemas.js';
 import { getMemberForUpdate, guardUniqueEmail, writeMemberRows } from './changeService.js';
-import { insertMembers, markInvited } from './inviteRepository.js';
+import { clearInvitedAt, insertMembers, markInvited } from './inviteRepository.js';
 import { sendInvitationJob } from './jobs.js';
 import { addTerm } from './membershipTerm.js';
 import { assertActionAllowed } from './permissions.js';
@@ -64,7 +64,12 @@ export async function createOrReopenInvite(
   chapterId: string,
   invite: Invite,
 ): Promise<string> {
-  const reopenedId = await reopenInvite(context, chapterId, invite);
+  const reopenedId = await runAsSystem(context, async (system) => {
+    const memberId = await reopenInvite(system, { ...invite, chapterId, isPendingApproval: false });
+    const event = { actorId: context.caller.id, action: 'created', requestId: invite.id } as const;
+    if (memberId) await recordAuditEvents(system, [{ ...event, memberId }]);
+    return memberId;
+  });
   if (reopenedId) return reopenedId;
 
   await assertEmailAvailable(context, invite.email);
@@ -76,23 +81,20 @@ export async function createOrReopenInvite(
  * Reuses the record of a revoked or rejected invite to `invite.email`, from any chapter, and returns its id.
  * Returns undefined if there is none, or if that person has signed in or has private records.
  */
-function reopenInvite(context: RequestContext, chapterId: string, invite: Invite): Promise<string | undefined> {
-  return runAsSystem(context, async (system) => {
-    const [owner] = await findManagedMembersByEmail(system, [invite.email]);
-    if (!owner) return undefined;
-    const { id, accessRevokedAt, isEmailLocked } = await getMemberForUpdate(system, owner.id);
-    if (!accessRevokedAt || isEmailLocked) return undefined;
+export async function reopenInvite(
+  system: SystemTransaction,
+  invite: Omit<Invite, 'id'> & { chapterId: string; isPendingApproval: boolean },
+): Promise<string | undefined> {
+  const [owner] = await findManagedMembersByEmail(system, [invite.email]);
+  if (!owner) return undefined;
+  const { id, accessRevokedAt, isEmailLocked } = await getMemberForUpdate(system, owner.id);
+  if (!accessRevokedAt || isEmailLocked) return undefined;
 
-    const defaults = await getInviteDefaults(system, chapterId);
-    await writeMemberRows(system, [
-      { ...defaults, ...invite, id, chapterId, accessRevokedAt: null, isPendingApproval: false },
-    ]);
-    await syncStatuses(system, [id]);
-    await recordAuditEvents(system, [
-      { memberId: id, actorId: context.caller.id, action: 'created', requestId: invite.id },
-    ]);
-    return id;
-  });
+  const defaults = await getInviteDefaults(system, invite.chapterId);
+  await writeMemberRows(system, [{ ...defaults, ...invite, id, accessRevokedAt: null }]);
+  await clearInvitedAt(system, id);
+  await syncStatuses(system, [id]);
+  return id;
 }
 
 /** Queues an invitation email, signed by `actorId`, to each member. */

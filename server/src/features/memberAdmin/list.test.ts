@@ -77,7 +77,7 @@ describe('the actions offered to a leader', () => {
     ['a pending induction', { authId: null, isPendingApproval: true }, 'edit changeEmail changeDates revoke'],
     ['a revoked member', { accessRevokedAt: new Date() }, 'restore'],
     ['a Super Admin', { role: 'superAdmin' }, ''],
-  ])('suit %s', async (_state, overrides, expectedActions) => {
+  ])('suit %s', async (_description, overrides, expectedActions) => {
     const { leader, member } = await createLeaderFixture(overrides);
 
     expect((await getAdminMember(leader, member)).allowedActions.join(' ')).toBe(expectedActions);

@@ -84,8 +84,9 @@ function findFieldRefusal(caller: Caller, member: ManagedMember, fields: Field[]
   if (fields.includes('status')) return createForbiddenError('To change a member’s status, change their expiry date');
   if (isSuperAdmin(caller)) return fields.includes('chapterId') ? findPendingRefusal(member) : undefined;
 
-  if (fields.includes('chapterId'))
+  if (fields.includes('chapterId')) {
     return createForbiddenError('Only a Super Admin can move a member to another chapter');
+  }
   if (isOwnRecord && (fields.includes('membershipExpiry') || fields.includes('joinedOn'))) {
     return createForbiddenError('Only another leader can renew your membership or change its dates');
   }

@@ -1,3 +1,4 @@
+import { lockMembers } from '../../database/locks.js';
 import { runAsSystem, type RequestContext } from '../../database/transactions.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
@@ -10,7 +11,7 @@ import { sendRenewalReminderJob } from './jobs.js';
 import { createReminderMessage } from './messages.js';
 import { assertActionAllowed, pickChangedFields } from './permissions.js';
 import { listIdsRemindedToday } from './renewalRepository.js';
-import { findManagedMembers, lockMembers } from './repository.js';
+import { findManagedMembers } from './repository.js';
 import type { MemberAction, ReminderResult, RenewMemberships } from './schemas.js';
 
 /** Renews all of the members or none. The dates are absolute, so a retry changes nothing. */

@@ -1,8 +1,10 @@
 import { sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { acquireAdvisoryLock } from '../../database/locks.js';
 import type { Members } from '../../database/schema.generated.js';
 import type { SystemTransaction } from '../../database/transactions.js';
+import { isOfficeHolder } from '../members/expressions.js';
 import { selectManagedMembers, type ManagedMember } from './expressions.js';
 
 export type MemberRowUpdate = Updateable<Members> & { id: string };
@@ -37,10 +39,7 @@ export function findManagedMembersByEmail(transaction: Database, emails: string[
 }
 
 export function listOfficeHolders(transaction: Database, chapterId: string): Promise<ManagedMember[]> {
-  return selectManagedMembers(transaction)
-    .where('chapterId', '=', chapterId)
-    .where(sql<boolean>`role in ('president', 'vp', 'treasury')`)
-    .execute();
+  return selectManagedMembers(transaction).where('chapterId', '=', chapterId).where(isOfficeHolder).execute();
 }
 
 export async function hasOtherSuperAdmin(transaction: Database, memberId: string): Promise<boolean> {
@@ -54,14 +53,9 @@ export async function hasOtherSuperAdmin(transaction: Database, memberId: string
   return superAdmin !== undefined;
 }
 
-/** Locks in id order, as scoring does, so that the two cannot deadlock. */
-export async function lockMembers(transaction: Database, ids: string[]): Promise<void> {
-  await sql`select from members where id = any(${ids}) order by id for no key update`.execute(transaction);
-}
-
 /** Makes changes of role run one at a time. The trigger guard_last_super_admin takes the same lock. */
 export async function lockRoles(transaction: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('memberRoles', 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, 'memberRoles');
 }
 
 /** Serialises `rows` with column names as keys, for `jsonb_populate_record`. */

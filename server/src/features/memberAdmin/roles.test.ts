@@ -1,8 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { createChapterMembers, createMember, listNotifications } from '../../../test/fixtures.js';
-import { createLeaderFixture, getAdminMember, getMemberRow, patchMember } from '../../../test/memberAdminFixtures.js';
-import { database, queryAsMember } from '../../../test/testServer.js';
+import {
+  createLeaderFixture,
+  getAdminMember,
+  getMemberRow,
+  patchMember,
+  resetSuperAdmins,
+} from '../../../test/memberAdminFixtures.js';
+import { queryAsMember } from '../../../test/testServer.js';
 
 async function getRoles(...members) {
   return (await Promise.all(members.map(getMemberRow))).map(({ role }) => role);
@@ -92,18 +98,6 @@ describe('a leader', () => {
 });
 
 describe('the last Super Admin', () => {
-  /** Leaves the database with exactly `count` Super Admins. */
-  async function resetSuperAdmins(count) {
-    const superAdmins = await createChapterMembers(...Array(count).fill({ role: 'superAdmin' }));
-    await database
-      .updateTable('members')
-      .set({ role: 'member' })
-      .where('role', '=', 'superAdmin')
-      .where('chapterId', '<>', superAdmins[0].chapterId)
-      .execute();
-    return superAdmins;
-  }
-
   it.each(['member', 'president'])('cannot become %s', async (role) => {
     const [superAdmin] = await resetSuperAdmins(1);
 

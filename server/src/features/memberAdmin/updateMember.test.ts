@@ -2,22 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { createChapter, createMember, expireMember, getDateFromToday, grantPoints } from '../../../test/fixtures.js';
+import { createSession, postRefresh } from '../../../test/authFixtures.js';
 import {
-  createLeaderFixture,
-  createSessionRefresher,
-  getAdminMember,
-  getMemberRow,
-  patchMember,
-} from '../../../test/memberAdminFixtures.js';
+  createChapter,
+  createEmail,
+  createMember,
+  expireMember,
+  getDateFromToday,
+  grantPoints,
+} from '../../../test/fixtures.js';
+import { uploadPlainImage } from '../../../test/highlightFixtures.js';
+import { createLeaderFixture, getAdminMember, getMemberRow, patchMember } from '../../../test/memberAdminFixtures.js';
 import { postReferral } from '../../../test/referralFixtures.js';
-import { database } from '../../../test/testServer.js';
-
-async function insertImage(uploader) {
-  const image = { id: randomUUID(), uploadedBy: uploader.id, slide: Buffer.alloc(1), thumbnail: Buffer.alloc(1) };
-  await database.insertInto('images').values(image).execute();
-  return `/images/${image.id}`;
-}
 
 describe('a member’s own edit', () => {
   it('changes the profile fields', async () => {
@@ -25,7 +21,7 @@ describe('a member’s own edit', () => {
     const changes = {
       fullName: 'आशा देशमुख',
       phone: '+919822012345',
-      photoUrl: await insertImage(member),
+      photoUrl: (await uploadPlainImage(member)).imageUrl,
       businessName: 'Deshmukh & Co',
       speciality: 'Chartered accountant',
       category: 'services',
@@ -71,7 +67,7 @@ describe('a member’s own edit', () => {
   it('refuses a photo that another member uploaded', async () => {
     const { leader, member } = await createLeaderFixture();
 
-    await patchMember(member, member, { photoUrl: await insertImage(leader) }).expect(400);
+    await patchMember(member, member, { photoUrl: (await uploadPlainImage(leader)).imageUrl }).expect(400);
   });
 
   describe.each(['member', 'treasury'])('as %s', (role) => {
@@ -124,7 +120,7 @@ describe('a leader’s edit', () => {
 });
 
 describe('a change of email', () => {
-  const buildChange = () => ({ email: `${randomUUID()}@example.com` });
+  const buildChange = () => ({ email: createEmail() });
 
   it('is refused to a leader once the member has signed in', async () => {
     const { leader, member } = await createLeaderFixture();
@@ -141,11 +137,11 @@ describe('a change of email', () => {
 
   it('by a Super Admin ends the member’s sessions', async () => {
     const member = await createMember();
-    const refreshSession = await createSessionRefresher(member);
+    const { refreshToken } = await createSession(member);
 
     await patchMember(await createMember({ role: 'superAdmin' }), member, buildChange()).expect(200);
 
-    await refreshSession().expect(401);
+    await postRefresh(refreshToken).expect(401);
   });
 
   it('is refused when another member has the address', async () => {

@@ -27,6 +27,8 @@ export const MEMBER_COLUMNS = [
 /** True for a row of `members` or `memberProfiles` that directories and pickers may list. */
 export const isListedMember = sql<boolean>`(access_revoked_at is null and not is_pending_approval)`;
 
+export const isOfficeHolder = sql<boolean>`role in ('president', 'vp', 'treasury')`;
+
 /** A subquery for the `MemberSummary` of the member whose id is in `idColumn`, such as `referrals.giverId`. */
 export function selectMemberSummary(idColumn: string): RawBuilder<MemberSummary> {
   return sql<MemberSummary>`(

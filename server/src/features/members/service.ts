@@ -3,7 +3,7 @@ import { createFieldError } from '../../http/errors.js';
 import * as repository from './repository.js';
 import type { CurrentMember, Member } from './schemas.js';
 
-export { findListedMember, hasMemberWithContact } from './repository.js';
+export { hasMemberWithContact, listLeaderIds } from './repository.js';
 
 export function getCurrentMember({ transaction, caller }: RequestContext): Promise<CurrentMember> {
   return repository.getCurrentMember(transaction, caller.id);

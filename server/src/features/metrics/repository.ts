@@ -2,20 +2,18 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { RequestContext } from '../../database/transactions.js';
-import type { DateRange, MemberTotals, PointsBucket } from './schemas.js';
+import { countEntries, sumAmounts } from '../activity/expressions.js';
+import type { DateRange } from '../meetings/schemas.js';
+import type { MemberTotals, PointsBucket } from './schemas.js';
 
 interface ActivitySummary extends Omit<MemberTotals, 'points'> {
   /** Only the months that have a score event, oldest first. */
   monthlyPoints: PointsBucket[];
 }
 
-const countEntries = (kind: string) => sql<number>`count(*) filter (where kind = ${sql.lit(kind)})`;
-const sumAmounts = (kind: string) =>
-  sql<string>`coalesce(sum(amount_inr) filter (where kind = ${sql.lit(kind)}), 0.00)`;
-
 export function getActivitySummary(
   { transaction, caller }: RequestContext,
-  { from = '-infinity', to = 'infinity' }: DateRange,
+  { from = '-infinity', to = 'infinity' }: Partial<DateRange>,
 ): Promise<ActivitySummary> {
   const isOwnAndInRange = sql<boolean>`member_id = ${caller.id} and occurred_on between ${from} and ${to}`;
   const monthlyPoints = transaction

@@ -26,12 +26,6 @@ const pointsSeriesSchema = z
 
 export const metricsSchema = memberTotalsSchema.extend({ pointsSeries: pointsSeriesSchema }).meta({ id: 'Metrics' });
 
-/** Both dates are inclusive. A missing one leaves that end open. */
-export interface DateRange {
-  from?: string;
-  to?: string;
-}
-
 export type MemberTotals = z.output<typeof memberTotalsSchema>;
 export type PointsSeries = z.output<typeof pointsSeriesSchema>;
 export type PointsBucket = PointsSeries['buckets'][number];

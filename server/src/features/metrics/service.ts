@@ -2,15 +2,16 @@ import type { RequestContext } from '../../database/transactions.js';
 import { addToDate } from '../../utils/dates.js';
 import { getPeriodStart } from '../activity/rules.js';
 import type { Period } from '../activity/schemas.js';
+import type { DateRange } from '../meetings/schemas.js';
 import { buildPointsSeries, sumPoints } from './pointsSeries.js';
 import { getActivitySummary } from './repository.js';
-import type { DateRange, MemberTotals, Metrics } from './schemas.js';
+import type { MemberTotals, Metrics } from './schemas.js';
 
 /** Keeps a newcomer's lifetime series from being a single bucket. */
 const MIN_LIFETIME_SERIES_MONTHS = 6;
 
 /** The caller's own counts, amounts and points, by each activity's own date. */
-export async function getMemberTotals(context: RequestContext, range: DateRange): Promise<MemberTotals> {
+export async function getMemberTotals(context: RequestContext, range: Partial<DateRange>): Promise<MemberTotals> {
   const { monthlyPoints, ...totals } = await getActivitySummary(context, range);
   return { ...totals, points: sumPoints(monthlyPoints) };
 }

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { postThankYouNote } from '../../../test/activityFixtures.js';
 import { createChapterMembers } from '../../../test/fixtures.js';
 import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
 import {
@@ -111,9 +112,7 @@ describe('push through a Gorush relay', async () => {
   it('leaves the amount out of a thank-you’s push', async () => {
     const { giver, receiver } = await createDeviceFixture();
 
-    await giver.api
-      .post('/thanks')
-      .send({ id: randomUUID(), toMemberId: receiver.id, amountInr: '250000', note: 'Thanks' });
+    await postThankYouNote(giver, receiver);
     await runQueuedJobs();
 
     expect(relayedNotifications).toMatchObject([{ message: expect.not.stringMatching(/[\d₹]/) }]);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createCursorSchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { createTextSchema, cursorTimestampSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 
 const notificationKindSchema = z
   .enum([
@@ -42,7 +42,7 @@ export const notificationSchema = z
   .meta({ id: 'InboxNotification' });
 
 export const notificationListQuerySchema = z.object({
-  cursor: createCursorSchema(z.object({ createdAt: timestampSchema, id: idSchema })),
+  cursor: createCursorSchema(z.object({ createdAt: cursorTimestampSchema, id: idSchema })),
 });
 
 const tokenSchema = createTextSchema(512, 'A token is required');

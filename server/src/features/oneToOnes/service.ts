@@ -2,8 +2,9 @@ import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
-import { toPage, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
 import { formatDate } from '../../utils/dates.js';
+import { toActivityPage } from '../activity/pagination.js';
 import {
   isRecordDeleted,
   lockRecord,
@@ -26,8 +27,7 @@ export async function getOneToOne({ transaction }: RequestContext, id: string): 
 }
 
 export async function listOneToOnes(context: RequestContext, query: ActivityListQuery): Promise<Page<OneToOne>> {
-  const oneToOnes = await repository.listOneToOnes(context, query);
-  return toPage(oneToOnes, ({ date, createdAt, id }) => ({ date, createdAt, id }));
+  return toActivityPage(await repository.listOneToOnes(context, query));
 }
 
 export function createOneToOne(context: RequestContext, input: CreateOneToOne): Promise<OneToOne> {

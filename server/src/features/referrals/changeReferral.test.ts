@@ -71,6 +71,14 @@ describe('PATCH /referrals/{id}', () => {
     expect((await patchReferral(receiver, referral, { need: 'Gift boxes' })).status).toBe(403);
   });
 
+  it('refuses to make a member the contact of an outside referral', async () => {
+    const { giver, receiver, referral } = await createReferralFixture({ type: 'outside' });
+
+    const { body } = await patchReferral(giver, referral, { contactInfo: receiver.email });
+
+    expect(body.fields).toHaveProperty('contactInfo');
+  });
+
   it('refuses a change of type', async () => {
     const { giver, referral } = await createReferralFixture();
 

@@ -35,6 +35,12 @@ describe('POST /referrals', () => {
     expect((await postReferral(await createMember(), await createMember())).status).toBe(201);
   });
 
+  it('refuses an invited receiver of another chapter', async () => {
+    const { body } = await postReferral(await createMember(), await createMember({ authId: null }));
+
+    expect(body.fields).toHaveProperty('receiverId');
+  });
+
   it('accepts an invited receiver of the same chapter', async () => {
     const [giver, receiver] = await createChapterMembers({}, { authId: null });
 

@@ -2,7 +2,8 @@ import { createOnce } from '../../database/createOnce.js';
 import type { ReferralStatus } from '../../database/schema.generated.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
-import { toPage, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
+import { toActivityPage } from '../activity/pagination.js';
 import {
   isRecordDeleted,
   lockRecord,
@@ -44,8 +45,7 @@ export async function getReferralForUpdate(context: RequestContext, id: string):
 }
 
 export async function listReferrals(context: RequestContext, query: ReferralListQuery): Promise<Page<Referral>> {
-  const referrals = await repository.listReferrals(context, query);
-  return toPage(referrals, ({ occurredOn, createdAt, id }) => ({ date: occurredOn, createdAt, id }));
+  return toActivityPage(await repository.listReferrals(context, query));
 }
 
 export function createReferral(context: RequestContext, input: CreateReferral): Promise<Referral> {
@@ -81,8 +81,9 @@ export async function updateReferral(context: RequestContext, id: string, change
   const referral = await getReferralForUpdate(context, id);
   assertEditable(context.caller, referral.giverId, referral.editableUntil);
   const { contactName, contactInfo, need, heat } = { ...referral, ...changes };
-  if (referral.type === 'outside' && contactInfo !== referral.contactInfo)
+  if (referral.type === 'outside' && contactInfo !== referral.contactInfo) {
     await validateOutsideContact(context, contactInfo);
+  }
 
   await repository.updateReferral(context.transaction, id, { contactName, contactInfo, need, heat });
   return { ...referral, ...changes };
@@ -95,8 +96,9 @@ export async function updateReferralStatus(
 ): Promise<Referral> {
   const { transaction, caller } = context;
   const referral = await getReferralForUpdate(context, id);
-  if (referral.receiverId !== caller.id)
+  if (referral.receiverId !== caller.id) {
     throw createForbiddenError('Only the member who received a referral can update it');
+  }
   if (referral.status === status) return referral;
   assertForwardTransition(referral.status, status);
 

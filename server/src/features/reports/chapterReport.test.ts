@@ -1,24 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
+import { postOneToOne, postThankYouNote } from '../../../test/activityFixtures.js';
 import { createMember, getDateFromToday, grantPoints, updateMember } from '../../../test/fixtures.js';
+import { createInductionFixture } from '../../../test/inductionFixtures.js';
 import { addMeeting, createRollCallFixture, findRow, getReport, patchMarks } from '../../../test/meetingFixtures.js';
 import { postReferral, putReferralStatus } from '../../../test/referralFixtures.js';
-import { database } from '../../../test/testServer.js';
 
 const today = getDateFromToday();
 
 async function getChapterReport(leader, query = {}) {
   const { body } = await getReport(leader, '/reports/chapter', query).expect(200);
   return body;
-}
-
-function insertRecord(tableName, columns) {
-  return database
-    .insertInto(tableName)
-    .values({ id: randomUUID(), ...columns })
-    .execute();
 }
 
 describe('GET /reports/chapter', () => {
@@ -51,9 +43,8 @@ describe('GET /reports/chapter', () => {
 
   it('counts a 1-to-1 for both members, and once in the total', async () => {
     const { leader, member, otherMember } = await createRollCallFixture();
-    const oneToOne = { fromMemberId: member.id, date: today, mode: 'virtual', topics: 'Exports' };
-    await insertRecord('oneToOnes', { ...oneToOne, withMemberId: otherMember.id });
-    await insertRecord('oneToOnes', { ...oneToOne, withMemberId: (await createMember()).id });
+    await postOneToOne(member, otherMember);
+    await postOneToOne(member, await createMember());
 
     const report = await getChapterReport(leader);
 
@@ -63,8 +54,7 @@ describe('GET /reports/chapter', () => {
 
   it('sums business exactly', async () => {
     const { leader, member, otherMember } = await createRollCallFixture();
-    const note = { fromMemberId: otherMember.id, toMemberId: member.id, note: 'Thanks', occurredOn: today };
-    for (const amountInr of ['99999999.10', '0.20']) await insertRecord('thankYouNotes', { ...note, amountInr });
+    for (const amountInr of ['99999999.10', '0.20']) await postThankYouNote(otherMember, member, { amountInr });
 
     const report = await getChapterReport(leader);
 
@@ -73,9 +63,7 @@ describe('GET /reports/chapter', () => {
   });
 
   it('counts an induction for the inducting member', async () => {
-    const { leader, member, otherMember } = await createRollCallFixture();
-    const parties = { inductedByMemberId: member.id, newMemberId: otherMember.id, createdBy: leader.id };
-    await insertRecord('inductions', { ...parties, chapterId: leader.chapterId, date: today });
+    const { leader, member } = await createInductionFixture();
 
     expect(findRow(await getChapterReport(leader), member).inductionCount).toBe(1);
   });

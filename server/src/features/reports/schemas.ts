@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { amountSchema, dateSchema } from '../../http/schemas.js';
-import { dateOrderCheck, percentageSchema, reportMemberShape } from '../attendance/schemas.js';
-import { chapterQuerySchema } from '../meetings/schemas.js';
+import { amountSchema, chapterQuerySchema, dateOrderCheck, dateSchema } from '../../http/schemas.js';
+import { percentageSchema, reportMemberShape } from '../attendance/schemas.js';
 
 export const chapterReportQuerySchema = chapterQuerySchema
   .extend({

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
+import { createChapterMembers, createEmail, createMember, getDateFromToday } from '../../../test/fixtures.js';
 import { createLeaderFixture } from '../../../test/memberAdminFixtures.js';
-import { buildRosterRows, createEmail, postRoster, previewRoster, saveRoster } from '../../../test/rosterFixtures.js';
+import { buildRosterRows, postRoster, previewRoster, saveRoster } from '../../../test/rosterFixtures.js';
 import { database, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
 
 const findMember = (email) => database.selectFrom('members').selectAll().where('email', '=', email).executeTakeFirst();

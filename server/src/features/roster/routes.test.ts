@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { listLeaderAccessCases } from '../../../test/accessCases.js';
 import { createChapter, createMember, expireMember } from '../../../test/fixtures.js';
 import {
   buildRosterRows,
@@ -11,6 +12,12 @@ import {
 import { readWorkbook } from './file/readWorkbook.js';
 
 const MEGABYTE = 1024 * 1024;
+const DISTANT_ROWS = [
+  ['Name', 'Email'],
+  ['Asha', 'asha@example.com'],
+  ...Array(20_000).fill([null, null]),
+  ['Bala', 'bala@example.com'],
+];
 
 describe('import limits', async () => {
   const leader = await createMember({ role: 'president' });
@@ -29,6 +36,13 @@ describe('import limits', async () => {
 
   it.each([
     ['5,001 rows', () => buildRosterRows(5001), /5,000 rows/],
+    ['a CSV row past row 20,000', () => DISTANT_ROWS, /too much/],
+    ['an .xlsx row past row 20,000', () => writeWorkbook({ Roster: DISTANT_ROWS }), /too much/],
+    [
+      'a cell past column 256',
+      () => buildRosterRows(1).map((row) => [...row, ...Array(256).fill(''), 'Pune']),
+      /too much/,
+    ],
     ['a file over 5 MB', () => Buffer.alloc(5 * MEGABYTE + 1, 'a'), /5 MB/],
     [
       'an archive that expands past 10 MB',
@@ -45,7 +59,7 @@ describe('import limits', async () => {
       () => writeWorkbook({ Roster: Array(600).fill(Array(10).fill('a'.repeat(1000))) }),
       /too much/,
     ],
-  ])('refuses %s', async (_, createFile, expectedMessage) => {
+  ])('refuses %s', async (_description, createFile, expectedMessage) => {
     const response = await postRoster(leader, createFile());
 
     expect(response).toMatchObject({ status: 413, body: { message: expect.stringMatching(expectedMessage) } });
@@ -65,19 +79,16 @@ describe.each([
     403,
   ],
   ['GET /members/export', (member, chapterId) => member.api.get('/members/export').query({ chapterId }), 200],
-])('%s', (_, sendRequest, expiredLeaderStatus) => {
-  it.each([
-    ['member', 403, 403],
-    ['president', 200, 403],
-    ['vp', 200, 403],
-    ['treasury', 200, 403],
-    ['superAdmin', 200, 200],
-  ])('answers a %s with %i in their own chapter and %i in another', async (role, ownStatus, otherStatus) => {
-    const [member, otherChapter] = [await createMember({ role }), await createChapter()];
+])('%s', (_description, sendRequest, expiredLeaderStatus) => {
+  it.each(listLeaderAccessCases())(
+    'answers a %s with %i in their own chapter and %i in another',
+    async (role, ownStatus, otherStatus) => {
+      const [member, otherChapter] = [await createMember({ role }), await createChapter()];
 
-    await sendRequest(member, member.chapterId).expect(ownStatus);
-    await sendRequest(member, otherChapter.id).expect(otherStatus);
-  });
+      await sendRequest(member, member.chapterId).expect(ownStatus);
+      await sendRequest(member, otherChapter.id).expect(otherStatus);
+    },
+  );
 
   it(`answers an expired leader with ${expiredLeaderStatus}`, async () => {
     const leader = await createMember({ role: 'president' });

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
-import { fileResponseSchema, uploadedFileSchema } from '../../http/schemas.js';
-import { rosterExportQuerySchema, rosterImportQuerySchema, rosterImportSchema } from './schemas.js';
+import { chapterQuerySchema, fileResponseSchema, uploadedFileSchema } from '../../http/schemas.js';
+import { rosterImportQuerySchema, rosterImportSchema } from './schemas.js';
 import { exportRoster, importRoster } from './service.js';
 
 export const rosterRoutes = [
@@ -25,7 +25,7 @@ export const rosterRoutes = [
     method: 'get',
     path: '/members/export',
     access: 'leader',
-    query: rosterExportQuerySchema,
+    query: chapterQuerySchema,
     responseContentType: 'text/csv',
     response: fileResponseSchema,
     handler: ({ context, query }) => exportRoster(context, query.chapterId),

@@ -102,14 +102,14 @@ describe('the sample roster', () => {
       writeWorkbook({ Report: REPORT_ROWS }, 'xlml'),
     ],
     ['an HTML table', writeWorkbook({ Report: REPORT_ROWS }, 'html')],
-  ])('gives the same members as %s', async (_, file) => {
+  ])('gives the same members as %s', async (_description, file) => {
     expect(listMembers(await previewRoster(leader, file))).toEqual(sampleMembers);
   });
 
   it.each([
     ['Excel’s plain CSV in Windows-1252', Buffer.from(CSV.replace(/[^\n -ÿ]/g, '?'), 'latin1')],
     ['UTF-8 that was read as Latin-1 and saved again', Buffer.from(CSV).toString('latin1')],
-  ])('fails only the rows that did not decode in %s', async (_, file) => {
+  ])('fails only the rows that did not decode in %s', async (_description, file) => {
     const { rows } = await previewRoster(leader, file);
 
     expect(rows.filter(({ action }) => action === 'error')).toMatchObject([
@@ -131,7 +131,7 @@ describe('the sample roster', () => {
     ['CSV without its header', MEMBER_ROWS, /Name and Email/],
     ['CSV with only its header', [HEADER], /no members/],
     ['an empty file', '', /empty/],
-  ])('is refused as %s, with the cause', async (_, file, expectedMessage) => {
+  ])('is refused as %s, with the cause', async (_description, file, expectedMessage) => {
     const response = await postRoster(leader, file);
 
     expect(response).toMatchObject({ status: 400, body: { message: expect.stringMatching(expectedMessage) } });

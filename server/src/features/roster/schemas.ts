@@ -7,8 +7,6 @@ import { memberFieldSchemas, memberSchema } from '../members/schemas.js';
 /** The filled cells of one row, under the same rules as a single edit. */
 export const rosterValuesSchema = z.object(memberFieldSchemas).partial();
 
-export const rosterExportQuerySchema = z.object({ chapterId: idSchema });
-
 export const rosterImportQuerySchema = z.object({
   chapterId: idSchema,
   dryRun: z.stringbool().optional().describe('Only `false` saves. Without it the request is a preview.'),

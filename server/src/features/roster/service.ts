@@ -1,3 +1,4 @@
+import { lockMembers } from '../../database/locks.js';
 import { runAsSystem, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import type { FileResponse, UploadedFile } from '../../http/defineRoute.js';
@@ -5,7 +6,6 @@ import { toCsv } from '../../utils/csv.js';
 import { findManagedMembersByEmail, saveMemberUpdates } from '../memberAdmin/changeService.js';
 import { createInvites, getInviteDefaults, sendInvitations } from '../memberAdmin/inviteService.js';
 import { ROLE_LABELS } from '../memberAdmin/roles.js';
-import { lockMembers } from '../scoring/service.js';
 import { FIELD_HEADINGS } from './file/columns.js';
 import { readRoster, type RosterRow } from './file/readRoster.js';
 import { readWorkbook } from './file/readWorkbook.js';

@@ -1,7 +1,7 @@
 import { toPaise } from '../../utils/money.js';
 import type { ScoringRule, Tier } from './schemas.js';
 
-export interface TierProgress {
+interface TierProgress {
   tier: string;
   /** The tier's position from the lowest, which selects its badge colour. */
   tierIndex: number;

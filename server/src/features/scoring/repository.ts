@@ -107,17 +107,3 @@ export async function deleteEvents(
     .$if(memberIds !== undefined, (query) => query.where('memberId', '=', sql<string>`any(${memberIds})`))
     .execute();
 }
-
-/**
- * Locks the members' rows in id order. One statement on score events does this by itself; a transaction
- * that changes several members over more than one statement calls it first to avoid a deadlock.
- */
-export async function lockMembers(system: SystemTransaction, memberIds: string[]): Promise<void> {
-  await system
-    .selectFrom('members')
-    .select('id')
-    .where('id', '=', sql<string>`any(${memberIds})`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}

@@ -10,7 +10,7 @@ function createPointsSchema(maximum: number): z.ZodInt {
   return z.int(message).min(0, message).max(maximum, message);
 }
 
-export const scoreKindSchema = z
+const scoreKindSchema = z
   .enum(['meeting', 'referralGiven', 'thankYouReceived', 'induction', 'testimonialWritten', 'attendance'])
   .meta({ id: 'ScoreKind' });
 

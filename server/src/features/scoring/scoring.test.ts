@@ -1,14 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { afterEach, describe, expect, it } from 'vitest';
 
-import {
-  createChapterMembers,
-  createMember,
-  getDateFromToday,
-  getPoints,
-  grantPoints,
-} from '../../../test/fixtures.js';
+import { createThankYouNoteFixture } from '../../../test/activityFixtures.js';
+import { createMember, getDateFromToday, getPoints, grantPoints } from '../../../test/fixtures.js';
 import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
 
 const superAdmin = await createMember({ role: 'superAdmin' });
@@ -45,14 +38,12 @@ describe('PATCH /scoring/rules/{kind}', () => {
   });
 
   it('leaves an edit to be scored under the record’s first rule', async () => {
-    const [giver, receiver] = await createChapterMembers({}, {});
-    const id = randomUUID();
-    await receiver.api.post('/thanks').send({ id, toMemberId: giver.id, amountInr: '20000', note: 'Thanks' });
+    const { author, recipient, note } = await createThankYouNoteFixture({ amountInr: '20000' });
     await patchRule(superAdmin, 'thankYouReceived', { unitInr: '1000' }).expect(200);
 
-    await receiver.api.patch(`/thanks/${id}`).send({ amountInr: '30000' });
+    await author.api.patch(`/thanks/${note.id}`).send({ amountInr: '30000' });
 
-    expect(await getPoints(giver)).toBe(3);
+    expect(await getPoints(recipient)).toBe(3);
   });
 
   it.each([

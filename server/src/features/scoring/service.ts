@@ -1,13 +1,12 @@
 import type { ScoreKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { createFieldError } from '../../http/errors.js';
-import { toPage, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
+import { toActivityPage } from '../activity/pagination.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { calculatePoints } from './points.js';
 import * as repository from './repository.js';
 import type { ScoreEvent, ScoringTable, Tier, UpdateScoringRule } from './schemas.js';
-
-export { lockMembers } from './repository.js';
 
 interface Award extends repository.ScoreSource {
   occurredOn: string;
@@ -39,8 +38,7 @@ export async function replaceTiers(context: RequestContext, tiers: Tier[]): Prom
 }
 
 export async function listScoreEvents(context: RequestContext, query: ActivityListQuery): Promise<Page<ScoreEvent>> {
-  const events = await repository.listOwnEvents(context, query);
-  return toPage(events, ({ occurredOn, createdAt, id }) => ({ date: occurredOn, createdAt, id }));
+  return toActivityPage(await repository.listOwnEvents(context, query));
 }
 
 /** Scores a record under the current rule. A recipient who already scored by this record is skipped. */

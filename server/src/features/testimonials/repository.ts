@@ -87,10 +87,6 @@ export function getTestimonialOverview(
     .executeTakeFirstOrThrow();
 }
 
-export async function lockTestimonial(transaction: Database, id: string): Promise<void> {
-  await transaction.selectFrom('testimonials').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-}
-
 export async function insertTestimonial(transaction: Database, testimonial: Insertable<Testimonials>): Promise<void> {
   await transaction.insertInto('testimonials').values(testimonial).execute();
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createCursorSchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { createTextSchema, cursorTimestampSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 import { occurredOnSchema } from '../activity/schemas.js';
 import { memberSummarySchema } from '../members/schemas.js';
 
@@ -34,7 +34,7 @@ export const updateTestimonialStatusSchema = z
   .meta({ id: 'UpdateTestimonialStatus' });
 
 export const testimonialPageQuerySchema = z.object({
-  cursor: createCursorSchema(z.object({ createdAt: timestampSchema, id: idSchema })),
+  cursor: createCursorSchema(z.object({ createdAt: cursorTimestampSchema, id: idSchema })),
 });
 
 export const testimonialListQuerySchema = testimonialPageQuerySchema.extend({

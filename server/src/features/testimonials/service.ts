@@ -4,6 +4,7 @@ import { runAsSystem, type RequestContext } from '../../database/transactions.js
 import { assertAccess } from '../../http/access.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
+import { lockRecord } from '../activity/records.js';
 import { clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember } from '../members/service.js';
 import { notifyMembers, type NewNotification } from '../notifications/service.js';
@@ -154,7 +155,7 @@ export async function updateTestimonialStatus(
 }
 
 async function getTestimonialForUpdate({ transaction }: RequestContext, id: string): Promise<Testimonial> {
-  await repository.lockTestimonial(transaction, id);
+  await lockRecord(transaction, 'testimonials', id);
   const testimonial = await repository.findTestimonial(transaction, id);
   if (!testimonial) throw createNotFoundError('testimonial');
   return testimonial;

@@ -74,7 +74,7 @@ describe('writing', () => {
     ['801 characters', 400, 'a'.repeat(801)],
     ['padding around a short text', 400, `Good${' '.repeat(20)}`],
     ['ten emoji', 400, '👍'.repeat(10)],
-  ])('answers %s with %i', async (_, status, text) => {
+  ])('answers %s with %i', async (_description, status, text) => {
     const [author, subject] = await createChapterMembers({}, {});
 
     expect((await postTestimonial(author, subject, { text })).status).toBe(status);

@@ -1,7 +1,8 @@
 import { createOnce } from '../../database/createOnce.js';
 import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
-import { toPage, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
+import { toActivityPage } from '../activity/pagination.js';
 import {
   isRecordDeleted,
   lockRecord,
@@ -28,8 +29,7 @@ export async function listThankYouNotes(
   context: RequestContext,
   query: ThankYouNoteListQuery,
 ): Promise<Page<ThankYouNote>> {
-  const notes = await repository.listNotes(context, query);
-  return toPage(notes, ({ occurredOn, createdAt, id }) => ({ date: occurredOn, createdAt, id }));
+  return toActivityPage(await repository.listNotes(context, query));
 }
 
 export function createThankYouNote(context: RequestContext, input: CreateThankYouNote): Promise<ThankYouNote> {

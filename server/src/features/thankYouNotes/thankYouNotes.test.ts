@@ -141,7 +141,7 @@ describe('changing a note', () => {
   describe.each([
     ['an edit', (member, note) => patchNote(member, note, { amountInr: '500000' })],
     ['a deletion', deleteNote],
-  ])('%s', (_name, changeNote) => {
+  ])('%s', (_description, changeNote) => {
     it('is refused from the recipient', async () => {
       const { recipient, note } = await createThankYouNoteFixture();
 

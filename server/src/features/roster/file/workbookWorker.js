@@ -7,7 +7,7 @@ import { parse } from 'csv-parse/sync';
 
 /** @import { Cell, ReadFailure, SheetRow, Workbook, WorkerInput } from './types.js' */
 
-/** Far enough past the limit on members that title rows and blank rows cannot hide an excess. */
+/** Leaves room for title rows and blank rows beside the most members that a file may have. */
 const MAX_SHEET_ROWS = 20_000;
 const MAX_COLUMNS = 256;
 const MAX_CELLS = 300_000;
@@ -55,7 +55,6 @@ async function readSpreadsheet(input) {
     // Keeps an HTML table's dates as text, which SheetJS would otherwise read month first.
     raw: true,
     dense: true,
-    sheetRows: MAX_SHEET_ROWS,
     cellHTML: false,
     cellText: false,
   });
@@ -71,7 +70,7 @@ async function readSpreadsheet(input) {
 function readCsv(bytes) {
   const headerWidths = DELIMITERS.map((delimiter) => getHeaderWidth(bytes, delimiter));
   const delimiter = DELIMITERS[headerWidths.indexOf(Math.max(...headerWidths))];
-  const grid = parse(bytes, { ...CSV_OPTIONS, delimiter, to: MAX_SHEET_ROWS });
+  const grid = parse(bytes, { ...CSV_OPTIONS, delimiter, to: MAX_SHEET_ROWS + 1 });
   return { sheets: [{ name: '', rows: toRows(grid, toCell) }], isDelimited: true, isDate1904: false };
 }
 
@@ -88,14 +87,22 @@ function getHeaderWidth(bytes, delimiter) {
 }
 
 /**
- * The blank rows and cells of `grid` may be array holes.
+ * The blank rows and cells of `grid` may be array holes. Throws rather than leave a cell unread.
  *
  * @type {<Source>(grid: Source[][], convertCell: (source: Source | undefined) => Cell) => SheetRow[]}
  */
 function toRows(grid, convertCell) {
+  if (grid.length > MAX_SHEET_ROWS || grid.some((row) => row.slice(MAX_COLUMNS).map(convertCell).some(isFilled))) {
+    throw Object.assign(new Error('grid exceeds MAX_SHEET_ROWS or MAX_COLUMNS'), { code: 'GRID_TOO_LARGE' });
+  }
   return grid
     .map((row, index) => ({ rowNumber: index + 1, cells: Array.from(row.slice(0, MAX_COLUMNS), convertCell) }))
-    .filter(({ cells }) => cells.some((cell) => String(cell).trim() !== ''));
+    .filter(({ cells }) => cells.some(isFilled));
+}
+
+/** @type {(cell: Cell) => boolean} */
+function isFilled(cell) {
+  return String(cell).trim() !== '';
 }
 
 /** @type {(value: unknown) => Cell} */
@@ -110,6 +117,7 @@ function toBuffer({ buffer, byteOffset, byteLength }) {
 
 /** @type {(error: NodeJS.ErrnoException) => ReadFailure} */
 function classifyError({ code, message }) {
+  if (code === 'GRID_TOO_LARGE') return 'tooLarge';
   if (code === 'CSV_QUOTE_NOT_CLOSED') return 'unclosedQuote';
   return /password|encrypt/i.test(message) ? 'passwordProtected' : 'unreadable';
 }

@@ -1,18 +1,16 @@
 import type { Insertable } from 'kysely';
 
-import type { AuditAction, AuditEvents } from '../../../src/database/schema.generated.js';
-import type { AuditChange } from '../../../src/features/audit/schemas.js';
-import { addToDate } from '../../../src/utils/dates.js';
-import { getDemoMember, type DemoContext, type DemoMember, type SeedStep } from '../context.js';
-import { DEMO_LOGINS } from '../logins.js';
+import type { AuditAction, AuditEvents } from '../../src/database/schema.generated.js';
+import type { AuditChange } from '../../src/features/audit/schemas.js';
+import { addToDate } from '../../src/utils/dates.js';
+import { getDemoMember, type DemoContext, type DemoMember } from './context.js';
+import { DEMO_LOGINS } from './logins.js';
 
 /** The services record events at the current time, so past events are inserted directly. */
-const seedMemberHistory: SeedStep = async (demo) => {
+export async function seedMemberHistory(demo: DemoContext): Promise<void> {
   const events = demo.members.flatMap((member) => buildHistory(demo, member));
   await demo.transaction.insertInto('auditEvents').values(events).execute();
-};
-
-export const memberAdminSteps: SeedStep[] = [seedMemberHistory];
+}
 
 /** The events that led to the member's present role and expiry date, oldest first. */
 function buildHistory(demo: DemoContext, member: DemoMember): Insertable<AuditEvents>[] {

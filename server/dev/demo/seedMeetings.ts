@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import type { AttendanceMark } from '../../../src/database/schema.generated.js';
-import { runAsSystem, type RequestContext } from '../../../src/database/transactions.js';
-import { markAttendance } from '../../../src/features/attendance/rollCallService.js';
-import type { ChapterMeeting } from '../../../src/features/meetings/schemas.js';
-import * as meetingService from '../../../src/features/meetings/service.js';
-import { addToDate } from '../../../src/utils/dates.js';
-import { pickRandom, runAsMember, type DemoContext, type DemoMember, type SeedStep } from '../context.js';
-import { DEMO_LOGINS } from '../logins.js';
+import type { AttendanceMark } from '../../src/database/schema.generated.js';
+import { runAsSystem, type RequestContext } from '../../src/database/transactions.js';
+import { markAttendance } from '../../src/features/attendance/rollCallService.js';
+import type { ChapterMeeting } from '../../src/features/meetings/schemas.js';
+import * as meetingService from '../../src/features/meetings/service.js';
+import { addToDate } from '../../src/utils/dates.js';
+import { pickRandom, runAsMember, type DemoContext, type DemoMember } from './context.js';
+import { DEMO_LOGINS } from './logins.js';
 
 /** Fourteen months. The other chapters have a quarter, which keeps seeding quick. */
 const MAIN_CHAPTER_WEEK_COUNT = 61;
@@ -22,7 +22,7 @@ const PRESIDENT_PRESENT_WEEK_COUNT = 38;
 const PRESENCE_RATES = [0.97, 0.95, 0.92, 0.96, 0.9, 0.7, 0.94, 0.84, 0.93];
 const MISSED_MARKS: AttendanceMark[] = ['absent', 'absent', 'substitute', 'excused'];
 
-async function seedMeetings(demo: DemoContext): Promise<void> {
+export async function seedMeetings(demo: DemoContext): Promise<void> {
   for (const president of demo.members.filter(({ role }) => role === 'president')) {
     const isMainChapter = president.email === DEMO_LOGINS.president;
     await runAsMember(demo, president, demo.today, async (context) => {
@@ -41,6 +41,7 @@ async function seedMeetings(demo: DemoContext): Promise<void> {
       await meetingService.updateMeeting(context, third.id, { kind: 'cancelled', reason: 'Regional conference' });
     });
   }
+  await sql`update score_events set created_at = occurred_on where kind = 'attendance'`.execute(demo.transaction);
 }
 
 async function seedPastMeeting(
@@ -66,14 +67,9 @@ async function seedPastMeeting(
 }
 
 function chooseMark(demo: DemoContext, member: DemoMember, weeksAgo: number): AttendanceMark {
-  if (member.email === DEMO_LOGINS.president)
+  if (member.email === DEMO_LOGINS.president) {
     return weeksAgo <= PRESIDENT_PRESENT_WEEK_COUNT ? 'present' : 'substitute';
+  }
   const presenceRate = PRESENCE_RATES[demo.members.indexOf(member) % PRESENCE_RATES.length] ?? 1;
   return demo.getRandom() < presenceRate ? 'present' : pickRandom(demo, MISSED_MARKS);
 }
-
-async function backdateAttendancePoints({ transaction }: DemoContext): Promise<void> {
-  await sql`update score_events set created_at = occurred_on where kind = 'attendance'`.execute(transaction);
-}
-
-export const meetingSteps: SeedStep[] = [seedMeetings, backdateAttendancePoints];

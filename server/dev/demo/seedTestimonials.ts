@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import type { TestimonialStatus } from '../../../src/database/schema.generated.js';
+import type { TestimonialStatus } from '../../src/database/schema.generated.js';
 import {
   requestTestimonial,
   updateTestimonialStatus,
   writeTestimonial,
-} from '../../../src/features/testimonials/service.js';
-import { addToDate } from '../../../src/utils/dates.js';
-import { getDemoMember, runAsMember, type DemoContext, type SeedStep } from '../context.js';
+} from '../../src/features/testimonials/service.js';
+import { addToDate } from '../../src/utils/dates.js';
+import { getDemoMember, runAsMember, type DemoContext } from './context.js';
 
 type DemoTestimonial = [author: string, subject: string, ageDays: number, status: TestimonialStatus, text?: string];
 
@@ -63,8 +63,6 @@ async function seedTestimonial(
     .execute();
 }
 
-async function seedTestimonials(demo: DemoContext): Promise<void> {
+export async function seedTestimonials(demo: DemoContext): Promise<void> {
   for (const testimonial of DEMO_TESTIMONIALS) await seedTestimonial(demo, testimonial);
 }
-
-export const testimonialSteps: SeedStep[] = [seedTestimonials];

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { runAsSystem } from '../../../src/database/transactions.js';
-import { createInduction } from '../../../src/features/inductions/service.js';
-import { awardPoints } from '../../../src/features/scoring/service.js';
-import { addToDate } from '../../../src/utils/dates.js';
-import { getDemoMember, runAsMember, type DemoContext, type DemoMember, type SeedStep } from '../context.js';
-import { DEMO_LOGINS } from '../logins.js';
+import { runAsSystem } from '../../src/database/transactions.js';
+import { createInduction } from '../../src/features/inductions/service.js';
+import { awardPoints } from '../../src/features/scoring/service.js';
+import { addToDate } from '../../src/utils/dates.js';
+import { getDemoMember, runAsMember, type DemoContext, type DemoMember } from './context.js';
+import { DEMO_LOGINS } from './logins.js';
 
 /** Who inducted the chapter's newest members, newest first. */
 const INDUCTING_LOGINS = ['member', 'vp', 'president', 'member', 'treasury', 'member'] as const;
@@ -54,4 +54,7 @@ async function seedPendingInduction(demo: DemoContext): Promise<void> {
   );
 }
 
-export const inductionSteps: SeedStep[] = [seedPastInductions, seedPendingInduction];
+export async function seedInductions(demo: DemoContext): Promise<void> {
+  await seedPastInductions(demo);
+  await seedPendingInduction(demo);
+}

@@ -4,17 +4,17 @@ import { fileURLToPath } from 'node:url';
 import { format, parseISO } from 'date-fns';
 import sharp from 'sharp';
 
-import { createHighlight } from '../../../src/features/highlights/service.js';
-import { uploadImage } from '../../../src/features/images/service.js';
-import { addToDate } from '../../../src/utils/dates.js';
-import { getDemoMember, runAsMember, type DemoContext, type SeedStep } from '../context.js';
-import { DEMO_LOGINS } from '../logins.js';
+import { createHighlight } from '../../src/features/highlights/service.js';
+import { uploadImage } from '../../src/features/images/service.js';
+import { addToDate } from '../../src/utils/dates.js';
+import { getDemoMember, runAsMember, type DemoContext } from './context.js';
+import { DEMO_LOGINS } from './logins.js';
 
 interface DemoHighlight {
   title: string;
   /** `{date}` stands for the last day, on which the event takes place. */
   caption: string;
-  /** The name of an SVG file in ../artwork. */
+  /** The name of an SVG file in ./artwork. */
   artworkName?: string;
   /** The first and the last day, in days from today. */
   dayOffsets: [number, number];
@@ -71,11 +71,11 @@ const DEMO_HIGHLIGHTS: DemoHighlight[] = [
 ];
 
 function renderArtwork(artworkName: string): Promise<Buffer> {
-  const path = fileURLToPath(new URL(`../artwork/${artworkName}.svg`, import.meta.url));
+  const path = fileURLToPath(new URL(`./artwork/${artworkName}.svg`, import.meta.url));
   return sharp(path).jpeg({ quality: 100, chromaSubsampling: '4:4:4' }).toBuffer();
 }
 
-async function seedHighlights(demo: DemoContext): Promise<void> {
+export async function seedHighlights(demo: DemoContext): Promise<void> {
   const president = getDemoMember(demo, DEMO_LOGINS.president);
   await runAsMember(demo, president, demo.today, async (context) => {
     for (const { title, caption, artworkName, dayOffsets, active = true } of DEMO_HIGHLIGHTS) {
@@ -94,5 +94,3 @@ async function seedHighlights(demo: DemoContext): Promise<void> {
     }
   });
 }
-
-export const highlightSteps: SeedStep[] = [seedHighlights];
