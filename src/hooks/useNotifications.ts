@@ -12,14 +12,10 @@ import { updateCachedItems, usePagedQuery } from './usePagedQuery';
 
 const notificationsKey = ['notifications'] as const;
 
+export const notificationsQuery = { queryKey: notificationsKey, fetchPage: listNotifications, meta: PERSISTED };
+
 export function useNotifications(): ListQuery<InboxNotification> {
-  return usePagedQuery({
-    queryKey: notificationsKey,
-    fetchPage: listNotifications,
-    meta: PERSISTED,
-    staleTime: 0,
-    refetchInterval: POLL_INTERVAL_MS,
-  });
+  return usePagedQuery({ ...notificationsQuery, staleTime: 0, refetchInterval: POLL_INTERVAL_MS });
 }
 
 /** Marks the notification with the given id as read, or all of them without an id. */

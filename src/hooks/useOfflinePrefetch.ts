@@ -13,6 +13,7 @@ import { useHome } from './useHome';
 import { getInductionsQuery } from './useInductions';
 import { getMeetingScheduleQuery } from './useMeetings';
 import { memberOptionsQuery } from './useMembers';
+import { notificationsQuery } from './useNotifications';
 import { getOneToOnesQuery } from './useOneToOnes';
 import { useOutbox, useUnsentEntries } from './useOutbox';
 import { fetchPagedQuery } from './usePagedQuery';
@@ -40,7 +41,9 @@ function listOfflineQueries({ chapterId, role }: CurrentMember): OfflineQuery[] 
     getOneToOnesQuery(),
     getInductionsQuery(),
     getTestimonialsQuery('requests'),
+    getTestimonialsQuery('received'),
     getTestimonialsQuery('written'),
+    notificationsQuery,
     getMeetingScheduleQuery(chapterId),
     getMetricsQuery('6m'),
     getLeaderboardQuery('lifetime'),

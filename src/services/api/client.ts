@@ -21,7 +21,7 @@ export function configureApiClient(newOptions: ApiClientOptions): void {
   options = newOptions;
 }
 
-/** Sends a request that needs no token. */
+/** Sends `request` without adding a token. */
 export async function sendPublicRequest<Result = void>(request: AxiosRequestConfig): Promise<Result> {
   const { baseUrl, onReachabilityChange } = options;
   try {
