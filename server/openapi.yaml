@@ -2029,6 +2029,8 @@ components:
               type: integer
             pendingApproval:
               type: integer
+            notEmailed:
+              type: integer
             revoked:
               type: integer
           description: Matches of `search` under each filter.
@@ -2167,6 +2169,7 @@ components:
         - expired
         - invited
         - pendingApproval
+        - notEmailed
         - revoked
       default: all
     AdminMemberDetail:
@@ -5031,6 +5034,35 @@ paths:
           required: true
           name: id
           in: path
+      responses:
+        "204":
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+  /admin/members/invitations:
+    post:
+      operationId: sendUnsentInvitations
+      summary: Email the invitation to every invited member of a chapter who has not
+        been sent one
+      description: "Access: activeLeader."
+      security:
+        - accessToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                chapterId:
+                  type: string
+                  format: uuid
+              required:
+                - chapterId
       responses:
         "204":
           description: Success

@@ -93,6 +93,36 @@ test('chapters', async ({ app }) => {
   await app.capture('chapter-time-zone');
 });
 
+test('a new chapter', async ({ app, page }) => {
+  await app.open('lakshmi@example.com');
+  await app.pressTab('Admin');
+  await app.pressButton(/^Chapters/);
+  await app.pressButton('New chapter');
+  await app.fillField('Chapter name', 'Kolhapur Connect');
+  await app.fillField('City', 'Kolhapur');
+  await app.pressButton('Create chapter');
+  await app.expectText('Start by importing');
+  await app.capture('admin-home-new-chapter');
+
+  await app.pressButton('Start by importing');
+  await app.capture('admin-members-new-chapter');
+
+  await app.pressButton('Import roster');
+  page.on('filechooser', (chooser) => chooser.setFiles('dev/sample-roster.csv'));
+  await app.pressButton('Choose a file');
+  await app.pressButton('Import 6 members');
+  await app.pressButton('Done');
+  await app.expectText('Not sent yet');
+  await app.capture('admin-members-unsent');
+
+  await app.pressButton(/^Back$/);
+  await app.expectText('No one is active yet');
+  await app.capture('admin-home-no-one-active');
+
+  await app.pressButton('Chapter:');
+  await app.capture('chapter-picker');
+});
+
 test('points and tiers', async ({ app }) => {
   await app.open('lakshmi@example.com');
   await app.pressTab('Admin');

@@ -48,7 +48,7 @@ test('a chapter’s first highlight', async ({ app, page }) => {
   await app.capture('highlight-new-error');
 
   await app.fillField('Title', 'Nominations are open');
-  await app.fillField('Caption', 'Stand for next year’s leadership team');
+  await app.fillField('Caption (optional)', 'Stand for next year’s leadership team');
   // Scrolling in a short window keeps the dates in view in every variant.
   await page.setViewportSize({ width: 360, height: 500 });
   await page.getByLabel('Active').scrollIntoViewIfNeeded();
@@ -80,6 +80,5 @@ test('highlight list states', async ({ app }) => {
 test('an expired leader’s highlights', async ({ app }) => {
   await app.open((await createMember({ role: 'president', membershipExpiry: getDateFromToday(-1) })).email);
   await openHighlights(app);
-  await app.pressButton('New highlight');
   await app.capture('highlights-expired');
 });

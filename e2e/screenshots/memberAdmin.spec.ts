@@ -173,6 +173,5 @@ test('admin members for an expired leader', async ({ app }) => {
   await app.capture('admin-member-expired-leader');
 
   await app.pressButton('Back');
-  await app.pressButton(/^Invite$/);
   await app.capture('admin-members-expired-leader');
 });

@@ -1,8 +1,8 @@
 import type { MemberFilter } from '@/types/api';
 import type { IconName } from '@/types/ui';
 
-/** Invites that await approval are listed under `invited`. */
-export type ListFilter = Exclude<MemberFilter, 'pendingApproval'>;
+/** Invites that await approval or their email are listed under `invited`. */
+export type ListFilter = Exclude<MemberFilter, 'pendingApproval' | 'notEmailed'>;
 
 export const MEMBER_FILTERS: Record<
   ListFilter,

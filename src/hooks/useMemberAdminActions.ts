@@ -8,6 +8,7 @@ import {
   restoreAccess,
   revokeAccess,
   sendRenewalReminders,
+  sendUnsentInvitations,
 } from '@/services/api/memberAdmin';
 import { updateMember } from '@/services/api/members';
 import { showWarning } from '@/services/feedback';
@@ -22,6 +23,7 @@ import type {
 } from '@/types/api';
 import { formatDate } from '@/utils/dates';
 import {
+  buildInvitationsConfirmation,
   buildMoveConfirmation,
   buildReminderConfirmation,
   buildRevokeConfirmation,
@@ -116,6 +118,14 @@ export function useResendInvitationAction({ id, email }: Member): AsyncAction<[]
     successMessage: `Invitation sent to ${email}`,
   });
   return useAsyncAction(() => mutateAsync());
+}
+
+export function useUnsentInvitationsAction(chapterId: string, memberCount: number): AsyncAction<[]> {
+  const { mutateAsync } = useApiMutation({
+    mutationFn: () => sendUnsentInvitations(chapterId),
+    successMessage: `${formatCount(memberCount, 'invitation')} sent`,
+  });
+  return useConfirmedAction(buildInvitationsConfirmation(memberCount), () => mutateAsync());
 }
 
 export function useRevokeAction(member: AdminMember): AsyncAction<[]> {

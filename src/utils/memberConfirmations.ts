@@ -69,6 +69,14 @@ export function buildReminderConfirmation(members: Member[]): ConfirmOptions {
   };
 }
 
+export function buildInvitationsConfirmation(memberCount: number): ConfirmOptions {
+  return {
+    title: `Email ${formatCount(memberCount, 'invitation')}?`,
+    message: 'Each is sent in your name, with how to sign in.',
+    confirmLabel: 'Send',
+  };
+}
+
 function joinSentences(...sentences: (string | false | null)[]): string {
   return sentences.filter(Boolean).join(' ');
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl, pressTab, submitWithLostResponse } from '../support/actions';
 import { createChapter, createChapterMembers, createMember, getDateFromToday, giveReferral } from '../support/fixtures';
@@ -20,6 +20,17 @@ it('tells a leader what needs attention', async () => {
 
   expect(await screen.findByText('1 membership expires in the next 30 days')).toBeOnTheScreen();
   expect(screen.getByText('2 active · 1 invited')).toBeOnTheScreen();
+});
+
+it('lets a leader email every unsent invitation at once', async () => {
+  const [leader] = await createChapterMembers({ role: 'vp' }, { authId: null }, { authId: null });
+  await openAdmin(leader);
+  await pressButton(/^Members/);
+
+  await pressButton('Send 2 invitations');
+
+  expect(await screen.findByText('2 invitations sent')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Not sent yet')).not.toBeOnTheScreen());
 });
 
 it('lets a leader void a record, which stays in the list as voided', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OutboxEntryBanner } from '@/components/outbox/OutboxEntryBanner';
 import { Card } from '@/components/ui/Card';
@@ -52,10 +52,15 @@ export function RollCallCounts({ members, meeting }: RollCallProps): ReactNode {
     <>
       {entry?.status === 'failed' && <OutboxEntryBanner entry={entry} />}
       <ChipScroller>
-        <MarkCountPills marks={marks} />
+        <View style={styles.counts}>
+          <MarkCountPills marks={marks} />
+        </View>
       </ChipScroller>
     </>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingTop: 0, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0, paddingBottom: SPACING.md },
+  counts: { paddingVertical: SPACING.xs },
+});

@@ -16,6 +16,7 @@ import { formatHighlightStatus } from '@/utils/highlights';
 import { toOptions } from '@/utils/options';
 
 import { HighlightButton } from './HighlightButton';
+import { formatDateRange } from '@/utils/reports';
 
 /** A highlight in a leader's list: its slide, its dates and a menu of actions. */
 export function HighlightCard({ highlight }: { highlight: Highlight }): ReactNode {
@@ -59,7 +60,7 @@ export function HighlightCard({ highlight }: { highlight: Highlight }): ReactNod
       <View style={styles.footer}>
         <ListRow
           title={formatHighlightStatus(highlight, today)}
-          subtitle={startsOn === endsOn ? formatDate(endsOn) : `${formatDate(startsOn)} – ${formatDate(endsOn)}`}
+          subtitle={startsOn === endsOn ? formatDate(endsOn) : formatDateRange({ from: startsOn, to: endsOn })}
           control={
             <IconButton
               icon="ellipsis-horizontal"

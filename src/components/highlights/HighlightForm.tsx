@@ -61,8 +61,8 @@ export function HighlightForm({ defaultValues, save, ...screenProps }: Highlight
       <TextField
         control={control}
         name="caption"
-        label="Caption"
-        placeholder="When, where and what to bring (optional)"
+        label="Caption (optional)"
+        placeholder="When, where and what to bring"
         hint="The slide shows the first line. A tap shows it all."
         characterLimit={MAX_CAPTION_LENGTH}
         multiline

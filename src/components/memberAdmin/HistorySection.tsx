@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
@@ -46,7 +46,7 @@ export function HistorySection({ member, query }: HistorySectionProps): ReactNod
           )}
         </RowGroup>
       ) : (
-        <QueryFallback query={query} skeleton={<RowsSkeleton count={2} />} />
+        <SectionFallback subject="The history" query={query} skeleton={<RowsSkeleton count={2} />} />
       )}
     </>
   );

@@ -46,6 +46,7 @@ export function RosterResult({ result }: { result: RosterImport }): ReactNode {
 function describeNextStep(createdCount: number, invitationCount: number): string {
   if (invitationCount > 0)
     return `${formatCount(invitationCount, 'invitation is', 'invitations are')} on the way by email.`;
-  if (createdCount > 0) return 'No invitations were sent. New members can already sign in with their email.';
+  if (createdCount > 0)
+    return 'No one was emailed. They can already sign in, and you can send their invitations from Members.';
   return 'Each member’s history shows what changed.';
 }

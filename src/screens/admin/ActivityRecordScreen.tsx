@@ -60,7 +60,7 @@ function VoidRecordSheet({ record, subtitle }: { record: ActivityRecord; subtitl
   return (
     <FormSheet
       {...formSubmit}
-      title={`Void this ${RECORD_KIND_LABELS[record.kind].toLowerCase()}?`}
+      title={`Void ${RECORD_KIND_LABELS[record.kind].toLowerCase()}?`}
       subtitle={subtitle}
       submitLabel="Void and notify"
       isDestructive

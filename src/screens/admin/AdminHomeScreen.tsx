@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionFallback } from '@/components/ui/SectionFallback';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SelectField } from '@/components/ui/SelectField';
 import { HeroSkeleton } from '@/components/ui/Skeleton';
 import { CHAPTER_ADMIN_AREAS, SUPER_ADMIN_AREAS } from '@/constants/adminAreas';
@@ -19,6 +19,7 @@ import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useChapterPicker, useChooseAdminChapter } from '@/hooks/useChapters';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { describeAdminAreas } from '@/utils/adminOverview';
+import { SetupBanner } from '@/components/admin/SetupBanner';
 
 export function AdminHomeScreen(): ReactNode {
   const { role } = useCurrentMember();
@@ -33,7 +34,8 @@ export function AdminHomeScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title="Admin" trailing={rolePill} />}>
-      <ScrollContent refetch={query.refetch}>
+      {/* The key returns to the top, where the chapter is named, when the chapter changes. */}
+      <ScrollContent key={chapter.id} refetch={query.refetch}>
         {isSuperAdmin && (
           <SelectField
             label="Chapter"
@@ -45,6 +47,7 @@ export function AdminHomeScreen(): ReactNode {
         {overview ? (
           <>
             <ChapterTotalsCard chapterName={chapter.name} totals={overview.totals} />
+            {isSuperAdmin && <SetupBanner overview={overview} />}
             <AttentionBanners overview={overview} />
           </>
         ) : (
@@ -53,7 +56,7 @@ export function AdminHomeScreen(): ReactNode {
         <AdminMenu areas={CHAPTER_ADMIN_AREAS} subtitles={overview && describeAdminAreas(overview, today)} />
         {isSuperAdmin && (
           <>
-            <SectionLabel>All chapters</SectionLabel>
+            <SectionHeading>All chapters</SectionHeading>
             <AdminMenu areas={SUPER_ADMIN_AREAS} />
           </>
         )}

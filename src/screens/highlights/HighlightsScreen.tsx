@@ -16,6 +16,7 @@ import type { HighlightState } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { toOptions } from '@/utils/options';
 import { AdminHeader } from '@/components/admin/AdminHeader';
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 
 const STATE_OPTIONS = toOptions<HighlightState>({ live: 'Live', scheduled: 'Scheduled', ended: 'Ended', off: 'Off' });
 
@@ -46,7 +47,14 @@ export function HighlightsScreen({ route, navigation }: ScreenProps<'Highlights'
         />
       }
       controls={
-        <ChipTabs options={STATE_OPTIONS} value={state} onChange={(value) => navigation.setParams({ state: value })} />
+        <>
+          <AdminExpiryBanner />
+          <ChipTabs
+            options={STATE_OPTIONS}
+            value={state}
+            onChange={(value) => navigation.setParams({ state: value })}
+          />
+        </>
       }
     >
       <QueryList

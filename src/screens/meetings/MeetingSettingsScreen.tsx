@@ -7,8 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryList } from '@/components/ui/QueryList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { WEEKDAY_NAMES } from '@/constants/meetings';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
@@ -19,6 +18,7 @@ import type { MeetingSchedule } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { formatTime } from '@/utils/dates';
 import { describeMeetingChange } from '@/utils/meetings';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function MeetingSettingsScreen({ navigation }: ScreenProps<'MeetingSettings'>): ReactNode {
   const query = useMeetingSchedule(useAdminChapter().id);
@@ -41,12 +41,12 @@ export function MeetingSettingsScreen({ navigation }: ScreenProps<'MeetingSettin
           control={<TextButton label="Change" onPress={() => openDefaults(schedule)} />}
         />
       </RowGroup>
-      {schedule.meetings.length > 0 && <SectionLabel>Coming up</SectionLabel>}
+      {schedule.meetings.length > 0 && <SectionHeading>Coming up</SectionHeading>}
     </>
   );
 
   return (
-    <Screen header={<ScreenHeader title="Meeting settings" />}>
+    <Screen header={<AdminHeader title="Meeting settings" />}>
       <QueryList
         isGrouped
         query={{ ...query, data: schedule?.meetings }}

@@ -20,6 +20,8 @@ import { useMemberSelection } from '@/hooks/useMemberSelection';
 import type { AdminMember } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { UnsentInvitations } from '@/components/memberAdmin/UnsentInvitations';
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 
 export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMembers'>): ReactNode {
   useLeaderGuard();
@@ -34,7 +36,16 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
 
   const counts = query.firstPage?.counts;
   const isSearching = search.trim() !== '';
-  const hasApprovals = filter === 'invited' && !isSearching && !selection.isActive && Boolean(counts?.pendingApproval);
+  const showsTasks = !isSearching && !selection.isActive && (filter === 'all' || filter === 'invited');
+  const hasApprovals = showsTasks && filter === 'invited' && Boolean(counts?.pendingApproval);
+  const notEmailedCount = showsTasks ? (counts?.notEmailed ?? 0) : 0;
+  const tasks = (hasApprovals || notEmailedCount > 0) && (
+    <>
+      {hasApprovals && <PendingApprovals chapterId={chapterId} />}
+      {notEmailedCount > 0 && <UnsentInvitations chapterId={chapterId} memberCount={notEmailedCount} />}
+    </>
+  );
+
   const noMatches: EmptyStateProps = {
     icon: 'search',
     title: 'No one matches',
@@ -54,6 +65,7 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
       }
       controls={
         <>
+          <AdminExpiryBanner />
           <SearchField placeholder="Search members" value={search} onChange={setSearch} />
           <MemberFilterChips value={filter} counts={counts} onChange={setFilter} />
         </>
@@ -63,7 +75,7 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
         key={filter}
         isGrouped
         query={query}
-        header={hasApprovals && <PendingApprovals chapterId={chapterId} />}
+        header={tasks}
         getKey={({ id }) => id}
         renderItem={(member) => (
           <AdminMemberRow

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { DeletionRequestCard } from '@/components/settings/DeletionRequestCard';
-import { AppText } from '@/components/ui/AppText';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useDeletionQueue } from '@/hooks/useDeletionRequests';
 import type { ScreenProps } from '@/types/navigation';
 import { AdminHeader } from '@/components/admin/AdminHeader';
+import { Banner } from '@/components/ui/Banner';
 
 export function DeletionRequestsScreen({ navigation }: ScreenProps<'DeletionRequests'>): ReactNode {
   const query = useDeletionQueue(useAdminChapter().id);
@@ -19,9 +19,10 @@ export function DeletionRequestsScreen({ navigation }: ScreenProps<'DeletionRequ
         renderItem={(request) => <DeletionRequestCard request={request} />}
         header={
           Boolean(query.data?.length) && (
-            <AppText color="textSecondary">
-              A request that is still open on its due date is completed automatically.
-            </AppText>
+            <Banner
+              icon="information-circle-outline"
+              message="A request that is still open on its due date is completed automatically."
+            />
           )
         }
         empty={{

@@ -44,6 +44,10 @@ export function renewMemberships(body: RenewMemberships): Promise<void> {
   return sendRequest({ method: 'post', url: '/admin/members/renewals', data: body });
 }
 
+export function sendUnsentInvitations(chapterId: string): Promise<void> {
+  return sendRequest({ method: 'post', url: '/admin/members/invitations', data: { chapterId } });
+}
+
 export function sendRenewalReminders(memberIds: string[]): Promise<ReminderResult> {
   return sendRequest({ method: 'post', url: '/admin/members/reminders', data: { memberIds } });
 }

@@ -22,6 +22,7 @@ export const FILTER_CONDITIONS: Record<MemberFilter, RawBuilder<boolean>> = {
   expired: sql`(${isListedMember} and status = 'expired')`,
   invited: sql`(access_revoked_at is null and (status = 'invited' or is_pending_approval))`,
   pendingApproval: sql`(access_revoked_at is null and is_pending_approval)`,
+  notEmailed: sql`(${isListedMember} and status = 'invited' and invited_at is null)`,
   revoked: sql`(access_revoked_at is not null)`,
 };
 

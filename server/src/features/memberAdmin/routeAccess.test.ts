@@ -15,6 +15,7 @@ const WRITES = {
   createMember: (caller, { chapterId }) => postMember(caller, { chapterId }),
   updateMember: (caller, target) => patchMember(caller, target, { membershipExpiry: '2099-01-01' }),
   resendInvitation: (caller, target) => postMemberAction(caller, target, 'invitation'),
+  sendUnsentInvitations: (caller, { chapterId }) => caller.api.post('/admin/members/invitations').send({ chapterId }),
   revokeAccess: (caller, target) => postMemberAction(caller, target, 'revoke'),
   restoreAccess: (caller, target) => postMemberAction(caller, target, 'restore'),
   renewMemberships: (caller, { id }) =>

@@ -9,6 +9,7 @@ import { getAdminMember, listAdminMembers, listMemberHistory } from './listServi
 import { renewMemberships, sendReminders } from './renewalService.js';
 import * as schemas from './schemas.js';
 import { createMember, updateMember } from './service.js';
+import { sendUnsentInvitations } from './unsentInvitationsService.js';
 
 export const memberAdminRoutes = [
   defineRoute({
@@ -73,6 +74,15 @@ export const memberAdminRoutes = [
     access: 'activeLeader',
     params: idParamsSchema,
     handler: ({ context, params }) => resendInvitation(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'sendUnsentInvitations',
+    summary: 'Email the invitation to every invited member of a chapter who has not been sent one',
+    method: 'post',
+    path: '/admin/members/invitations',
+    access: 'activeLeader',
+    body: schemas.sendUnsentInvitationsSchema,
+    handler: ({ context, body }) => sendUnsentInvitations(context, body.chapterId),
   }),
   defineRoute({
     operationId: 'revokeAccess',

@@ -53,8 +53,10 @@ export const reminderResultSchema = z
   .object({ sentCount: z.int().describe('Leaves out members who were already reminded today.') })
   .meta({ id: 'ReminderResult' });
 
+export const sendUnsentInvitationsSchema = z.object({ chapterId: idSchema });
+
 export const memberFilterSchema = z
-  .enum(['all', 'active', 'expiring', 'expired', 'invited', 'pendingApproval', 'revoked'])
+  .enum(['all', 'active', 'expiring', 'expired', 'invited', 'pendingApproval', 'notEmailed', 'revoked'])
   .meta({ id: 'MemberFilter' });
 
 export const adminMemberListQuerySchema = z.object({
