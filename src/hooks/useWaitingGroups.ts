@@ -12,6 +12,21 @@ export type RemainingGroup = Omit<WaitingGroup, 'oldest'> & Partial<Pick<Waiting
 
 const isPending = ({ status }: OutboxEntry): boolean => status === 'pending';
 
+/** The status under which the server counted each referral, by id. The referral's first entry holds it. */
+function getServerStatuses(
+  statusEntries: ReferralStatusWrite[],
+  noteEntries: ThankYouNoteWrite[],
+  memberId: string,
+): Record<string, ReferralStatus> {
+  const serverStatuses: Record<string, ReferralStatus> = {};
+  for (const { preview } of statusEntries) serverStatuses[preview.referralId] ??= preview.previousStatus;
+  for (const { referral } of noteEntries.map(({ preview }) => preview)) {
+    const isWonSelfReferral = referral?.giverId === memberId && referral.status === 'closedWon';
+    if (referral && !isWonSelfReferral) serverStatuses[referral.id] ??= referral.status;
+  }
+  return serverStatuses;
+}
+
 /** The server's `groups` without the records that pending outbox entries have already answered. */
 export function useWaitingGroups(groups: WaitingGroup[] = []): RemainingGroup[] {
   const { id: memberId } = useCurrentMember();
@@ -19,13 +34,7 @@ export function useWaitingGroups(groups: WaitingGroup[] = []): RemainingGroup[] 
   const noteEntries = useOutboxEntries<ThankYouNoteWrite>('createThankYouNote').filter(isPending);
   const testimonialEntries = useOutboxEntries<TestimonialWrite>('writeTestimonial').filter(isPending);
 
-  // A referral's first entry holds the status that the server counted.
-  const serverStatuses: Record<string, ReferralStatus> = {};
-  for (const { preview } of statusEntries) serverStatuses[preview.referralId] ??= preview.previousStatus;
-  for (const { referral } of noteEntries.map(({ preview }) => preview)) {
-    const isWonSelfReferral = referral?.giverId === memberId && referral.status === 'closedWon';
-    if (referral && !isWonSelfReferral) serverStatuses[referral.id] ??= referral.status;
-  }
+  const serverStatuses = getServerStatuses(statusEntries, noteEntries, memberId);
   const listReferralIds = (status: ReferralStatus) =>
     Object.keys(serverStatuses).filter((id) => serverStatuses[id] === status);
 

@@ -8,6 +8,7 @@ import {
   openAdminArea,
   pickDateOrTime,
   pressButton,
+  pressTab,
   submitWithLostResponse,
   waitForOfflineData,
 } from '../support/actions';
