@@ -1,9 +1,9 @@
-import { add, format, parseISO, type Duration } from 'date-fns';
+import { add, format, formatISO, parseISO, type Duration } from 'date-fns';
 
 // Dates are `YYYY-MM-DD` strings throughout the server, so they compare correctly as text.
 
 export function toDateString(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 /** Adds calendar units to `date`; negative values subtract. 31 March minus one month is the last day of February. */
