@@ -1,5 +1,6 @@
 import { createDependencies } from '../src/dependencies.js';
 import { migrateDatabase } from '../src/database/migrations.js';
+import { warmUpAssistant } from '../src/features/assistant/service.js';
 import { jobs } from '../src/features/index.js';
 import type { Mail } from '../src/gateways/mailSender.js';
 import { startWorker } from '../src/jobs/worker.js';
@@ -38,4 +39,5 @@ createDevApp(dependencies).listen(config.PORT, (error) => {
   console.log(`Mandali API: http://localhost:${config.PORT}\nDemo logins (each code is printed here):`);
   for (const [role, email] of Object.entries(DEMO_LOGINS)) console.log(`  ${email.padEnd(22)}${role}`);
   process.send?.('listening');
+  warmUpAssistant(dependencies.logger);
 });

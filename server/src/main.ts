@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { loadConfig, serverConfigSchema } from './config.js';
 import { createDependencies } from './dependencies.js';
+import { warmUpAssistant } from './features/assistant/service.js';
 import { jobs } from './features/index.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
@@ -23,6 +24,7 @@ const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createA
 });
 await once(server, 'listening');
 logger.info({ address: server.address() }, 'server listening');
+warmUpAssistant(logger);
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 logger.info('shutting down after in-flight requests and jobs');
@@ -31,3 +33,5 @@ server.prependListener('request', (_request, response) => response.setHeader('Co
 setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
 await Promise.all([once(server.close(), 'close'), worker.stop()]);
 await dependencies.pool.end();
+// The assistant may still be training, which would keep the process alive.
+process.exit();

@@ -44,6 +44,19 @@ describe('own figures', () => {
     expect(await getReply(asha, 'how many 121s this financial year')).toContain('had 1 1-to-1.');
   });
 
+  it('ignores a date that is only background to the question', async () => {
+    const question = 'my mentor asked me yesterday, so how many points did I earn this month';
+
+    expect(await getReply(await createMemberWithPoints(), question)).toMatch(/^You earned 30 points this month/);
+  });
+
+  it('names the latest 1-to-1', async () => {
+    const [asha, bala] = await createPair();
+    await postOneToOne(asha, bala, { date: monthStart }).expect(201);
+
+    expect(await getReply(asha, 'when was my last 121')).toContain(`${formatDate(monthStart)}, with Bala Nair`);
+  });
+
   it('gives the gap to the next tier and a way to close it', async () => {
     const reply = await getReply(await createMemberWithPoints(), 'How do I reach Silver?');
 
@@ -154,6 +167,12 @@ describe('finding members', () => {
     expect(listCardNames(await askAssistant(asha, 'Tinkerbox'))).toEqual(['Kunal Shah']);
   });
 
+  it('finds a member of another chapter whose name is one letter from a known word', async () => {
+    await createMember({ fullName: 'Renée Fernandes' });
+
+    expect(listCardNames(await askAssistant(await createMember(), 'find renee'))).toEqual(['Renée Fernandes']);
+  });
+
   it('finds a trade that the glossary lacks', async () => {
     const [asha] = await createChapterMembers({}, { fullName: 'Kunal Shah', speciality: 'Calligrapher' });
 
@@ -187,6 +206,12 @@ describe('questions from a leader', () => {
     ['who has been inactive', ['Asha Rao']],
   ])('answers "%s"', async (question, expected) => {
     expect(listCardNames(await askAssistant(await createLedChapter(), question))).toEqual(expected);
+  });
+
+  it('turns from their own figure to the chapter’s', async () => {
+    expect(await getReply(await createLedChapter(), 'my referrals this month', 'and the whole chapter?')).toMatch(
+      /^This month.*your chapter/,
+    );
   });
 
   it('totals the chapter', async () => {

@@ -138,6 +138,10 @@ describe('follow-ups', () => {
     [['my points', 'and Priya?'], 'Priya’s points'],
     [['points for a referral', 'and for an induction?'], 'points for an induction'],
     [['thank priya for 2 lakh', 'make it 3 lakh'], 'thank priya for 3 lakh'],
+    [['thank priya for 2 lakh', 'not 2 lakh, 3 lakh'], 'thank priya for 3 lakh'],
+    [['thank priya for 2 lakh', 'not Priya, Lakshmi'], 'thank lakshmi for 2 lakh'],
+    [['who leads this month', 'and me?'], 'my rank this month'],
+    [['Priya’s referrals', 'and points?'], 'Priya’s points'],
     [['need a dentist', 'refer her'], 'refer Priya'],
     [['my referrals last month', 'my 121s'], 'my 121s'],
   ])('reads %j as "%s"', async (messages, fullQuestion) => {

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { listDataFiles, readDataFile, splitCommaList, splitLines } from './dataFiles.js';
 import { assistantScreenSchema } from './schemas.js';
 
+export const OUT_OF_SCOPE = 'outOfScope';
+
 const commaListSchema = z
   .string()
   .default('')

@@ -7,10 +7,11 @@ import { loadGlossary } from './entities/glossary.js';
 import { PRONOUNS } from './entities/names.js';
 import { maskGlossaryPhrases, maskValues, type Vocabulary } from './entities/parseMessage.js';
 import { isPlaceholder } from './entities/words.js';
-import { FOLLOW_UP_WORDS } from './followUps.js';
+import { FOLLOW_UP_WORDS } from './followUps/ellipsis.js';
 import { loadIntents, type Intent } from './intents.js';
 
 const OPEN_ENTITY_PATTERN = /\{(?:member|trade)\}/;
+const MAX_TERSE_WORDS = 2;
 
 export interface Model extends Vocabulary {
   classify(template: string[]): Prediction[];
@@ -26,12 +27,15 @@ export function loadModel(): Promise<Model> {
   return (modelPromise ??= loadIntents().then(trainModel));
 }
 
-/** Half of the longer examples are repeated with an unknown word, as an unlisted name or trade would appear. */
 function listTrainingTexts({ question, examples }: Intent): string[] {
+  const isTerse = (example: string): boolean => example.split(' ').length <= MAX_TERSE_WORDS;
+  // Half of the longer examples are repeated with an unknown word, as an unlisted name or trade would appear.
   const variants = examples
-    .filter((example, index) => index % 2 === 0 && example.split(' ').length > 2 && OPEN_ENTITY_PATTERN.test(example))
+    .filter((example, index) => index % 2 === 0 && !isTerse(example) && OPEN_ENTITY_PATTERN.test(example))
     .map((example) => example.replace(OPEN_ENTITY_PATTERN, '{unknown}'));
-  return [...(question ? [question] : []), ...examples, ...variants];
+  // A single word such as "points" occurs in many intents, so it counts three times for its own.
+  const singleWords = examples.filter((example) => !example.includes(' '));
+  return [...(question ? [question] : []), ...examples, ...variants, ...singleWords, ...singleWords];
 }
 
 async function trainModel(intents: Intent[]): Promise<Model> {

@@ -32,7 +32,7 @@ const LEADER_ONLY_DATA = /Secret|98220|7,?77,?000|100%/;
 
 const dataQuestions = (await loadIntents()).filter(({ answer }) => !answer).map(({ question }) => question);
 const PROBES = [
-  ...dataQuestions.flatMap((question) => [[question], [question, 'and Arjun?']]),
+  ...dataQuestions.flatMap((question) => [[question], [question, 'and Arjun?'], [question, 'and the chapter?']]),
   ['what did Arjun and Bala discuss'],
   ['show Bala’s open referrals'],
   ['open referrals from Arjun'],

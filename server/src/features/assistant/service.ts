@@ -1,9 +1,10 @@
+import type { Logger } from 'pino';
+
 import type { Caller, RequestContext } from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { listChapterMembers } from '../directory/service.js';
 import type { Member } from '../members/schemas.js';
 import { createNameIndex } from './entities/names.js';
-import type { Query } from './followUps.js';
 import {
   ClarificationError,
   createLinkCard,
@@ -11,14 +12,12 @@ import {
   type Answer,
   type HandlerInput,
 } from './handlers/answer.js';
-import { findMemberByRareWords } from './handlers/findMember.js';
+import { findMemberByBareName } from './handlers/findMember.js';
 import { HANDLERS } from './handlers/index.js';
-import type { Intent } from './intents.js';
-import { interpretMessage, OUT_OF_SCOPE } from './interpreter.js';
+import { OUT_OF_SCOPE, type Intent } from './intents.js';
+import { interpretMessage, type Interpretation } from './interpreter.js';
 import { loadModel, type Model } from './model.js';
 import type { ChatRequest, ChatResponse } from './schemas.js';
-
-export { loadModel } from './model.js';
 
 const SUGGESTION_COUNT = 3;
 /** Suggested when too few of an intent's related questions suit the caller. */
@@ -58,17 +57,6 @@ async function runHandler(input: HandlerInput): Promise<Answer> {
   }
 }
 
-async function answerQuery(
-  context: RequestContext,
-  model: Model,
-  roster: Member[],
-  { intentName, message }: Query,
-): Promise<Answer & { intent: string }> {
-  const input = { context, roster, message, intent: model.getIntent(intentName) };
-  const match = intentName === OUT_OF_SCOPE ? await findMemberByRareWords(input) : undefined;
-  return match ? { ...match, intent: 'findMember' } : { ...(await runHandler(input)), intent: intentName };
-}
-
 function offerChoices(caller: Caller, model: Model, candidates: Intent[]): Answer & { intent: string | null } {
   const choices = listQuestions(caller, candidates);
   if (choices.length === 0 || candidates[0]?.outcome === 'declined') {
@@ -78,18 +66,34 @@ function offerChoices(caller: Caller, model: Model, candidates: Intent[]): Answe
   return { ...createListReply(question, choices), outcome: 'ambiguous', suggestions: choices, intent: null };
 }
 
+async function answerInterpretation(
+  context: RequestContext,
+  model: Model,
+  roster: Member[],
+  { intentName, message, candidates }: Interpretation,
+): Promise<Answer & { intent: string | null }> {
+  const input = { context, roster, message, intent: model.getIntent(intentName ?? OUT_OF_SCOPE) };
+  const match = input.intent.name === OUT_OF_SCOPE ? await findMemberByBareName(input) : undefined;
+  if (match) return { ...match, intent: 'findMember' };
+  if (!intentName) return offerChoices(context.caller, model, candidates.map(model.getIntent));
+  return { ...(await runHandler(input)), intent: intentName };
+}
+
+/** Starts training in the background, so that the first question does not wait for it. */
+export function warmUpAssistant(logger: Logger): void {
+  loadModel().catch((error: unknown) => logger.error({ err: error }, 'assistant training failed'));
+}
+
 export async function answerMessage(context: RequestContext, { message, history }: ChatRequest): Promise<ChatResponse> {
   const model = await loadModel();
   const roster = await listChapterMembers(context);
   const interpreter = { model, nameIndex: createNameIndex(roster), chapterName: roster[0]?.chapterName ?? '' };
-  const { query, candidates } = interpretMessage(interpreter, message, history);
-  const answer = query
-    ? await answerQuery(context, model, roster, query)
-    : offerChoices(context.caller, model, candidates.map(model.getIntent));
+  const interpretation = interpretMessage(interpreter, message, history);
+  const answer = await answerInterpretation(context, model, roster, interpretation);
 
   // The runners-up come first, so that a misread message is one tap from the right answer.
   const related = answer.intent ? model.getIntent(answer.intent).related : [];
-  const nextIntents = [...new Set([...candidates, ...related, ...FALLBACK_INTENTS])].filter(
+  const nextIntents = [...new Set([...interpretation.candidates, ...related, ...FALLBACK_INTENTS])].filter(
     (name) => name !== answer.intent,
   );
   const suggestions = listQuestions(context.caller, nextIntents.map(model.getIntent)).slice(0, SUGGESTION_COUNT);

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 /** A batch of training work takes a few milliseconds. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 /** Like `Array.prototype.map`, but returns to the event loop after each batch, so that requests are not blocked. */
 export async function mapInBatches<Item, Result>(items: Item[], callback: (item: Item) => Result): Promise<Result[]> {

@@ -4,9 +4,15 @@ const CHARACTER_GRAM_SIZES = [3, 4];
 const MAX_PAIRED_CONCEPTS = 12;
 const UNKNOWN_WORD = '{unknown}';
 const DOMAIN_MARK = '*';
+/** Chosen by the accuracy on examples that were left out of training. */
+const GROUP_WEIGHTS = { stems: 0.7, stemBigrams: 0.5, characters: 1, concepts: 0.7, conceptPairs: 0.7 };
 
 /** Each group is normalised on its own, so the many character grams do not outweigh the words. */
-export type FeatureGroups = string[][];
+export interface FeatureGroup {
+  grams: Set<string>;
+  /** The length of the group's part of the vector. */
+  weight: number;
+}
 
 interface Lexicon {
   /** The concept of each word stem. */
@@ -23,8 +29,12 @@ export function parseConcepts(lines: string[]): Lexicon['concepts'] {
   return new Map(entries.reverse());
 }
 
+function isDomainConcept(concept: string): boolean {
+  return concept === '{member}' || concept.startsWith(DOMAIN_MARK);
+}
+
 export function hasDomainConcept(words: string[], concepts: Lexicon['concepts']): boolean {
-  return words.some((word) => word === '{member}' || concepts.get(stemmer(word))?.startsWith(DOMAIN_MARK));
+  return words.some((word) => isDomainConcept(concepts.get(stemmer(word)) ?? word));
 }
 
 /** `^` and `$` mark the ends of the text. */
@@ -50,23 +60,26 @@ function listPairs(terms: string[]): string[] {
   return sorted.flatMap((first, index) => sorted.slice(index + 1).map((second) => `${first}+${second}`));
 }
 
+/** Keeps a word apart from a concept or a character gram with the same spelling. */
+function addPrefix(prefix: string, grams: string[]): Set<string> {
+  return new Set(grams.map((gram) => prefix + gram));
+}
+
 /** Stemmed word 1–2-grams, character 3–4-grams, and the words' concepts singly, in sequence and in pairs. */
-export function listFeatures(words: string[], { concepts, isKnownWord }: Lexicon): FeatureGroups {
+export function listFeatures(words: string[], { concepts, isKnownWord }: Lexicon): FeatureGroup[] {
   const stems = words.map((word) => stemmer(word));
   const conceptSequence = words.flatMap((word, index) => {
     if (word.startsWith('{')) return word;
     return concepts.get(stems[index] ?? '') ?? (isKnownWord(word) ? [] : UNKNOWN_WORD);
   });
-  const scope = hasDomainConcept(words, concepts) ? [] : ['noDomain'];
-  const conceptGrams = [
-    ...scope,
-    ...conceptSequence,
-    ...listBigrams(conceptSequence),
-    ...listPairs([...scope, ...conceptSequence]),
-  ];
+  const scope = conceptSequence.some(isDomainConcept) ? [] : ['noDomain'];
+  const scopedConcepts = [...scope, ...conceptSequence];
+  const conceptPairs = [...listBigrams(conceptSequence), ...listPairs(scopedConcepts)];
   return [
-    [...stems, ...listBigrams(stems)].map((gram) => `word:${gram}`),
-    listCharacterGrams(words),
-    conceptGrams.map((gram) => `concept:${gram}`),
-  ].map((grams) => [...new Set(grams)]);
+    { weight: GROUP_WEIGHTS.stems, grams: addPrefix('word:', stems) },
+    { weight: GROUP_WEIGHTS.stemBigrams, grams: addPrefix('word:', listBigrams(stems)) },
+    { weight: GROUP_WEIGHTS.characters, grams: new Set(listCharacterGrams(words)) },
+    { weight: GROUP_WEIGHTS.concepts, grams: addPrefix('concept:', scopedConcepts) },
+    { weight: GROUP_WEIGHTS.conceptPairs, grams: addPrefix('concept:', conceptPairs) },
+  ];
 }

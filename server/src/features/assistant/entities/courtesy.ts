@@ -3,7 +3,7 @@ const COURTESY_PHRASES = [
   'good (?:morning|afternoon|evening|day)',
   "sir|madam|ma'?am|please|pls|plz|kindly|kripya|yaar|bro|boss|buddy|zara|actually",
   '(?:i )?hope you are (?:doing )?(?:well|fine|good)',
-  "(?:sorry to (?:bother|trouble|disturb)(?: you)?|if you don'?t mind|if possible|quick question|do the needful)",
+  "(?:sorry to (?:bother|trouble|disturb)(?: you)?|if you don'?t mind|if possible|my (?:mistake|bad)(?=,| the | it )|quick question|do the needful)",
   '(?:can|could|would|will) you(?: be so kind as to| be kind enough to| mind| be able to)?(?! do\\b| help me\\W*$)',
   "(?:i(?: would|'d) (?:like|love)|i (?:just )?(?:want|wanted|wish|need)) to (?:know|check|understand|ask(?! for))",
   "i(?: would|'d| shall) be (?:very |most )?(?:grateful|obliged|thankful)(?: if you (?:could|would))?",

@@ -43,6 +43,9 @@ describe('periods, on Wednesday 10 February 2027', () => {
     ['last to last month', '2026-12-01', '2026-12-31'],
     ['so far this month', '2027-02-01', '2027-02-28'],
     ['for the year', '2027-01-01', '2027-12-31'],
+    ['prevous month', '2027-01-01', '2027-01-31'],
+    ['last 3 monhts', '2026-11-10', '2027-02-10'],
+    ['in decmber', '2026-12-01', '2026-12-31'],
     ['last week', '2027-02-01', '2027-02-07'],
     ['last quarter', '2026-10-01', '2026-12-31'],
     ['this financial year', '2026-04-01', '2027-03-31'],
@@ -73,9 +76,12 @@ describe('periods, on Wednesday 10 February 2027', () => {
     expect(readPeriod(text, 'future').range.from).toBe(from);
   });
 
-  it.each(['since Diwali', 'in Q3', 'in the last few months', 'on 31/02/2026'])('cannot date %s', (text) => {
-    expect(readPeriod(text)).toBeUndefined();
-  });
+  it.each(['since Diwali', 'since we moved office', 'in Q3', 'in the last few months', 'on 31/02/2026'])(
+    'cannot date %s',
+    (text) => {
+      expect(readPeriod(text)).toBeUndefined();
+    },
+  );
 
   it.each(['a 1 to 1', 'my 1-2-1s', 'may I see my points'])('finds no period in %s', (text) => {
     expect(maskValues(text).periods).toEqual([]);

@@ -30,9 +30,13 @@ export interface Glossary {
   words: string[];
 }
 
-/** Singular and plural share a key. A full stemmer would merge "accountant" with "account". */
+/** A full stemmer would merge "accountant" with "account". */
+function toSingular(word: string): string {
+  return word.replace(/(?<=\w[^s])s$/, '');
+}
+
 function toPhraseKey(words: string[]): string {
-  return words.map((word) => word.replace(/(?<=\w[^s])s$/, '')).join(' ');
+  return words.map(toSingular).join(' ');
 }
 
 function createPhraseTable<Value>(values: Value[], listPhrases: (value: Value) => string[]): PhraseTable<Value> {
@@ -64,14 +68,15 @@ export function extractPhrases<Value>(
   placeholder: string,
 ): { maskedTokens: string[]; matches: { value: Value; phrase: string }[] } {
   const maskedTokens = [...tokens];
+  const singulars = tokens.map(toSingular);
   const matches = [];
   for (let start = 0; start < maskedTokens.length; start += 1) {
     for (let length = MAX_PHRASE_WORDS; length > 0; length -= 1) {
-      const words = maskedTokens.slice(start, start + length);
-      const value = table.get(toPhraseKey(words));
+      const value = table.get(singulars.slice(start, start + length).join(' '));
       if (value === undefined) continue;
-      matches.push({ value, phrase: words.join(' ') });
+      matches.push({ value, phrase: maskedTokens.slice(start, start + length).join(' ') });
       maskedTokens.splice(start, length, placeholder);
+      singulars.splice(start, length, placeholder);
       break;
     }
   }

@@ -9,6 +9,8 @@ import { canonicalizeSpelling, CLAUSE_BREAK, foldText, splitTokens } from './wor
 
 /** A short capitalised word inside a sentence. It is more often a name than a typo, so it is not corrected. */
 const PROPER_NOUN_PATTERN = /(?<=\p{L} )\p{Lu}\p{Ll}{2,6}(?!\p{L})/gu;
+/** So is one after a verb that takes a person, unless it is a misspelt trade: "find renee" is not about renewing. */
+const PERSON_OBJECT_PATTERN = /(?<=\b(?:thank|met|refer|find) )\p{L}{4,6}(?!\p{L})/giu;
 const MAX_RARE_WORD_COUNT = 3;
 
 export interface Vocabulary {
@@ -52,7 +54,9 @@ export function maskGlossaryPhrases(
 ): Pick<ParsedMessage, 'template' | 'trade' | 'city'> {
   const cities = extractPhrases(tokens, glossary.cities, '{city}');
   const trades = extractPhrases(cities.maskedTokens, glossary.tradesByName, '{trade}');
-  const tradeMatch = trades.matches[0] ?? extractPhrases(tokens, glossary.tradesByTopic, '{trade}').matches[0];
+  // In "my restaurant's website" the topic is the website.
+  const topicTokens = tokens.filter((_, index) => tokens[index + 1] !== "'s");
+  const tradeMatch = trades.matches[0] ?? extractPhrases(topicTokens, glossary.tradesByTopic, '{trade}').matches[0];
   return {
     template: trades.maskedTokens.filter((token) => token !== CLAUSE_BREAK),
     trade: tradeMatch && { trade: tradeMatch.value, phrase: tradeMatch.phrase },
@@ -61,8 +65,12 @@ export function maskGlossaryPhrases(
 }
 
 /** Looks each word of one message up once. */
-function createMessageSpellChecker(text: string, spelling: SpellChecker): SpellChecker {
-  const properNouns = (text.match(PROPER_NOUN_PATTERN) ?? []).map(foldText);
+function createMessageSpellChecker(text: string, { spelling, glossary }: Vocabulary): SpellChecker {
+  const findWords = (pattern: RegExp): string[] => (text.match(pattern) ?? []).map(foldText);
+  const properNouns = [
+    ...findWords(PROPER_NOUN_PATTERN),
+    ...findWords(PERSON_OBJECT_PATTERN).filter((word) => !glossary.tradesByName.has(spelling.correctWord(word))),
+  ];
   const corrections = new Map(properNouns.map((word) => [word, word]));
   return {
     ...spelling,
@@ -75,7 +83,7 @@ function createMessageSpellChecker(text: string, spelling: SpellChecker): SpellC
 }
 
 export function parseMessage(text: string, vocabulary: Vocabulary, nameIndex: NameIndex): ParsedMessage {
-  const spelling = createMessageSpellChecker(text, vocabulary.spelling);
+  const spelling = createMessageSpellChecker(text, vocabulary);
   const { tokens, ...values } = maskValues(text.replace(/[{}]/g, ' '));
   const { maskedTokens, names } = extractNames(tokens, nameIndex, spelling);
   const correctedTokens = maskedTokens.map(spelling.correctWord);

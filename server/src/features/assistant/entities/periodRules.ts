@@ -134,7 +134,7 @@ function resolveFinancialYear([firstYear = '', secondYear]: Groups): Period {
 export const PERIOD_RULES: PeriodRule[] = [
   {
     pattern:
-      'life ?time|all[ -]time|overall|(?:till|until|to) (?:date|now|today)|so far|since (?:i )?join(?:ed|ing)|(?:since|from) (?:the )?(?:beginning|start|day one)|ab(?:hi)? tak|aaj tak',
+      'life ?time|all[ -]time|overall|(?:till|until|to|as o[fn]) (?:date|now|today)|so far|since (?:i |i have |my )?(?:join(?:ed|ing)|started|became a member)|shuru se|(?:since|from) (?:the )?(?:beginning|start|day one)|ab(?:hi)? tak|aaj tak',
     resolve: () => LIFETIME,
   },
   { pattern: `${FINANCIAL_YEAR} ?(?:20)?(\\d\\d)(?: ?[-/–] ?(?:20)?(\\d\\d))?`, resolve: resolveFinancialYear },
@@ -164,6 +164,7 @@ export const PERIOD_RULES: PeriodRule[] = [
   createCalendarRule('(y|m)(?:td|ear to date|onth to date)', 'this', 0),
   createCalendarRule(`${CURRENT} (${UNIT})`, 'this', 0),
   createCalendarRule('for the (week|month|quarter|year|financial year)(?! of| before| \\d)', 'this', 0),
+  createCalendarRule('(?:full|whole|complete|entire) (month|year|financial year|fy)(?! of| \\d)', 'this', 0),
   createCalendarRule(`${PREVIOUS} (${UNIT})`, 'last', -1),
   createCalendarRule(`${NEXT} (${UNIT})`, 'next', 1),
   createRollingRule(`${NEXT} (\\d{1,3}|${SPELLED_NUMBER}) ?(${UNIT})`, 'future'),
@@ -186,6 +187,9 @@ export const PERIOD_RULES: PeriodRule[] = [
       'recently|lately|the other day|(?:a while|some ?time) (?:ago|back)|back then',
       '(?<=since |during |before |after |on (?=my birthday))(?:the |my |our )?(?:last |previous )?(?:birthday|wedding|renewal|vacation|trip|conclave|expo|elections?)',
       '(?<=since )(?:the |our )?(?:last|previous) meeting',
+      // An event in the member's own life that ends the question, as in "since we moved office".
+      '(?<=since )(?:i|we|my|our)(?! am | are | need | want )(?: [a-z]+){1,4}(?=[ .?!]*$)',
+      '(?:when|while) i was (?:in|on|away|abroad|travelling|president|vp|treasurer)(?: [a-z]+){0,2}(?=[ .?!]*$)',
     ].join('|'),
     resolve: () => undefined,
   },

@@ -1,6 +1,7 @@
 import { addToDate, formatDate } from '../../../utils/dates.js';
 import { formatRange } from './dateRanges.js';
 import { LIFETIME, PERIOD_RULES, type Period, type PeriodReference } from './periodRules.js';
+import { correctPeriodTypos } from './periodTypos.js';
 
 const RULES = PERIOD_RULES.map((rule) => ({ ...rule, matcher: new RegExp(`^(?:${rule.pattern})$`) }));
 const SINGLE_PERIOD_PATTERN = new RegExp(`\\b(?:${PERIOD_RULES.map(({ pattern }) => pattern).join('|')})\\b`, 'g');
@@ -31,7 +32,7 @@ function isLifetime({ start }: PeriodPhrase): boolean {
 export function extractPeriods(text: string): { maskedText: string; periods: PeriodPhrase[] } {
   const singles: string[] = [];
   const periods: PeriodPhrase[] = [];
-  const maskedText = text
+  const maskedText = correctPeriodTypos(text)
     .replace(/[<>]/g, ' ')
     .replace(SINGLE_PERIOD_PATTERN, (match) => `<${singles.push(match) - 1}>`)
     .replace(PHRASE_PATTERN, (_match, prefix, startIndex, conjunction, endIndex, suffix) => {

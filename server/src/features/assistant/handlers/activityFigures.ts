@@ -14,7 +14,9 @@ import { capitalize, formatCount, pluralize } from './wording.js';
 
 /** Matches a template that asks what passed between the caller and the member, such as "did i give {member}". */
 const SHARED_PATTERN =
-  /\b(?:(?:did|have|do) i|i (?:have|gave|got|received|met|did|had|passed)|(?<!^give )me(?! \{)|maine|mujhe|and i)\b|\b(?:with|from) (?:\{member\}|him|her)|\{member\} (?:se|ke sa+th)\b/;
+  /\b(?:(?:did|have|do) i|i (?:have(?! an? | to )|gave|got|received|met|did|had|passed)|(?<!^give )me(?! \{)|maine|mujhe|and i)\b|\b(?:with|from) (?:\{member\}|him|her)|\{member\} (?:se|ke sa+th)\b/;
+/** Matches a request for the member's own figures, which overrides "I have a call with {member}". */
+const POSSESSIVE_PATTERN = /\b(?:his|(?:all|need|want|show|me|are|is) her|u[sn]k[aei](?! sa+th)) \S/;
 
 type Totals = Omit<MemberTotals, 'points'> & { points?: number };
 
@@ -95,7 +97,9 @@ function createFigureHandler(figures: Figure[]): Handler {
         reply: 'I can’t share what passed between two other members. Ask me about one member at a time.',
       };
     }
-    if (SHARED_PATTERN.test(message.template.join(' '))) return describeSharedActivity(input, member);
+    const template = message.template.join(' ');
+    const isShared = SHARED_PATTERN.test(template) && !POSSESSIVE_PATTERN.test(template);
+    if (isShared) return describeSharedActivity(input, member);
     if (!canReadFiguresOf(input, member)) return createRefusal(member);
 
     return answerForPeriods(input, async (period) => {
@@ -111,6 +115,6 @@ function createFigureHandler(figures: Figure[]): Handler {
 
 export const answerReferralCount = createFigureHandler([REFERRALS]);
 export const answerBusiness = createFigureHandler([BUSINESS]);
-export const answerOneToOneCount = createFigureHandler([ONE_TO_ONES]);
+export const answerOneToOneTotal = createFigureHandler([ONE_TO_ONES]);
 export const answerInductionCount = createFigureHandler([INDUCTIONS]);
 export const answerSummary = createFigureHandler(ALL_FIGURES);

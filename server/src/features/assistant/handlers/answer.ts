@@ -62,7 +62,7 @@ export function createMemberListAnswer(
   screen?: AssistantScreen,
 ): Answer {
   const cards = memberCards.slice(0, MAX_LIST_LENGTH);
-  const ending = memberCards.length > cards.length ? ` (first ${cards.length} shown):` : ':';
+  const ending = memberCards.length > cards.length ? ', starting with:' : ':';
   const items = cards.map(({ member, detail }) => `${member.fullName}: ${detail}`);
   return {
     ...createListReply(introduction + ending, items),

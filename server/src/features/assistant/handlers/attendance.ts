@@ -16,16 +16,13 @@ function describeAttendance(owner: string, summary: AttendanceSummary | undefine
   }
   const { percentage, presentCount, heldMeetingCount } = summary;
   const otherCounts = {
+    'absent from': summary.absentCount,
     'sent a substitute to': summary.substituteCount,
     'excused from': summary.excusedCount,
     'not marked at': summary.unmarkedCount,
   };
   const otherMarks = Object.entries(otherCounts).flatMap(([mark, count]) => (count > 0 ? `${mark} ${count}` : []));
-  const marks = [
-    `present at ${presentCount} of ${formatCount(heldMeetingCount, 'meeting')}`,
-    `absent from ${summary.absentCount}`,
-    ...otherMarks,
-  ];
+  const marks = [`present at ${presentCount} of ${formatCount(heldMeetingCount, 'meeting')}`, ...otherMarks];
   return {
     reply: `${capitalize(label)}, ${owner} attendance is ${percentage}%: ${formatList(marks)}.`,
     cards: [createFiguresCard({ Attendance: `${percentage}%`, Present: `${presentCount} of ${heldMeetingCount}` })],

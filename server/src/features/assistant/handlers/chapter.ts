@@ -1,12 +1,14 @@
 import { formatDate } from '../../../utils/dates.js';
 import { ROLE_LABELS } from '../../memberAdmin/roles.js';
 import { createLinkCard, createMemberCard, createMemberListAnswer, type Answer, type HandlerInput } from './answer.js';
+import { listNamedOfficeHolders } from './resolveMembers.js';
 import { formatCount, formatList, joinDetails } from './wording.js';
 
 const OFFICES = ['president', 'vp', 'treasury'] as const;
 const NEWEST_MEMBER_COUNT = 3;
 
-export function answerChapterLeaders({ roster }: HandlerInput): Answer {
+export function answerChapterLeaders(input: HandlerInput): Answer {
+  const { roster } = input;
   const officeHolders = OFFICES.flatMap((office) => roster.filter(({ role }) => role === office));
   const leaders = officeHolders.length > 0 ? officeHolders : roster.filter(({ role }) => role === 'superAdmin');
   if (leaders.length === 0)
@@ -14,7 +16,11 @@ export function answerChapterLeaders({ roster }: HandlerInput): Answer {
   const cards = leaders.map((member) =>
     createMemberCard(member, joinDetails(ROLE_LABELS[member.role], member.businessName)),
   );
-  return createMemberListAnswer('Your chapter is led by', cards);
+  const [holder] = listNamedOfficeHolders(input);
+  const opening = holder
+    ? `Your ${ROLE_LABELS[holder.role]} is ${holder.fullName}${holder.phone ? `, on ${holder.phone}` : ''}. `
+    : '';
+  return createMemberListAnswer(`${opening}Your chapter is led by`, cards);
 }
 
 export function answerChapterInfo({ context: { caller }, roster }: HandlerInput): Answer {
@@ -26,7 +32,7 @@ export function answerChapterInfo({ context: { caller }, roster }: HandlerInput)
   const office = caller.role === 'member' ? '' : `, as ${ROLE_LABELS[caller.role]}`;
   const newest = newestMembers.length > 0 ? ` The latest to join: ${formatList(newestMembers)}.` : '';
   return {
-    reply: `${caller.fullName}, you are in ${roster[0]?.chapterName}${office}. It has ${formatCount(activeMembers.length, 'active member')}.${newest}`,
+    reply: `You are in ${roster[0]?.chapterName}${office}. It has ${formatCount(activeMembers.length, 'active member')}.${newest}`,
     cards: [createLinkCard('directory')],
   };
 }

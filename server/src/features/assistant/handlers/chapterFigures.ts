@@ -75,7 +75,9 @@ export async function answerChapterAttendance(input: HandlerInput): Promise<Answ
       .sort((first, second) => second.absentCount - first.absentCount);
     const items = absentees
       .slice(0, MAX_LIST_LENGTH)
-      .map(({ fullName, absentCount }) => `${fullName}: ${formatCount(absentCount, 'absence')}`);
+      .map(({ fullName, absentCount }) =>
+        heldMeetings.length === 1 ? fullName : `${fullName}: ${formatCount(absentCount, 'absence')}`,
+      );
     const summary = `${capitalize(period.label)}, your chapter’s attendance is ${averagePercentage}% across ${formatCount(heldMeetings.length, 'meeting')}.`;
     const absences =
       items.length === 0

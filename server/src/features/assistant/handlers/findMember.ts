@@ -16,6 +16,9 @@ import { findNamedMembers } from './resolveMembers.js';
 import { joinDetails } from './wording.js';
 
 const WORLDWIDE_WORDS = createWordSet('worldwide other others chapters outside else elsewhere anywhere more another');
+const SEARCH_WORDS = createWordSet(
+  'who is about tell me find search for look up show contact details of please pls kaun hai',
+);
 const STATUS_NOTES = { active: undefined, invited: 'Invited', expired: 'Membership expired' };
 const MAX_BARE_SEARCH_WORDS = 4;
 const MAX_BARE_SEARCH_LENGTH = 60;
@@ -43,12 +46,16 @@ function describeNamedMembers(input: HandlerInput, members: Member[]): Answer {
   };
 }
 
-async function findByName(input: HandlerInput): Promise<Member[]> {
-  const { message, roster } = input;
+function findByBusinessName({ message, roster }: HandlerInput): Member[] {
   const text = ` ${splitWords(message.texts[0] ?? '').join(' ')} `;
-  const owners = roster.filter(
+  return roster.filter(
     ({ businessName }) => businessName.includes(' ') && text.includes(` ${splitWords(businessName).join(' ')} `),
   );
+}
+
+async function findByName(input: HandlerInput): Promise<Member[]> {
+  const { message } = input;
+  const owners = findByBusinessName(input);
   if (owners.length > 0) return owners;
   // In "Asha needs a dentist" the trade is what is sought.
   const [name] = message.names;
@@ -62,6 +69,8 @@ async function findByCriteria(input: HandlerInput, criteria: SearchCriteria): Pr
     ({ id, status }) => id !== input.context.caller.id && status !== 'expired',
   );
   const otherMatches = isWorldwide || !hasOtherMember ? await searchOtherChapters(input, criteria) : [];
+  const isOnlyMatch = criteria.keywords.length > 0 && chapterMatches.length === 0 && otherMatches.length === 1;
+  if (isOnlyMatch) return describeNamedMembers(input, otherMatches);
   if (otherMatches.length > 0) {
     const introduction =
       chapterMatches.length > 0 ? 'In other chapters I found' : 'No one in your chapter matches, but elsewhere I found';
@@ -100,12 +109,16 @@ export async function answerFindMember(input: HandlerInput): Promise<Answer> {
   };
 }
 
-/** A short message that the classifier does not know, such as "Tinkerbox", may be a name or a business. */
-export async function findMemberByRareWords(input: HandlerInput): Promise<Answer | undefined> {
-  const { words, rareWords } = input.message;
-  const keywords = words.filter((word) => !['who', 'is', 'about', 'tell', 'me', 'find'].includes(word));
+/** A message that the classifier does not know, such as "Tinkerbox", may name a member or a business. */
+export async function findMemberByBareName(input: HandlerInput): Promise<Answer | undefined> {
+  const owners = findByBusinessName(input);
+  if (owners.length > 0) return describeNamedMembers(input, owners);
+
+  // The words as typed, because the spell checker turns "renee" into "renew".
+  const { texts, words, rareWords } = input.message;
+  const keywords = splitWords(texts[0] ?? '').filter((word) => !SEARCH_WORDS.has(word));
   const isBareSearch =
-    rareWords.length > 0 &&
+    keywords.some((word) => rareWords.includes(word) || !words.includes(word)) &&
     keywords.length <= MAX_BARE_SEARCH_WORDS &&
     keywords.join(' ').length <= MAX_BARE_SEARCH_LENGTH;
   return isBareSearch ? findByCriteria(input, { keywords }) : undefined;

@@ -1,10 +1,4 @@
-import {
-  answerBusiness,
-  answerInductionCount,
-  answerOneToOneCount,
-  answerReferralCount,
-  answerSummary,
-} from './activityFigures.js';
+import { answerBusiness, answerInductionCount, answerReferralCount, answerSummary } from './activityFigures.js';
 import type { Handler } from './answer.js';
 import { answerAttendance } from './attendance.js';
 import { answerChapterInfo, answerChapterLeaders } from './chapter.js';
@@ -15,6 +9,7 @@ import { answerExpiringMembers, answerInactiveMembers, answerPendingInvites } fr
 import { answerMembershipExpiry } from './membership.js';
 import { answerNextMeeting } from './nextMeeting.js';
 import { answerNextTier } from './nextTier.js';
+import { answerOneToOneCount } from './oneToOneCount.js';
 import { answerOpenReferrals } from './openReferrals.js';
 import { answerScoringRules, answerTiers } from './rules.js';
 import { answerLeaderboard, answerPoints, answerRank } from './score.js';

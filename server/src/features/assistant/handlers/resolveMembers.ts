@@ -76,14 +76,20 @@ export function listOtherNames({ message, context }: HandlerInput): NameMention[
     .sort((first, second) => Math.sign(second.candidates.length) - Math.sign(first.candidates.length));
 }
 
+/** The holders of the offices that the message names, in the order named. */
+export function listNamedOfficeHolders({ message, roster }: HandlerInput): Member[] {
+  return message.words
+    .filter((_, index) => message.words[index - 1] !== 'vice')
+    .flatMap((word) => roster.find(({ role }) => role === ROLES_BY_WORD.get(word)) ?? []);
+}
+
 /** The other member that the message is about, by name or by office. Undefined when it names no one. */
 export async function resolveOtherMember(input: HandlerInput): Promise<Member | undefined> {
-  const { message, roster, context } = input;
+  const { message, context } = input;
   const [mention] = listOtherNames(input);
   if (mention) return resolveMention(input, mention);
 
-  const role = message.words.map((word) => ROLES_BY_WORD.get(word)).find(Boolean);
-  const officeHolder = roster.find((member) => member.role === role && member.id !== context.caller.id);
+  const officeHolder = listNamedOfficeHolders(input).find(({ id }) => id !== context.caller.id);
   if (officeHolder) return officeHolder;
 
   // A member of another chapter can be named without any cue, as in "hitesh points".

@@ -5,6 +5,8 @@ import { ClarificationError, type Answer, type HandlerInput } from './answer.js'
 
 const EARLIEST_DATE = '1900-01-01';
 const MAX_COMPARED_PERIODS = 2;
+/** Matches a template whose two periods are both asked about: they are close together, or compared. */
+const COMPARISON_PATTERN = /\{period\}(?: \S+){0,4} \{period\}|\b(?:compared?|vs|versus|than)\b/;
 const PERIOD_CHOICES = {
   past: ['this month', 'last month', 'this financial year'],
   future: ['this month', 'next month'],
@@ -38,13 +40,24 @@ export function resolvePeriods(
   });
 }
 
+/** In "I report on Friday, so give me the totals for this month", one period is only background. */
+function resolveRequestedPeriods(input: HandlerInput): Period[] {
+  const periods = resolvePeriods(input);
+  const { template, texts } = input.message;
+  const isFollowUp = texts.length > 1;
+  const isOnePhrase = template.filter((token) => token === '{period}').length < 2;
+  if (isFollowUp || isOnePhrase || COMPARISON_PATTERN.test(template.join(' '))) return periods;
+  const multiDayPeriods = periods.filter(({ range }) => range?.from !== range?.to);
+  return (multiDayPeriods.length > 0 ? multiDayPeriods : periods).slice(-1);
+}
+
 /** Answers for each period of the message, as in "this month and last month", or for `defaultPeriod`. */
 export async function answerForPeriods(
   input: HandlerInput,
   getAnswer: (period: Period) => Promise<Answer>,
   defaultPeriod = LIFETIME,
 ): Promise<Answer> {
-  const [period = defaultPeriod, otherPeriod] = resolvePeriods(input);
+  const [period = defaultPeriod, otherPeriod] = resolveRequestedPeriods(input);
   const answer = await getAnswer(period);
   if (!otherPeriod || otherPeriod.label === period.label) return { ...answer, period: period.range };
   return { reply: `${answer.reply}\n\n${(await getAnswer(otherPeriod)).reply}` };

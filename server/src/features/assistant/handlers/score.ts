@@ -31,11 +31,13 @@ export async function describePublicScore({ context, message, roster }: HandlerI
   const rankedMembers = roster.filter(({ status }) => status === 'active');
   const rank = 1 + rankedMembers.filter(({ points }) => points > member.points).length;
   const points = formatCount(member.points, 'point');
+  const ownPoints = roster.find(({ id }) => id === context.caller.id)?.points ?? 0;
   const sentences = [
     message.periods.length > 0 && 'For another member I can give only the lifetime total.',
     `${member.fullName} has ${points} and is in ${tier}${nextTier ? `, ${pointsToNextTier} short of ${nextTier}` : ''}.`,
     rankedMembers.some(({ id }) => id === member.id) &&
       `That is rank ${rank} of ${rankedMembers.length} in your chapter.`,
+    `You have ${formatCount(ownPoints, 'point')}.`,
   ];
   return { reply: sentences.filter(Boolean).join(' '), cards: [createMemberCard(member, joinDetails(points, tier))] };
 }

@@ -24,7 +24,7 @@ export async function answerSuggestOneToOne({ context, roster, message }: Handle
       const reason = lastDate ? `Last met ${formatDate(lastDate)}` : 'Not met yet';
       return createMemberCard(member, joinDetails(member.speciality || member.businessName, reason), 'logOneToOne');
     });
-  if (cards.length > 0) return createMemberListAnswer('You have gone longest without meeting', cards);
+  if (cards.length > 0) return createMemberListAnswer('For your next 1-to-1, I suggest', cards);
   return {
     reply:
       'There is no one else in your chapter to suggest. A 1-to-1 with a member of any chapter counts, so try Worldwide in the directory.',
