@@ -217,7 +217,7 @@ describe('editing the profile', () => {
     expect(await member.api.get('/members/me')).toMatchObject({ speciality: 'Architect', isProfileComplete: true });
   });
 
-  it('leaves only a reminder on the profile once the member has postponed it', async () => {
+  it('leaves a reminder on the profile once the member has postponed it', async () => {
     const dependencies = await renderApp(await createMember({ profileCompletedAt: null }));
     await pressButton('Later');
 
@@ -226,5 +226,14 @@ describe('editing the profile', () => {
 
     await screen.findByText('No testimonials yet');
     expect(screen.getByText('Add your business so members can find you.')).toBeOnTheScreen();
+  });
+
+  it('reopens a postponed profile from Home', async () => {
+    await renderApp(await createMember({ profileCompletedAt: null }));
+    await pressButton('Later');
+
+    await pressButton(/Add your business/);
+
+    expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
   });
 });

@@ -175,7 +175,7 @@ describe('signing out with an unsent entry', () => {
 
     await signOut();
 
-    expect(dependencies.dialogs.confirm.mock.lastCall[0].message).toMatch(/^1 entry hasn’t been sent/);
+    expect(dependencies.dialogs.confirm.mock.lastCall[0].message).toMatch(/^1 item hasn’t been sent/);
   });
 
   it('sends it when its author returns, and never as another member', async () => {

@@ -16,11 +16,11 @@ import { WaitingGroupRow } from './WaitingGroupRow';
 
 const EXPIRY_WARNING_DAYS = 30;
 
-/** What the member has to act on. The outbox and membership rows need no answer from the server. */
+/** What the member has to act on. The outbox, membership and profile rows need no answer from the server. */
 export function WaitingSection({ home }: { home: Home | undefined }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const { membershipExpiry } = useCurrentMember();
+  const { membershipExpiry, isProfileComplete } = useCurrentMember();
   const failedCount = useFilteredOutboxEntries(({ status }) => status === 'failed').length;
   const daysUntilExpiry = countDaysUntil(membershipExpiry, today);
   const isActive = daysUntilExpiry >= 0;
@@ -46,6 +46,14 @@ export function WaitingSection({ home }: { home: Home | undefined }): ReactNode 
         />
       )}
       {isActive && waitingGroups.map((group) => <WaitingGroupRow key={group.kind} group={group} />)}
+      {!isProfileComplete && (
+        <ListRow
+          title="Add your business"
+          subtitle="So members can find you"
+          leading={<IconDisc icon="briefcase" tone="info" />}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      )}
     </HomeSection>
   );
 }

@@ -19,7 +19,7 @@ export function FailedEntryActions({ entry }: { entry: OutboxEntry }): ReactNode
   const retry = useAsyncAction(() => submitWrite(entry, () => `Sent · ${entry.title}`));
   const discard = useConfirmedAction(
     {
-      title: 'Discard this entry?',
+      title: 'Discard this item?',
       message: `“${entry.title}” was never saved, and will be removed from your phone.`,
       confirmLabel: 'Discard',
       isDestructive: true,

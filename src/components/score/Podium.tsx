@@ -13,6 +13,8 @@ import { describeLeaderboardEntry } from '@/utils/score';
 import { formatNumber } from '@/utils/text';
 
 export const PODIUM_SIZE = 3;
+const FIRST_AVATAR_SIZE = 72;
+const AVATAR_SIZE = 54;
 
 interface PodiumProps {
   /** Up to PODIUM_SIZE members who have points, in rank order. */
@@ -42,14 +44,20 @@ function PodiumEntry({ entry, onPress }: { entry: LeaderboardEntry; onPress(): v
   return (
     <Touchable aria-label={describeLeaderboardEntry(entry)} onPress={onPress} style={styles.entry}>
       <View style={[styles.ring, isFirst && styles.firstRing]}>
-        <Avatar member={entry} size={isFirst ? 72 : 54} />
+        <Avatar member={entry} size={isFirst ? FIRST_AVATAR_SIZE : AVATAR_SIZE} />
       </View>
       <View style={[styles.rank, isFirst && styles.firstRank]}>
         <AppText variant="badge" color="onAccent" isFixedSize>
           {entry.rank}
         </AppText>
       </View>
-      <AppText variant="captionStrong" color="onHero" align="center" numberOfLines={2} style={styles.line}>
+      <AppText
+        variant="captionStrong"
+        color="onHero"
+        align="center"
+        numberOfLines={2}
+        style={[styles.line, styles.name]}
+      >
         {entry.fullName}
       </AppText>
       <AppText variant="heading" color="onHero">
@@ -77,12 +85,18 @@ function EmptyPodium(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  podium: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  podium: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
   empty: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xl },
   entry: { flex: 1, alignItems: 'center', gap: 2 },
   line: { maxWidth: '100%' },
-  ring: { borderWidth: 3, borderRadius: RADII.pill, borderColor: colors.heroTrack },
-  firstRing: { borderColor: colors.accent },
+  name: { flexGrow: 1 },
+  ring: {
+    marginTop: FIRST_AVATAR_SIZE - AVATAR_SIZE,
+    borderWidth: 3,
+    borderRadius: RADII.pill,
+    borderColor: colors.heroTrack,
+  },
+  firstRing: { marginTop: 0, borderColor: colors.accent },
   rank: {
     width: 22,
     height: 22,
