@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { PERSISTED } from '@/config/queryPersister';
 import {
@@ -6,8 +6,8 @@ import {
   buildInductionWrite,
   deleteInduction,
   getInduction,
-  getMemberInduction,
   listInductions,
+  listPendingInductions,
   rejectInduction,
   updateInduction,
   type InductionWrite,
@@ -32,7 +32,7 @@ const inductionKeys = {
   lists: ['inductions', 'list'] as const,
   list: (period: Period | undefined) => [...inductionKeys.lists, { period }] as const,
   detail: (id: string) => ['inductions', 'detail', id] as const,
-  ofMember: (memberId: string) => ['inductions', 'member', memberId] as const,
+  pending: (chapterId: string) => ['inductions', 'pending', chapterId] as const,
 };
 
 export function getInductionsQuery(period?: Period): PagedQueryDefinition<Page<Induction>> {
@@ -58,9 +58,10 @@ export function useInduction(id: string): QueryState<ListedInduction> {
   });
 }
 
-/** The induction that brought `memberId` in. For leaders. */
-export function useMemberInduction(memberId: string): UseQueryResult<Induction> {
-  return useQuery({ queryKey: inductionKeys.ofMember(memberId), queryFn: () => getMemberInduction(memberId) });
+/** The chapter's inductions that await approval, or none until they have loaded. For leaders. */
+export function usePendingInductions(chapterId: string): Induction[] {
+  const { data } = useQuery({ queryKey: inductionKeys.pending(chapterId), queryFn: () => listPendingInductions(chapterId) });
+  return data?.inductions ?? [];
 }
 
 export function useCreateInduction(): (body: CreateInduction, inductedBy: MemberSummary) => Promise<void> {

@@ -29,7 +29,6 @@ const PATH_IDS = {
   '/images/': async ({ caller }) => (await uploadPlainImage(caller)).id,
   '/inductions/{id}/': ({ partner }) => getId(postInduction(partner)),
   '/inductions/': ({ caller }) => getId(postInduction(caller)),
-  '/members/{id}/induction': async ({ caller }) => (await postInduction(caller)).body.newMemberId,
   '/members/': getPartnerId,
   '/meetings/': ({ caller }) => getId(postMeeting(caller)),
   '/one-to-ones/': ({ caller, partner }) => getId(postOneToOne(caller, partner)),

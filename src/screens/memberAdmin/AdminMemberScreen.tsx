@@ -17,6 +17,8 @@ import { HeroSkeleton, RowsSkeleton } from '@/components/ui/Skeleton';
 import { useAdminMember, type CachedAdminMember } from '@/hooks/useAdminMembers';
 import { useLeaderGuard } from '@/hooks/useLeaderGuard';
 import type { ScreenProps } from '@/types/navigation';
+import { useAdminChapter } from '@/hooks/useAdminChapter';
+import { usePendingInductions } from '@/hooks/useInductions';
 import { isAllowed } from '@/utils/adminMembers';
 
 const skeleton = (
@@ -30,6 +32,8 @@ export function AdminMemberScreen({ route, navigation }: ScreenProps<'AdminMembe
   useLeaderGuard();
   const query = useAdminMember(route.params.memberId);
   const { data } = query;
+  const adminChapter = useAdminChapter();
+  const pendingInduction = usePendingInductions(data?.chapterId ?? adminChapter.id).find(({ newMemberId }) => newMemberId === route.params.memberId);
 
   function openEditor(member: CachedAdminMember): void {
     navigation.navigate('EditMember', { member, emailRestriction: member.emailRestriction ?? undefined });
@@ -48,7 +52,7 @@ export function AdminMemberScreen({ route, navigation }: ScreenProps<'AdminMembe
             {member.restriction ? (
               <Banner tone="neutral" icon="lock-closed-outline" message={member.restriction} />
             ) : null}
-            {member.isPendingApproval && <InductionApproval memberId={member.id} />}
+            {pendingInduction && <InductionApproval induction={pendingInduction} />}
             {isAllowed(member, 'sendInvitation') && <InviteCard member={member} onEdit={() => openEditor(member)} />}
             {isAllowed(member, 'remind') && <ReminderSection member={member} />}
             <RoleSection member={member} />

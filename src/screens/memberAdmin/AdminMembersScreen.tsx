@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { AdminMemberRow } from '@/components/memberAdmin/AdminMemberRow';
 import { MemberFilterChips } from '@/components/memberAdmin/MemberFilterChips';
 import { MembersHeader } from '@/components/memberAdmin/MembersHeader';
-import { PendingApprovals } from '@/components/memberAdmin/PendingApprovals';
+import { InductionApproval } from '@/components/inductions/InductionApproval';
+import { usePendingInductions } from '@/hooks/useInductions';
 import { SelectionFooter } from '@/components/memberAdmin/SelectionFooter';
 import { Button } from '@/components/ui/Button';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
@@ -32,16 +33,17 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
   const setFilter = (newFilter: ListFilter): void => navigation.setParams({ filter: newFilter });
   const [search, setSearch] = useState('');
   const query = useAdminMembers({ chapterId, filter, search });
+  const pendingInductions = usePendingInductions(chapterId);
   const selection = useMemberSelection({ chapterId, filter, search });
 
   const counts = query.firstPage?.counts;
   const isSearching = search.trim() !== '';
   const showsTasks = !isSearching && !selection.isActive && (filter === 'all' || filter === 'invited');
-  const hasApprovals = showsTasks && filter === 'invited' && Boolean(counts?.pendingApproval);
+  const hasApprovals = showsTasks && filter === 'invited' && pendingInductions.length > 0;
   const notEmailedCount = showsTasks ? (counts?.notEmailed ?? 0) : 0;
   const tasks = (hasApprovals || notEmailedCount > 0) && (
     <>
-      {hasApprovals && <PendingApprovals chapterId={chapterId} />}
+      {hasApprovals && pendingInductions.map((induction) => <InductionApproval key={induction.id} induction={induction} />)}
       {notEmailedCount > 0 && <UnsentInvitations chapterId={chapterId} memberCount={notEmailedCount} />}
     </>
   );

@@ -14,8 +14,8 @@ export function getInduction(id: string): Promise<Induction> {
   return sendRequest({ url: `/inductions/${id}` });
 }
 
-export function getMemberInduction(memberId: string): Promise<Induction> {
-  return sendRequest({ url: `/members/${memberId}/induction` });
+export function listPendingInductions(chapterId: string): Promise<{ inductions: Induction[] }> {
+  return sendRequest({ url: '/inductions/pending', params: { chapterId } });
 }
 
 export function updateInduction(id: string, changes: UpdateInduction): Promise<Induction> {

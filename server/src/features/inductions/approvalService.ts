@@ -21,11 +21,9 @@ export async function findInductionForUpdate(context: RequestContext, id: string
   return repository.findInduction(context.transaction, id);
 }
 
-export async function getInductionOf({ transaction, caller }: RequestContext, newMemberId: string): Promise<Induction> {
-  const induction = await repository.findInductionOf(transaction, newMemberId);
-  if (!induction) throw createNotFoundError('induction');
-  assertChapterAccess(caller, induction.chapterId);
-  return induction;
+export function listPendingInductions({ transaction, caller }: RequestContext, chapterId: string = caller.chapterId): Promise<Induction[]> {
+  assertChapterAccess(caller, chapterId);
+  return repository.listPendingInductions(transaction, chapterId);
 }
 
 export async function approveInduction(context: RequestContext, id: string): Promise<Induction> {

@@ -19,7 +19,6 @@ function insertInduction(author, newMember, { inductedBy = author, date = getDat
 describe.each([
   ['POST /inductions/{id}/approve', (member, induction) => postInductionDecision(member, induction, 'approve')],
   ['POST /inductions/{id}/reject', (member, induction) => postInductionDecision(member, induction, 'reject')],
-  ['GET /members/{id}/induction', (member, induction) => member.api.get(`/members/${induction.newMemberId}/induction`)],
 ])('%s', (_description, sendRequest) => {
   it.each(listLeaderAccessCases(404))(
     'answers a %s with %i in their own chapter and %i in another',
@@ -32,6 +31,24 @@ describe.each([
       await sendRequest(caller, otherInduction).expect(otherStatus);
     },
   );
+});
+
+describe('GET /inductions/pending', () => {
+  it.each(listLeaderAccessCases(403))('answers a %s with %i in their own chapter and %i in another', async (role, ownStatus, otherStatus) => {
+    const [caller, stranger] = [await createMember({ role }), await createMember()];
+
+    await caller.api.get('/inductions/pending').expect(ownStatus);
+    await caller.api.get('/inductions/pending').query({ chapterId: stranger.chapterId }).expect(otherStatus);
+  });
+
+  it('lists only the chapter’s undecided inductions', async () => {
+    const [superAdmin, member] = await createChapterMembers({ role: 'superAdmin' }, {});
+    const { body: pendingInduction } = await postInduction(member);
+    await postInductionDecision(superAdmin, (await postInduction(member)).body, 'approve');
+    await postInduction(await createMember());
+
+    expect((await superAdmin.api.get('/inductions/pending')).body.inductions).toMatchObject([{ id: pendingInduction.id }]);
+  });
 });
 
 describe('direct SQL on inductions', () => {

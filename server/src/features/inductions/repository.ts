@@ -52,6 +52,11 @@ export function findInductionOf(transaction: Database, newMemberId: string): Pro
     .executeTakeFirst();
 }
 
+export function listPendingInductions(transaction: Database, chapterId: string): Promise<Induction[]> {
+  const pendingMemberIds = transaction.selectFrom('members').select('id').where('chapterId', '=', chapterId).where('isPendingApproval', '=', true);
+  return selectInductions(transaction).where('newMemberId', 'in', pendingMemberIds).where('deletedAt', 'is', null).orderBy('createdAt').execute();
+}
+
 export function listInductions(
   { transaction, caller }: RequestContext,
   filter: ActivityListQuery,

@@ -1,8 +1,10 @@
+import { z } from 'zod';
+
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { idParamsSchema, idSchema } from '../../http/schemas.js';
 import { activityListQuerySchema } from '../activity/schemas.js';
-import { approveInduction, getInductionOf, rejectInduction } from './approvalService.js';
+import { approveInduction, listPendingInductions, rejectInduction } from './approvalService.js';
 import { createInductionSchema, inductionSchema, updateInductionSchema } from './schemas.js';
 import * as service from './service.js';
 
@@ -59,14 +61,14 @@ export const inductionRoutes = [
     handler: ({ context, params }) => service.deleteInduction(context, params.id),
   }),
   defineRoute({
-    operationId: 'getMemberInduction',
-    summary: 'Get the induction that brought a member in',
+    operationId: 'listPendingInductions',
+    summary: 'List, unpaged, a chapter’s inductions that await approval',
     method: 'get',
-    path: '/members/{id}/induction',
+    path: '/inductions/pending',
     access: 'leader',
-    params: idParamsSchema,
-    response: inductionSchema,
-    handler: ({ context, params }) => getInductionOf(context, params.id),
+    query: z.object({ chapterId: idSchema.optional() }),
+    response: z.object({ inductions: z.array(inductionSchema) }),
+    handler: async ({ context, query }) => ({ inductions: await listPendingInductions(context, query.chapterId) }),
   }),
   defineRoute({
     operationId: 'approveInduction',
