@@ -61,6 +61,19 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  {
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['index.ts', 'src/*'], rules: { 'no-restricted-imports': ['error', { patterns: restrictedImports }] } },
   ...layerRules,

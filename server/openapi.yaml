@@ -4609,10 +4609,10 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorBody"
-  /members/{id}/induction:
+  /inductions/pending:
     get:
-      operationId: getMemberInduction
-      summary: Get the induction that brought a member in
+      operationId: listPendingInductions
+      summary: List, unpaged, a chapter’s inductions that await approval
       description: "Access: leader."
       security:
         - accessToken: []
@@ -4620,16 +4620,23 @@ paths:
         - schema:
             type: string
             format: uuid
-          required: true
-          name: id
-          in: path
+          required: false
+          name: chapterId
+          in: query
       responses:
         "200":
           description: Success
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Induction"
+                type: object
+                properties:
+                  inductions:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Induction"
+                required:
+                  - inductions
         default:
           description: Error
           content:

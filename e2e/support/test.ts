@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
-import { createSession, getApiUrl } from '../../test/support/fixtures';
 import { captureScreen } from './captureScreen';
+import { createSession, getApiUrl } from '../../test/support/fixtures';
 
 /** The insets of a phone with a notch and a home indicator. */
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };

@@ -9,8 +9,8 @@ import { formatCount, joinDetails } from '@/utils/text';
 
 import { useAdminChapter } from './useAdminChapter';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
-import { usePagedQuery } from './usePagedQuery';
 import { useFilteredOutboxEntries } from './useOutbox';
+import { usePagedQuery } from './usePagedQuery';
 
 const adminKeys = {
   overview: (chapterId: string) => ['admin', 'overview', chapterId] as const,

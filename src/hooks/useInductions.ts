@@ -60,7 +60,10 @@ export function useInduction(id: string): QueryState<ListedInduction> {
 
 /** The chapter's inductions that await approval, or none until they have loaded. For leaders. */
 export function usePendingInductions(chapterId: string): Induction[] {
-  const { data } = useQuery({ queryKey: inductionKeys.pending(chapterId), queryFn: () => listPendingInductions(chapterId) });
+  const { data } = useQuery({
+    queryKey: inductionKeys.pending(chapterId),
+    queryFn: () => listPendingInductions(chapterId),
+  });
   return data?.inductions ?? [];
 }
 

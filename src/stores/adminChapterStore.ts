@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface AdminChapter {

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, findScore, openAdminArea, pickMember, pressButton, pressTab } from '../support/actions';
-import { createChapterMembers, listSentMail, runSql } from '../support/fixtures';
 import { setAirplaneMode } from '../support/fakeNetwork';
+import { createChapterMembers, listSentMail, runSql } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { buildRosterCsv, createEmail, logInduction } from '../support/rosterFixtures';
 

@@ -6,10 +6,10 @@ import { App } from '@/App';
 import { TOKENS_STORAGE_KEY } from '@/stores/authStore';
 import { parseTime } from '@/utils/dates';
 
-import { createCrashRecorder } from '../../dev/crashRecorder';
-import { createFakePushGateway } from '../../dev/fakePush';
 import { fakeNetworkMonitor } from './fakeNetwork';
 import { createSession, getApiUrl } from './fixtures';
+import { createCrashRecorder } from '../../dev/crashRecorder';
+import { createFakePushGateway } from '../../dev/fakePush';
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OutboxEntryBanner } from '@/components/outbox/OutboxEntryBanner';
 import { Card } from '@/components/ui/Card';
+import { ChipScroller } from '@/components/ui/Chips';
 import { DateBadge } from '@/components/ui/DateBadge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,7 +17,6 @@ import { formatMeetingStart, formatOtherYear } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
 
 import { MarkCountPills } from './MarkCountPills';
-import { ChipScroller } from '@/components/ui/Chips';
 
 export interface RollCallProps {
   members: RollCallMember[];

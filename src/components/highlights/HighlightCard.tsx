@@ -14,9 +14,9 @@ import type { Highlight } from '@/types/api';
 import { formatDate } from '@/utils/dates';
 import { formatHighlightStatus } from '@/utils/highlights';
 import { toOptions } from '@/utils/options';
+import { formatDateRange } from '@/utils/reports';
 
 import { HighlightButton } from './HighlightButton';
-import { formatDateRange } from '@/utils/reports';
 
 /** A highlight in a leader's list: its slide, its dates and a menu of actions. */
 export function HighlightCard({ highlight }: { highlight: Highlight }): ReactNode {

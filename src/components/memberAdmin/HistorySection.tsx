@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionFallback } from '@/components/ui/SectionFallback';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
@@ -10,7 +11,6 @@ import { useOptionSheet } from '@/hooks/usePickers';
 import { useRosterExport } from '@/hooks/useRoster';
 import type { Option } from '@/types/ui';
 import { formatNumber } from '@/utils/text';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 const MENU_OPTIONS = [
   { value: 'select', label: 'Select members', description: 'Renew or remind several at once', icon: 'checkmark-done' },

@@ -10,12 +10,12 @@ import { HeroFigure } from '@/components/ui/HeroFigure';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 import type { AttendanceReport } from '@/types/api';
 import { formatDate } from '@/utils/dates';
 import { formatDateRange, formatPercentage, getAttendanceTrend } from '@/utils/reports';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 const COLLAPSED_MEETING_COUNT = 3;
 

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { PointsGain } from '@/components/score/PointsGain';
 import { ChipTabs } from '@/components/ui/Chips';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -10,15 +11,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_ICONS } from '@/constants/activity';
 import { RECORD_KIND_LABELS } from '@/constants/activityReview';
 import { useActivityRecords } from '@/hooks/useAdmin';
+import { useToday } from '@/hooks/useCurrentMember';
 import type { RecordKind } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { describeParties } from '@/utils/activityReview';
+import { formatDay } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 import { toOptions } from '@/utils/options';
 import { joinDetails } from '@/utils/text';
-import { useToday } from '@/hooks/useCurrentMember';
-import { formatDay } from '@/utils/dates';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 type KindFilter = RecordKind | 'all';
 

@@ -4,6 +4,7 @@ import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 import { AdminMenu } from '@/components/admin/AdminMenu';
 import { AttentionBanners } from '@/components/admin/AttentionBanners';
 import { ChapterTotalsCard } from '@/components/admin/ChapterTotalsCard';
+import { SetupBanner } from '@/components/admin/SetupBanner';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
@@ -19,7 +20,6 @@ import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useChapterPicker, useChooseAdminChapter } from '@/hooks/useChapters';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { describeAdminAreas } from '@/utils/adminOverview';
-import { SetupBanner } from '@/components/admin/SetupBanner';
 
 export function AdminHomeScreen(): ReactNode {
   const { role } = useCurrentMember();

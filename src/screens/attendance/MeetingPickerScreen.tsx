@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { MeetingRow } from '@/components/meetings/MeetingRow';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +16,6 @@ import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/dates';
 import { describeMeetingChange, formatOtherYear } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function MeetingPickerScreen({ navigation }: ScreenProps<'MeetingPicker'>): ReactNode {
   const today = useToday();

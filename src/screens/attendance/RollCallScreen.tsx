@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { AttendanceForm } from '@/components/attendance/AttendanceForm';
 import { ReportSkeleton } from '@/components/reports/ReportSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,7 +10,6 @@ import { QueryContent } from '@/components/ui/ScrollContent';
 import { useRollCall } from '@/hooks/useAttendance';
 import { useRunIfActive, useToday } from '@/hooks/useCurrentMember';
 import type { ScreenProps } from '@/types/navigation';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>): ReactNode {
   const today = useToday();

@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { UNREACHABLE_MESSAGE } from '@/constants/messages';
 import { useRequestCode } from '@/hooks/useSignIn';
-import { ApiError, ConnectionError } from '@/services/api/errors';
 import { signInSchema } from '@/schemas/signIn';
+import { ApiError, ConnectionError } from '@/services/api/errors';
 import type { ScreenProps } from '@/types/navigation';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { HighlightCard } from '@/components/highlights/HighlightCard';
 import { useSlideHeight } from '@/components/highlights/HighlightSlide';
 import { ChipTabs } from '@/components/ui/Chips';
@@ -15,8 +17,6 @@ import { useHighlights } from '@/hooks/useHighlights';
 import type { HighlightState } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { toOptions } from '@/utils/options';
-import { AdminHeader } from '@/components/admin/AdminHeader';
-import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 
 const STATE_OPTIONS = toOptions<HighlightState>({ live: 'Live', scheduled: 'Scheduled', ended: 'Ended', off: 'Off' });
 

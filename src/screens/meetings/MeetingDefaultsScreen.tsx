@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { OptionField } from '@/components/ui/OptionField';
 import { TextField } from '@/components/ui/TextField';
 import { WEEKDAY_OPTIONS } from '@/constants/meetings';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
@@ -12,7 +13,6 @@ import { useUpdateMeetingDefaults } from '@/hooks/useMeetings';
 import { MAX_VENUE_LENGTH, meetingDefaultsSchema, type MeetingDefaultsValues } from '@/schemas/meeting';
 import type { ScreenProps } from '@/types/navigation';
 import { describeRecipients } from '@/utils/meetings';
-import { OptionField } from '@/components/ui/OptionField';
 
 export function MeetingDefaultsScreen({ route }: ScreenProps<'MeetingDefaults'>): ReactNode {
   const { defaults, recipientCount } = route.params;

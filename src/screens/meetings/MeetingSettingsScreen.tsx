@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { MeetingRow } from '@/components/meetings/MeetingRow';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,7 +19,6 @@ import type { MeetingSchedule } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { formatTime } from '@/utils/dates';
 import { describeMeetingChange } from '@/utils/meetings';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function MeetingSettingsScreen({ navigation }: ScreenProps<'MeetingSettings'>): ReactNode {
   const query = useMeetingSchedule(useAdminChapter().id);

@@ -14,11 +14,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { QueryContent } from '@/components/ui/ScrollContent';
 import { HeroSkeleton, RowsSkeleton } from '@/components/ui/Skeleton';
+import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useAdminMember, type CachedAdminMember } from '@/hooks/useAdminMembers';
+import { usePendingInductions } from '@/hooks/useInductions';
 import { useLeaderGuard } from '@/hooks/useLeaderGuard';
 import type { ScreenProps } from '@/types/navigation';
-import { useAdminChapter } from '@/hooks/useAdminChapter';
-import { usePendingInductions } from '@/hooks/useInductions';
 import { isAllowed } from '@/utils/adminMembers';
 
 const skeleton = (
@@ -33,7 +33,9 @@ export function AdminMemberScreen({ route, navigation }: ScreenProps<'AdminMembe
   const query = useAdminMember(route.params.memberId);
   const { data } = query;
   const adminChapter = useAdminChapter();
-  const pendingInduction = usePendingInductions(data?.chapterId ?? adminChapter.id).find(({ newMemberId }) => newMemberId === route.params.memberId);
+  const pendingInduction = usePendingInductions(data?.chapterId ?? adminChapter.id).find(
+    ({ newMemberId }) => newMemberId === route.params.memberId,
+  );
 
   function openEditor(member: CachedAdminMember): void {
     navigation.navigate('EditMember', { member, emailRestriction: member.emailRestriction ?? undefined });

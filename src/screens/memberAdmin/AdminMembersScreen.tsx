@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
+import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
+import { InductionApproval } from '@/components/inductions/InductionApproval';
 import { AdminMemberRow } from '@/components/memberAdmin/AdminMemberRow';
 import { MemberFilterChips } from '@/components/memberAdmin/MemberFilterChips';
 import { MembersHeader } from '@/components/memberAdmin/MembersHeader';
-import { InductionApproval } from '@/components/inductions/InductionApproval';
-import { usePendingInductions } from '@/hooks/useInductions';
 import { SelectionFooter } from '@/components/memberAdmin/SelectionFooter';
+import { UnsentInvitations } from '@/components/memberAdmin/UnsentInvitations';
 import { Button } from '@/components/ui/Button';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
@@ -16,13 +17,12 @@ import { MEMBER_FILTERS, type ListFilter } from '@/constants/memberFilters';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useAdminMembers } from '@/hooks/useAdminMembers';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
+import { usePendingInductions } from '@/hooks/useInductions';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useLeaderGuard } from '@/hooks/useLeaderGuard';
 import { useMemberSelection } from '@/hooks/useMemberSelection';
 import type { AdminMember } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { UnsentInvitations } from '@/components/memberAdmin/UnsentInvitations';
-import { AdminExpiryBanner } from '@/components/admin/AdminExpiryBanner';
 
 export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMembers'>): ReactNode {
   useLeaderGuard();
@@ -43,7 +43,8 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
   const notEmailedCount = showsTasks ? (counts?.notEmailed ?? 0) : 0;
   const tasks = (hasApprovals || notEmailedCount > 0) && (
     <>
-      {hasApprovals && pendingInductions.map((induction) => <InductionApproval key={induction.id} induction={induction} />)}
+      {hasApprovals &&
+        pendingInductions.map((induction) => <InductionApproval key={induction.id} induction={induction} />)}
       {notEmailedCount > 0 && <UnsentInvitations chapterId={chapterId} memberCount={notEmailedCount} />}
     </>
   );

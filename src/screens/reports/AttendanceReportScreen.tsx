@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { AttendanceOverview } from '@/components/reports/AttendanceOverview';
 import { ExportButton } from '@/components/reports/ExportButton';
 import { RangeChips } from '@/components/reports/RangeChips';
@@ -16,7 +17,6 @@ import type { ScreenProps } from '@/types/navigation';
 import type { DateRange, FixedRangePreset } from '@/types/reports';
 import { formatPercentage } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function AttendanceReportScreen({ navigation }: ScreenProps<'AttendanceReport'>): ReactNode {
   const [selection, setSelection] = useState<FixedRangePreset | DateRange>('6m');

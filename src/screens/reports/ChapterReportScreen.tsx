@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { ChapterTotals } from '@/components/reports/ChapterTotals';
 import { ExportButton } from '@/components/reports/ExportButton';
 import { RangeChips } from '@/components/reports/RangeChips';
@@ -20,7 +21,6 @@ import type { DateRange, RangePreset } from '@/types/reports';
 import { formatRupees } from '@/utils/money';
 import { formatChapterSummary, formatPercentage } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
-import { AdminHeader } from '@/components/admin/AdminHeader';
 
 export function ChapterReportScreen({ navigation }: ScreenProps<'ChapterReport'>): ReactNode {
   const { sharing } = useDependencies();

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { AdminHeader } from '@/components/admin/AdminHeader';
 import { DeletionRequestCard } from '@/components/settings/DeletionRequestCard';
+import { Banner } from '@/components/ui/Banner';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useDeletionQueue } from '@/hooks/useDeletionRequests';
 import type { ScreenProps } from '@/types/navigation';
-import { AdminHeader } from '@/components/admin/AdminHeader';
-import { Banner } from '@/components/ui/Banner';
 
 export function DeletionRequestsScreen({ navigation }: ScreenProps<'DeletionRequests'>): ReactNode {
   const query = useDeletionQueue(useAdminChapter().id);

@@ -1,6 +1,6 @@
-import { interceptRequests, stallRequest } from '../../../test/support/fakeNetwork';
 import { configureApiClient, sendPublicRequest } from './client';
 import { ConnectionError } from './errors';
+import { interceptRequests, stallRequest } from '../../../test/support/fakeNetwork';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -21,7 +21,10 @@ export async function findInductionForUpdate(context: RequestContext, id: string
   return repository.findInduction(context.transaction, id);
 }
 
-export function listPendingInductions({ transaction, caller }: RequestContext, chapterId: string = caller.chapterId): Promise<Induction[]> {
+export function listPendingInductions(
+  { transaction, caller }: RequestContext,
+  chapterId: string = caller.chapterId,
+): Promise<Induction[]> {
   assertChapterAccess(caller, chapterId);
   return repository.listPendingInductions(transaction, chapterId);
 }

@@ -34,12 +34,15 @@ describe.each([
 });
 
 describe('GET /inductions/pending', () => {
-  it.each(listLeaderAccessCases(403))('answers a %s with %i in their own chapter and %i in another', async (role, ownStatus, otherStatus) => {
-    const [caller, stranger] = [await createMember({ role }), await createMember()];
+  it.each(listLeaderAccessCases(403))(
+    'answers a %s with %i in their own chapter and %i in another',
+    async (role, ownStatus, otherStatus) => {
+      const [caller, stranger] = [await createMember({ role }), await createMember()];
 
-    await caller.api.get('/inductions/pending').expect(ownStatus);
-    await caller.api.get('/inductions/pending').query({ chapterId: stranger.chapterId }).expect(otherStatus);
-  });
+      await caller.api.get('/inductions/pending').expect(ownStatus);
+      await caller.api.get('/inductions/pending').query({ chapterId: stranger.chapterId }).expect(otherStatus);
+    },
+  );
 
   it('lists only the chapter’s undecided inductions', async () => {
     const [superAdmin, member] = await createChapterMembers({ role: 'superAdmin' }, {});
@@ -47,7 +50,9 @@ describe('GET /inductions/pending', () => {
     await postInductionDecision(superAdmin, (await postInduction(member)).body, 'approve');
     await postInduction(await createMember());
 
-    expect((await superAdmin.api.get('/inductions/pending')).body.inductions).toMatchObject([{ id: pendingInduction.id }]);
+    expect((await superAdmin.api.get('/inductions/pending')).body.inductions).toMatchObject([
+      { id: pendingInduction.id },
+    ]);
   });
 });
 

@@ -53,8 +53,16 @@ export function findInductionOf(transaction: Database, newMemberId: string): Pro
 }
 
 export function listPendingInductions(transaction: Database, chapterId: string): Promise<Induction[]> {
-  const pendingMemberIds = transaction.selectFrom('members').select('id').where('chapterId', '=', chapterId).where('isPendingApproval', '=', true);
-  return selectInductions(transaction).where('newMemberId', 'in', pendingMemberIds).where('deletedAt', 'is', null).orderBy('createdAt').execute();
+  const pendingMemberIds = transaction
+    .selectFrom('members')
+    .select('id')
+    .where('chapterId', '=', chapterId)
+    .where('isPendingApproval', '=', true);
+  return selectInductions(transaction)
+    .where('newMemberId', 'in', pendingMemberIds)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .execute();
 }
 
 export function listInductions(
