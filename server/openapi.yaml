@@ -492,6 +492,8 @@ components:
             - assistant
         text:
           type: string
+          minLength: 0
+          maxLength: 10000
       required:
         - role
         - text

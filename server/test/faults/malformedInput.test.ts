@@ -27,9 +27,6 @@ const CURSOR_PROPERTIES = {
   time: { ...TEXT, example: '08:00' },
 };
 
-/** The assistant truncates its history and stores none of it, so it accepts any string there. */
-const UNRESTRICTED_TEXT_FIELD = 'body.history.0.text';
-
 const JSON_TYPE = { 'Content-Type': 'application/json' };
 const BROKEN_JSON_BODIES = {
   'no body': () => [{}, undefined],
@@ -108,9 +105,7 @@ describe.each(operations)('$operationId', (operation) => {
 
   async function expectRefusals(fixture, listValues) {
     const results = await sendVariations(fixture, listValues);
-    const isExpected = ({ status, description }) =>
-      description.startsWith(`${UNRESTRICTED_TEXT_FIELD} = "`) ? status < 500 : isClientError(status);
-    expect(results.filter((result) => !isExpected(result))).toEqual([]);
+    expect(results.filter(({ status }) => !isClientError(status))).toEqual([]);
   }
 
   async function expectNoServerError(fixture) {

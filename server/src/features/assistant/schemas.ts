@@ -6,8 +6,12 @@ import { oneToOneSchema } from '../oneToOnes/schemas.js';
 import { referralSchema } from '../referrals/schemas.js';
 
 export const MAX_MESSAGE_LENGTH = 2000;
+/** Far above the longest reply, so that a history of real turns is never refused. */
+const MAX_TURN_LENGTH = 10_000;
 
-const chatTurnSchema = z.object({ role: z.enum(['user', 'assistant']), text: z.string() }).meta({ id: 'ChatTurn' });
+const chatTurnSchema = z
+  .object({ role: z.enum(['user', 'assistant']), text: createTextSchema(MAX_TURN_LENGTH) })
+  .meta({ id: 'ChatTurn' });
 
 export const chatRequestSchema = z
   .object({
