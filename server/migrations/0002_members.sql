@@ -6,6 +6,8 @@ create table chapters (
   id uuid primary key,
   name text not null check (char_length(name) between 1 and 100),
   city text not null check (char_length(city) between 1 and 100),
+  -- Stored, because lower-casing every row is most of the cost of a search.
+  search_text text generated always as (lower(name || ' ' || city)) stored,
   default_weekday smallint not null check (default_weekday between 0 and 6),
   default_time text not null check (default_time ~ '^([01]\d|2[0-3]):[0-5]\d$'),
   time_zone text not null default 'Asia/Kolkata' check (timezone(time_zone, timestamptz 'epoch') is not null),

@@ -160,7 +160,7 @@ declare
   caller_chapter_id uuid := (select chapter_id from public.members
     where id = public.get_current_member_id() and access_revoked_at is null);
   search_query tsquery := public.build_search_query(search, allows_typo);
-  name_scan_limit constant integer := 6000;
+  name_scan_limit integer;
   page_ids uuid[];
 begin
   if caller_chapter_id is null then
@@ -185,16 +185,20 @@ begin
 
   -- The planner cannot estimate how many entries a prefix matches, so the order of the two plans is fixed.
   -- A common search fills its page from the next few names. Any other has few enough matches to sort.
-  page_ids := array(
-    select member_id from (
-      select member_id, words from public.member_search_entries
-      where active_until > now() and (target_category is null or category = target_category)
-        and (sort_name, member_id) > (after_name, after_id)
-      order by sort_name, member_id limit name_scan_limit
-    ) as next_entries
-    where search_query is null or words @@ search_query
-    limit row_limit
-  );
+  foreach name_scan_limit in array array[600, 6000] loop
+    page_ids := array(
+      select member_id from (
+        select member_id, words from public.member_search_entries
+        where active_until > now() and (target_category is null or category = target_category)
+          and (sort_name, member_id) > (after_name, after_id)
+        order by sort_name, member_id limit name_scan_limit
+      ) as next_entries
+      where search_query is null or words @@ search_query
+      limit row_limit
+    );
+    -- With under three matches in the short scan, the long one is unlikely to fill the page.
+    exit when cardinality(page_ids) not between 3 and row_limit - 1;
+  end loop;
   if search_query is null or cardinality(page_ids) = row_limit then
     return query
     select member_id, sort_name, null::integer from public.member_search_entries where member_id = any (page_ids)

@@ -3,7 +3,7 @@ import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.js';
 import { routes } from './features/index.js';
-import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import { createErrorHandler, handleUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger, requireHttps } from './http/middleware.js';
 import { createRouter } from './http/router.js';
 
@@ -13,6 +13,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger), helmet(), requireHttps);
   app.use(createRouter(routes, dependencies));
-  app.use(handleUnknownRoute, handleError);
+  app.use(handleUnknownRoute, createErrorHandler(dependencies.logger));
   return app;
 }

@@ -1,16 +1,14 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 
 import { createApp } from './app.js';
 import { loadConfig, serverConfigSchema } from './config.js';
 import { createDependencies } from './dependencies.js';
 import { warmUpAssistant } from './features/assistant/service.js';
 import { jobs } from './features/index.js';
+import { createHttpServer } from './http/httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
 
-/** Longer than a proxy's own idle timeout, so that it never sends on a connection that is closing. */
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 const config = loadConfig(serverConfigSchema);
@@ -18,7 +16,7 @@ const logger = createLogger('info');
 const dependencies = createDependencies(config, logger);
 
 const worker = await startWorker(jobs, dependencies);
-const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies)).listen({
+const server = createHttpServer(createApp(dependencies)).listen({
   port: config.PORT,
   host: config.HOST,
 });

@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import pg from 'pg';
+import type { Logger } from 'pino';
 
 import {
   createForbiddenError,
@@ -15,11 +16,13 @@ export const handleUnknownRoute: RequestHandler = () => {
   throw new HttpError(404, 'unknownRoute', 'This isn’t available. Please update the app.');
 };
 
-export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
-  const { status, code, message, fields } = toHttpError(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
-  response.status(status).json({ code, message, fields });
-};
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, request, response, _next) => {
+    const { status, code, message, fields } = toHttpError(error);
+    if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
+    response.status(status).json({ code, message, fields });
+  };
+}
 
 function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;

@@ -33,7 +33,8 @@ describe.each(['member', 'president', 'vp', 'treasury'])('a %s', (role) => {
   });
 
   it('cannot insert a chapter with direct SQL', async () => {
-    const statement = `insert into chapters values (gen_random_uuid(), 'Name', 'City', 1, '07:00')`;
+    const statement = `insert into chapters (id, name, city, default_weekday, default_time)
+      values (gen_random_uuid(), 'Name', 'City', 1, '07:00')`;
 
     await expect(queryAsMember(await createMember({ role }), statement)).rejects.toMatchObject(PRIVILEGE_ERROR);
   });

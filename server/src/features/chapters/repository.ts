@@ -44,7 +44,7 @@ export function listChapters(transaction: Database, { search, cursor }: ChapterL
     .limit(sql.lit(PAGE_QUERY_LIMIT));
   if (search) {
     const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-    query = query.where(sql<boolean>`name || ' ' || city ilike all(${patterns})`);
+    query = query.where(sql<boolean>`search_text like all(array(select lower(unnest(${patterns}::text[]))))`);
   }
   if (cursor) query = query.where(sql<boolean>`(lower(name), id) > (lower(${cursor.name}), ${cursor.id})`);
   return query.execute();

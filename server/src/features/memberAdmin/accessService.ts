@@ -4,11 +4,9 @@ import { revokeCredentials } from '../auth/sessionService.js';
 import { reverseInductionOf } from '../inductions/reversalService.js';
 import { getMemberForUpdate, writeMemberRows } from './changeService.js';
 import { assertActionAllowed, pickChangedFields } from './permissions.js';
-import { lockRoles } from './repository.js';
 
 export async function revokeAccess(context: RequestContext, id: string): Promise<void> {
   const { transaction, caller } = context;
-  await lockRoles(transaction);
   const member = await getMemberForUpdate(transaction, id);
   assertActionAllowed(caller, member, 'revoke');
   if (member.accessRevokedAt) return;
