@@ -13,7 +13,7 @@ export interface MemberSelection {
   members: AdminMember[];
   /** Enters selection mode with no one selected. */
   reset(): void;
-  toggle(member: AdminMember): void;
+  toggleMember(member: AdminMember): void;
   /** Selects every match of the query, on pages that have not loaded too. */
   selectAll(): void;
   exit(): void;
@@ -31,7 +31,7 @@ export function useMemberSelection(query: AdminMemberQuery): MemberSelection {
     setMembers((previous) => previous && matches);
   });
 
-  function toggle(member: AdminMember): void {
+  function toggleMember(member: AdminMember): void {
     playSelectionHaptic();
     setMembers((previous = []) => {
       const others = previous.filter(({ id }) => id !== member.id);
@@ -39,7 +39,7 @@ export function useMemberSelection(query: AdminMemberQuery): MemberSelection {
     });
   }
 
-  return { isActive, members: members ?? [], reset: () => setMembers([]), toggle, selectAll, exit };
+  return { isActive, members: members ?? [], reset: () => setMembers([]), toggleMember, selectAll, exit };
 }
 
 async function fetchAllMembers(query: AdminMemberQuery, cursor?: string): Promise<AdminMember[]> {

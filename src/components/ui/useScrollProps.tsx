@@ -13,7 +13,7 @@ export function useScrollProps(gap: number, refetch?: () => Promise<unknown>): S
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshContent(): Promise<void> {
     setIsRefreshing(true);
     await refetch?.();
     setIsRefreshing(false);
@@ -26,7 +26,7 @@ export function useScrollProps(gap: number, refetch?: () => Promise<unknown>): S
       <RefreshControl
         // Offline, a refetch pauses instead of settling.
         refreshing={isRefreshing && isOnline}
-        onRefresh={refresh}
+        onRefresh={refreshContent}
         tintColor={colors.primary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}

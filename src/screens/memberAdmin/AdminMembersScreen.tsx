@@ -57,7 +57,7 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
   };
 
   function pressMember(member: AdminMember): void {
-    if (selection.isActive) selection.toggle(member);
+    if (selection.isActive) selection.toggleMember(member);
     else navigation.navigate('AdminMember', { memberId: member.id });
   }
 
@@ -85,7 +85,7 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
             member={member}
             isSelected={selection.isActive ? selection.members.some(({ id }) => id === member.id) : undefined}
             onPress={() => pressMember(member)}
-            onLongPress={() => runIfActive(() => selection.toggle(member))}
+            onLongPress={() => runIfActive(() => selection.toggleMember(member))}
           />
         )}
         empty={isSearching ? noMatches : MEMBER_FILTERS[filter].empty}
