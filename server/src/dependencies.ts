@@ -2,7 +2,8 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { ServerConfig } from './config.js';
-import { createDatabase, createPool, type Database } from './database/connection.js';
+import { createDatabase, type Database } from './database/connection.js';
+import { createPool } from './database/pool.js';
 import { createMailSender, type MailSender } from './gateways/mailSender.js';
 import { createPushSender, type PushSender } from './gateways/pushSender.js';
 import { createTokenSigner, type TokenSigner } from './http/tokenSigner.js';

@@ -1,6 +1,6 @@
 import { runSystemTransaction } from '../src/database/transactions.js';
 import { startSession } from '../src/features/auth/sessionService.js';
-import { createClient, database, dependencies } from './testServer.js';
+import { createClient, dependencies } from './testServer.js';
 
 export function postCodeRequest({ email }) {
   return createClient().post('/auth/code').send({ email });
@@ -12,7 +12,7 @@ export function postRefresh(refreshToken) {
 
 /** Signs `member` in without a code, and returns the token pair. */
 export function createSession(member) {
-  return runSystemTransaction(database, (system) =>
+  return runSystemTransaction(dependencies.pool, (system) =>
     startSession(system, dependencies.tokenSigner, { ...member, memberId: member.id }),
   );
 }

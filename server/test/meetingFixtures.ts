@@ -5,7 +5,7 @@ import { getDay, parseISO } from 'date-fns';
 import { runSystemTransaction } from '../src/database/transactions.js';
 import { generateRegularMeetings } from '../src/features/meetings/service.js';
 import { createChapter, createChapterMembers, createMember, getDateFromToday } from './fixtures.js';
-import { database } from './testServer.js';
+import { dependencies } from './testServer.js';
 
 export function getWeekday(date) {
   return getDay(parseISO(date));
@@ -17,7 +17,7 @@ export async function createScheduleFixture(daysAhead = 2, chapterOverrides = {}
   const { id: chapterId } = await createChapter({ defaultWeekday, ...chapterOverrides });
   const leader = await createMember({ chapterId, role: 'president' });
   const member = await createMember({ chapterId });
-  await runSystemTransaction(database, (system) => generateRegularMeetings(system, chapterId));
+  await runSystemTransaction(dependencies.pool, (system) => generateRegularMeetings(system, chapterId));
   const meetings = await listComingMeetings(member);
   return { chapterId, leader, member, meetings, meeting: meetings[0] };
 }

@@ -64,7 +64,7 @@ export const PRIVILEGE_ERROR = { code: '42501' };
 
 /** Runs SQL directly, with the database permissions of `member`. */
 export function queryAsMember(member, text, parameters = []) {
-  return runMemberTransaction(database, member.id, ({ transaction }) =>
+  return runMemberTransaction(dependencies.pool, member.id, ({ transaction }) =>
     transaction.executeQuery(CompiledQuery.raw(text, parameters)),
   );
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../src/database/connection.js';
+import type { DatabaseSession } from '../../src/database/session.js';
 import type { Caller, RequestContext } from '../../src/database/transactions.js';
 import type { Dependencies } from '../../src/dependencies.js';
 
@@ -15,7 +16,9 @@ export interface DemoMember extends Caller {
 
 export interface DemoContext {
   dependencies: Dependencies;
-  /** The one transaction that holds all the demo data. It runs as the schema owner. */
+  /** The one transaction that holds all the demo data. */
+  session: DatabaseSession;
+  /** Runs in `session` as the schema owner. */
   transaction: Database;
   today: string;
   members: DemoMember[];
@@ -45,13 +48,12 @@ export function getDemoMember({ members }: DemoContext, email: string): DemoMemb
 
 /** Calls a real service with `member`'s database permissions, as if `date` were today. */
 export async function runAsMember<Result>(
-  { transaction }: DemoContext,
+  { session }: DemoContext,
   member: DemoMember,
   date: string,
   callback: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
-  await sql`set local role mandali_member; set local mandali.member_id = ${sql.lit(member.id)}`.execute(transaction);
-  const result = await callback({ transaction, caller: { ...member, today: date } });
-  await sql`reset role`.execute(transaction);
-  return result;
+  const transaction = session.getDatabase('mandali_member');
+  await sql`set local mandali.member_id = ${sql.lit(member.id)}`.execute(transaction);
+  return callback({ session, transaction, caller: { ...member, today: date } });
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { runTransaction } from '../../src/database/session.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createSeededRandom, type DemoContext } from './context.js';
 import { seedActivity } from './seedActivity.js';
@@ -15,14 +16,22 @@ const RANDOM_SEED = 730;
 
 /** Fills an empty database with demo data, in one transaction. A database that has a chapter is left as it is. */
 export function seedDemoData(dependencies: Dependencies): Promise<void> {
-  return dependencies.database.transaction().execute(async (transaction) => {
+  return runTransaction(dependencies.pool, async (session) => {
+    const transaction = session.getDatabase('none');
     if (await transaction.selectFrom('chapters').select('id').limit(1).executeTakeFirst()) return;
 
     const { today } = await transaction
       .selectNoFrom(sql<string>`get_local_date(${DEMO_TIME_ZONE})`.as('today'))
       .executeTakeFirstOrThrow();
     const members = await seedMembers(transaction, today);
-    const demo: DemoContext = { dependencies, transaction, today, members, getRandom: createSeededRandom(RANDOM_SEED) };
+    const demo: DemoContext = {
+      dependencies,
+      session,
+      transaction,
+      today,
+      members,
+      getRandom: createSeededRandom(RANDOM_SEED),
+    };
     await seedActivity(demo);
     await seedMeetings(demo);
     await seedInductions(demo);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { runAsSystem } from '../../src/database/transactions.js';
+import { getSystemTransaction } from '../../src/database/transactions.js';
 import { createInduction } from '../../src/features/inductions/service.js';
 import { awardPoints } from '../../src/features/scoring/service.js';
 import { addToDate } from '../../src/utils/dates.js';
@@ -34,9 +34,7 @@ async function insertPastInduction(demo: DemoContext, inductedBy: DemoMember, ne
     .values({ ...parties, id, chapterId, date, createdAt: date })
     .execute();
   await runAsMember(demo, inductedBy, date, (context) =>
-    runAsSystem(context, (system) =>
-      awardPoints(system, { kind: 'induction', sourceId: id, occurredOn: date, recipients }),
-    ),
+    awardPoints(getSystemTransaction(context), { kind: 'induction', sourceId: id, occurredOn: date, recipients }),
   );
   await demo.transaction.updateTable('scoreEvents').set({ createdAt: date }).where('sourceId', '=', id).execute();
 }

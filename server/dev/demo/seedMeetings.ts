@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import type { AttendanceMark } from '../../src/database/schema.generated.js';
-import { runAsSystem, type RequestContext } from '../../src/database/transactions.js';
+import { getSystemTransaction, type RequestContext } from '../../src/database/transactions.js';
 import { markAttendance } from '../../src/features/attendance/rollCallService.js';
 import type { ChapterMeeting } from '../../src/features/meetings/schemas.js';
 import * as meetingService from '../../src/features/meetings/service.js';
@@ -26,7 +26,7 @@ export async function seedMeetings(demo: DemoContext): Promise<void> {
   for (const president of demo.members.filter(({ role }) => role === 'president')) {
     const isMainChapter = president.email === DEMO_LOGINS.president;
     await runAsMember(demo, president, demo.today, async (context) => {
-      await runAsSystem(context, (system) => meetingService.generateRegularMeetings(system, president.chapterId));
+      await meetingService.generateRegularMeetings(getSystemTransaction(context), president.chapterId);
       const [next, second, third] = await meetingService.listComingMeetings(context.transaction, president.chapterId);
       if (!next || !second || !third) throw new Error(`Chapter ${president.chapterId} has under three meetings`);
 

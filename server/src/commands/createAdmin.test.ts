@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { runCreateAdmin } from '../../test/commands.js';
 import { createChapter, createMember } from '../../test/fixtures.js';
-import { database } from '../../test/testServer.js';
+import { database, dependencies } from '../../test/testServer.js';
 import { runSystemTransaction } from '../database/transactions.js';
 import { createSuperAdmin } from '../features/chapters/setupService.js';
 
 function runSetup(overrides) {
   const setup = { name: 'Lakshmi Iyer', chapter: 'Founders', city: 'Pune', ...overrides };
-  return runSystemTransaction(database, (system) => createSuperAdmin(system, setup));
+  return runSystemTransaction(dependencies.pool, (system) => createSuperAdmin(system, setup));
 }
 
 function listProfiles(email) {

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { databaseConfigSchema, loadConfig } from '../config.js';
-import { createDatabase, createPool } from '../database/connection.js';
+import { createPool } from '../database/pool.js';
 import { runSystemTransaction } from '../database/transactions.js';
 import { chapterDetailsShape } from '../features/chapters/schemas.js';
 import { createSuperAdmin, type SuperAdminSetup } from '../features/chapters/setupService.js';
@@ -38,10 +38,10 @@ function describeError({ code = '', message }: NodeJS.ErrnoException): string {
   return `PostgreSQL at DATABASE_URL failed: ${message || code}`;
 }
 
-const database = createDatabase(createPool(loadConfig(databaseConfigSchema).DATABASE_URL, createLogger('warn')));
+const pool = createPool(loadConfig(databaseConfigSchema).DATABASE_URL, createLogger('warn'));
 try {
   const setup = parseSetup();
-  const isCreated = await runSystemTransaction(database, (system) => createSuperAdmin(system, setup));
+  const isCreated = await runSystemTransaction(pool, (system) => createSuperAdmin(system, setup));
   console.log(
     isCreated
       ? `Created a Super Admin in ${setup.chapter}. Sign in to the app as ${setup.email}, then check Admin > Meeting settings.`
@@ -51,5 +51,5 @@ try {
   console.error(describeError(error as Error));
   process.exitCode = 1;
 } finally {
-  await database.destroy();
+  await pool.end();
 }

@@ -1,64 +1,66 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
-import pg from 'pg';
-import type { Logger } from 'pino';
+import {
+  DefaultQueryExecutor,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type QueryResult,
+} from 'kysely';
+import type pg from 'pg';
 
+import { SnakeCaseCompiler, toCamelCaseRows } from './identifiers.js';
 import type { DB } from './schema.generated.js';
 
-export type Database = Kysely<DB>;
+/** Transactions and connections are not Kysely's to manage here: see `runTransaction`. */
+export type Database = Omit<Kysely<DB>, 'transaction' | 'startTransaction' | 'connection' | 'destroy'>;
 
-const POOL_SIZE = 15;
-/** Longer than pg's 10 seconds, because a new connection has to plan every statement again. */
-const IDLE_TIMEOUT_MS = 180_000;
+export interface Connection {
+  query(statement: pg.QueryArrayConfig): Promise<pg.QueryArrayResult>;
+}
+
 /** Bounds PostgreSQL's memory for prepared statements. Statements past it are planned on each call. */
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 50;
 
 const statementNames = new Map<string, string>();
-
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const types = new pg.TypeOverrides();
-  // pg's default turns a date into a Date at the process's local midnight.
-  types.setTypeParser(pg.types.builtins.DATE, (value) => value);
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: 30_000,
-    idleTimeoutMillis: IDLE_TIMEOUT_MS,
-    types,
-  });
-  // Without these listeners a dropped connection, idle or in use, would end the process.
-  const logError = (error: Error): void => logger.warn({ err: error }, 'database connection failed');
-  pool.on('error', logError);
-  pool.on('connect', (client) => client.on('error', logError));
-  return pool;
-}
-
-export function createDatabase(pool: pg.Pool): Database {
-  const dialect = new PostgresDialect({
-    pool: { connect: async () => wrapClient(await pool.connect()), end: () => pool.end() },
-  });
-  return new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] });
-}
+const compiler = new SnakeCaseCompiler();
+const adapter = new PostgresAdapter();
+const driver = new DummyDriver();
+const dialect: Dialect = {
+  createQueryCompiler: () => compiler,
+  createAdapter: () => adapter,
+  createDriver: () => driver,
+  createIntrospector: (database) => new PostgresIntrospector(database),
+};
 
 /**
- * Names each parameterised statement, so that a connection plans it once: under row-level security,
- * planning costs more than execution. For a multi-statement string it returns the last result.
+ * A query builder that passes each statement to `connection` as soon as it is executed. Kysely's own driver
+ * would wait for the previous statement's result first, which rules out pipelining.
  */
-function wrapClient(client: pg.PoolClient): PostgresPoolClient {
-  const query = async (text: string, values: unknown[]) => {
-    const result = await client.query({ name: getStatementName(text, values.length), text, values });
-    return Array.isArray(result) ? result.at(-1) : result;
-  };
-  return { query, release: (destroy) => client.release(destroy) } as PostgresPoolClient;
+export function createDatabase(connection: Connection): Database {
+  const databaseConnection = { executeQuery: (query) => executeQuery(connection, query) } as DatabaseConnection;
+  const executor = new DefaultQueryExecutor(compiler, adapter, {
+    provideConnection: (consume) => consume(databaseConnection),
+  });
+  return new Kysely<DB>({ config: { dialect }, dialect, driver, executor });
 }
 
-function getStatementName(text: string, parameterCount: number): string | undefined {
-  if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETERS) return undefined;
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `statement_${statementNames.size}`);
+async function executeQuery<Row>(connection: Connection, query: CompiledQuery): Promise<QueryResult<Row>> {
+  const values = [...query.parameters];
+  const results = await connection.query({ name: getStatementName(query), text: query.sql, values, rowMode: 'array' });
+  // A text of several statements has one result for each.
+  const result: pg.QueryArrayResult = Array.isArray(results) ? results.at(-1) : results;
+  return { rows: toCamelCaseRows(result), numAffectedRows: BigInt(result.rowCount ?? 0) };
+}
+
+/** A connection plans a named statement only once. Under row-level security, planning costs more than execution. */
+function getStatementName({ sql, parameters }: CompiledQuery): string | undefined {
+  if (parameters.length === 0 || parameters.length > MAX_PREPARED_PARAMETERS) return undefined;
+  if (!statementNames.has(sql) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(sql, `statement_${statementNames.size}`);
   }
-  return statementNames.get(text);
+  return statementNames.get(sql);
 }

@@ -1,5 +1,6 @@
 import { createIdConflictError } from '../http/errors.js';
 import { acquireAdvisoryLock } from './locks.js';
+import { runPipelined } from './pipeline.js';
 import type { RequestContext } from './transactions.js';
 
 interface CreateSteps<Record> {
@@ -20,8 +21,7 @@ export async function createOnce<Record>(
   { id, findOwn, create }: CreateSteps<Record>,
 ): Promise<Record> {
   // Concurrent replays wait here, and then find the committed record.
-  await acquireAdvisoryLock(transaction, id);
-  const existing = await findOwn();
+  const [, existing] = await runPipelined([acquireAdvisoryLock(transaction, id), findOwn()]);
   if (existing) return existing;
 
   await create();

@@ -3,14 +3,14 @@ import { EventEmitter, once } from 'node:events';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { database } from '../../test/testServer.js';
+import { dependencies } from '../../test/testServer.js';
 import { runSystemTransaction } from './transactions.js';
 
 it('runs a transaction again after PostgreSQL aborts it to end a deadlock', async () => {
   const barrier = new EventEmitter();
   let attemptCount = 0;
   const takeLocks = (firstKey, secondKey) =>
-    runSystemTransaction(database, async (system) => {
+    runSystemTransaction(dependencies.pool, async (system) => {
       await sql`select pg_advisory_xact_lock(${firstKey})`.execute(system);
       attemptCount += 1;
       if (attemptCount === 1) await once(barrier, 'open');

@@ -43,10 +43,10 @@ async function runMemberRoute(
   response: Response,
 ): Promise<unknown> {
   const token = request.get('Authorization')?.replace(/^Bearer /i, '') ?? '';
-  const claims = await dependencies.tokenSigner.verifyAccessToken(token);
+  const claims = dependencies.tokenSigner.verifyAccessToken(token);
 
   const runAuthorized = (callback: (context: RequestContext) => Promise<unknown>): Promise<unknown> =>
-    runMemberTransaction(dependencies.database, claims.memberId, (context) => {
+    runMemberTransaction(dependencies.pool, claims.memberId, (context) => {
       const { role, chapterId } = context.caller;
       if (role !== claims.role || chapterId !== claims.chapterId) response.set(STALE_CLAIMS_HEADER, 'true');
       assertAccess(context.caller, route.access);

@@ -1,6 +1,6 @@
-import { createHmac, subtle } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 import type { MemberRole } from '../database/schema.generated.js';
 import { createUnauthorizedError } from './errors.js';
@@ -14,33 +14,23 @@ export interface AccessTokenClaims {
 }
 
 export interface TokenSigner {
-  signAccessToken(claims: AccessTokenClaims): Promise<string>;
+  signAccessToken(claims: AccessTokenClaims): string;
   /** Throws a 401 for a token that is malformed, forged or expired. */
-  verifyAccessToken(token: string): Promise<AccessTokenClaims>;
+  verifyAccessToken(token: string): AccessTokenClaims;
   /** The keyed hash under which a sign-in code or a refresh token is stored. */
   hashSecret(secret: string): string;
 }
 
 export function createTokenSigner(jwtSecret: string): TokenSigner {
-  const key = subtle.importKey('raw', Buffer.from(jwtSecret), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]);
+  const signToken = createSigner({ key: jwtSecret, algorithm: 'HS256', expiresIn: ACCESS_TOKEN_LIFETIME });
+  const verifyToken = createVerifier({ key: jwtSecret, algorithms: ['HS256'], requiredClaims: ['exp'] });
   return {
-    async signAccessToken({ memberId, chapterId, role }) {
-      return new SignJWT({ memberId, chapterId, role })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setSubject(memberId)
-        .setIssuedAt()
-        .setExpirationTime(ACCESS_TOKEN_LIFETIME)
-        .sign(await key);
-    },
-    async verifyAccessToken(token) {
+    signAccessToken: ({ memberId, chapterId, role }) => signToken({ sub: memberId, memberId, chapterId, role }),
+    verifyAccessToken(token) {
       try {
-        const { payload } = await jwtVerify<AccessTokenClaims>(token, await key, { algorithms: ['HS256'] });
-        return payload;
+        return verifyToken(token);
       } catch (error) {
-        throw error instanceof errors.JOSEError ? createUnauthorizedError() : error;
+        throw error instanceof TokenError ? createUnauthorizedError() : error;
       }
     },
     hashSecret: (secret) => createHmac('sha256', jwtSecret).update(`stored-secret:${secret}`).digest('base64url'),

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { SystemTransaction } from '../database/transactions.js';
 import type { Dependencies } from '../dependencies.js';
@@ -28,7 +28,12 @@ export async function enqueueJobs<Payload extends object>(
   payloads: Payload[],
 ): Promise<void> {
   if (payloads.length === 0) return;
+  await sql`select ${createEnqueueCall(job, sql.val(JSON.stringify(payloads)))}`.execute(system);
+}
+
+/** The SQL call behind `enqueueJobs`, for a statement that computes the JSON array of `payloads` itself. */
+export function createEnqueueCall(job: Job, payloads: RawBuilder<unknown>): RawBuilder<void> {
   const { name, maxAttempts = DEFAULT_MAX_ATTEMPTS } = job;
   const priority = job.isUrgent ? -1 : 0;
-  await sql`select enqueue_jobs(${name}, ${JSON.stringify(payloads)}, ${maxAttempts}, ${priority})`.execute(system);
+  return sql`enqueue_jobs(${name}, ${payloads}, ${maxAttempts}, ${priority})`;
 }

@@ -4,6 +4,9 @@ import type { Dependencies } from '../dependencies.js';
 import type { Job } from './defineJob.js';
 
 const CONCURRENCY = 4;
+/** Small, because an urgent job waits behind the batch, and a killed server leaves its batch locked for four hours. */
+const BATCH_SIZE = 8;
+const BATCH_DELAY_MS = 50;
 
 /** The queue stores a failed job's error text, and an SMTP error quotes the address, so the error is replaced. */
 async function runJob(job: Job, dependencies: Dependencies, payload: unknown): Promise<void> {
@@ -35,5 +38,12 @@ export function startWorker(jobs: Job[], dependencies: Dependencies): Promise<Ru
     ...createWorkerOptions(jobs, dependencies),
     concurrency: CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Without batches, each job costs three queries.
+    preset: {
+      worker: {
+        localQueue: { size: BATCH_SIZE, refetchDelay: { durationMs: BATCH_DELAY_MS, threshold: BATCH_SIZE - 1 } },
+        completeJobBatchDelay: BATCH_DELAY_MS,
+      },
+    },
   });
 }

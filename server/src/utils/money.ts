@@ -4,6 +4,14 @@ export function toPaise(amountInr: string): bigint {
   return BigInt(rupees) * 100n + BigInt(paise.padEnd(2, '0'));
 }
 
+function fromPaise(totalPaise: bigint): string {
+  return `${totalPaise / 100n}.${String(totalPaise % 100n).padStart(2, '0')}`;
+}
+
+export function sumInr(amountsInr: string[]): string {
+  return fromPaise(amountsInr.reduce((sum, amountInr) => sum + toPaise(amountInr), 0n));
+}
+
 /** Formats a decimal string of rupees with Indian grouping, such as "₹2,50,000" or "₹2,50,000.50". */
 export function formatRupees(amountInr: string): string {
   const totalPaise = toPaise(amountInr);
@@ -23,6 +31,5 @@ const AMOUNT_PATTERN = /^(\d{1,12}|\d{1,2}(,\d{2}){0,4},\d{3}|\d{1,3}(,\d{3}){1,
 export function parseAmountInr(text: string): string | undefined {
   const amount = text.trim().replace(CURRENCY_MARKS, '');
   if (!AMOUNT_PATTERN.test(amount)) return undefined;
-  const totalPaise = toPaise(amount.replaceAll(',', ''));
-  return `${totalPaise / 100n}.${String(totalPaise % 100n).padStart(2, '0')}`;
+  return fromPaise(toPaise(amount.replaceAll(',', '')));
 }

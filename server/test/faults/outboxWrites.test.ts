@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import express from 'express';
-import { decodeJwt, SignJWT } from 'jose';
+import { createDecoder, createSigner } from 'fast-jwt';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { createSession } from '../authFixtures.js';
@@ -74,9 +74,7 @@ function cutDatabaseConnections() {
 }
 
 function expireToken(accessToken) {
-  return new SignJWT({ ...decodeJwt(accessToken), exp: 1 })
-    .setProtectedHeader({ alg: 'HS256' })
-    .sign(Buffer.from(dependencies.config.JWT_SECRET));
+  return createSigner({ key: dependencies.config.JWT_SECRET })({ ...createDecoder()(accessToken), exp: 1 });
 }
 
 /** Follows the app's outbox: it retries until the write is accepted, and refreshes the tokens on a 401. */

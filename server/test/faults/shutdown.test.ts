@@ -16,7 +16,7 @@ async function countBlockedQueries() {
 
 it('finishes a request in flight on SIGTERM, and then exits cleanly', async () => {
   const [giver, receiver] = await createChapterMembers({}, {});
-  const accessToken = await dependencies.tokenSigner.signAccessToken({ ...giver, memberId: giver.id });
+  const accessToken = dependencies.tokenSigner.signAccessToken({ ...giver, memberId: giver.id });
   const server = await startServerProcess();
   const lockHolder = await dependencies.pool.connect();
   onTestFinished(() => lockHolder.release(true));

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { runPipelined } from '../../database/pipeline.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 
 type ActivityTable = 'referrals' | 'thankYouNotes' | 'oneToOnes' | 'inductions';
@@ -10,13 +11,19 @@ export interface VoidDetails {
   voidReason: string;
 }
 
-/** Locks the record until the transaction ends. A row that the caller may not update is not locked. */
-export async function lockRecord(
+/**
+ * Locks the record until the transaction ends, and then reads it with `readRecord`, in the same round trip.
+ * A row that the caller may not update is not locked.
+ */
+export async function readWithLock<Result>(
   transaction: Database,
   table: ActivityTable | 'testimonials',
   id: string,
-): Promise<void> {
-  await transaction.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
+  readRecord: (transaction: Database, id: string) => Promise<Result>,
+): Promise<Result> {
+  const lock = transaction.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate();
+  const [, record] = await runPipelined([lock.execute(), readRecord(transaction, id)]);
+  return record;
 }
 
 export async function isRecordDeleted(transaction: Database, table: ActivityTable, id: string): Promise<boolean> {

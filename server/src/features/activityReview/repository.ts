@@ -2,59 +2,63 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
-import { selectMemberSummary } from '../members/expressions.js';
+import { selectChapterMemberIds, selectMemberSummary } from '../members/expressions.js';
 import type { ActivityRecord, ActivityRecordListQuery } from './schemas.js';
 
 /** A voided record stays visible; one that its author deleted does not. */
 const isLiveOrVoided = sql<boolean>`(deleted_at is null or voided_by is not null)`;
 
-/** The ids of one page of the chapter's records, of those dated `earliestDate` or later. */
-export async function listRecordIds(
-  transaction: Database,
-  { chapterId, kind, cursor }: ActivityRecordListQuery,
-  earliestDate = '-infinity',
-): Promise<string[]> {
-  const memberIds = sql`array(select id from members where chapter_id = ${chapterId})`;
-  let query = transaction
+const newestFirst = sql`occurred_on desc, created_at desc, record_id desc`;
+
+/** One entry for each record that the caller may see, newest first. Every column here is in the party indexes. */
+function selectEntries(transaction: Database) {
+  return transaction
     .selectFrom('activityEntries')
-    .select('recordId')
-    .where(sql<boolean>`member_id = any(${memberIds})`)
-    .where('occurredOn', '>=', earliestDate)
+    .distinctOn(['occurredOn', 'createdAt', 'recordId'])
+    .select(['recordId', 'recordKind', 'occurredOn', 'createdAt'])
     .where(isLiveOrVoided)
-    .groupBy(['occurredOn', 'createdAt', 'recordId'])
-    .orderBy(sql`occurred_on desc, created_at desc, record_id desc`)
-    .limit(sql.lit(PAGE_QUERY_LIMIT));
-  if (kind) query = query.where('recordKind', '=', kind);
-  if (cursor) {
-    query = query
-      .where('occurredOn', '<=', cursor.date)
-      .where(sql<boolean>`(occurred_on, created_at, record_id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`);
-  }
-  return (await query.execute()).map(({ recordId }) => recordId);
+    .orderBy(newestFirst);
 }
 
-/** The records among `ids` that the caller may see, newest first. */
-export function listRecords(transaction: Database, ids: string[]): Promise<ActivityRecord[]> {
-  const records = transaction
-    .selectFrom('activityEntries')
-    .distinctOn('recordId')
-    .select(['recordId', 'recordKind', 'occurredOn', 'amountInr', 'points', 'voidedBy', 'voidReason', 'createdAt'])
-    .select([
-      sql`case when is_author then member_id else counterpart_id end`.as('authorId'),
-      sql`case when is_author then counterpart_id else member_id end`.as('otherPartyId'),
-    ])
-    .where(sql<boolean>`record_id = any(${ids})`)
-    .where(isLiveOrVoided);
+function selectRecords(transaction: Database, entries: ReturnType<typeof selectEntries>) {
+  const details = sql<Pick<ActivityRecord, 'amountInr' | 'points' | 'voidReason'>>`(
+    select amount_inr, points, voided_by, void_reason,
+      case when is_author then member_id else counterpart_id end as author_id,
+      case when is_author then counterpart_id else member_id end as other_party_id
+    from activity_entries where record_id = entry.record_id and record_kind = entry.record_kind limit 1)`;
 
   return transaction
-    .selectFrom(records.as('records'))
+    .selectFrom(entries.as('entry'))
+    .crossJoinLateral(details.as('details'))
     .select(['recordId as id', 'occurredOn', 'amountInr', 'points', 'voidReason', 'createdAt'])
     .select([
       sql<ActivityRecord['kind']>`record_kind`.as('kind'),
-      selectMemberSummary('records.authorId').as('author'),
-      selectMemberSummary('records.otherPartyId').as('counterpart'),
+      selectMemberSummary('details.authorId').as('author'),
+      selectMemberSummary('details.otherPartyId').as('counterpart'),
       sql<string | null>`(select full_name from members where id = voided_by)`.as('voidedByName'),
     ])
-    .orderBy(sql`occurred_on desc, created_at desc, record_id desc`)
-    .execute();
+    .orderBy(newestFirst);
+}
+
+/** One page of the chapter's records, of those dated `earliestDate` or later. */
+export function listRecords(
+  transaction: Database,
+  { chapterId, kind, cursor }: ActivityRecordListQuery,
+  earliestDate = '-infinity',
+): Promise<ActivityRecord[]> {
+  let entries = selectEntries(transaction)
+    .where(sql<boolean>`member_id = any(array(${selectChapterMemberIds(chapterId)}))`)
+    .where('occurredOn', '>=', earliestDate)
+    .limit(sql.lit(PAGE_QUERY_LIMIT));
+  if (kind) entries = entries.where('recordKind', '=', kind);
+  if (cursor) {
+    entries = entries
+      .where('occurredOn', '<=', cursor.date)
+      .where(sql<boolean>`(occurred_on, created_at, record_id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`);
+  }
+  return selectRecords(transaction, entries).execute();
+}
+
+export function findRecord(transaction: Database, id: string): Promise<ActivityRecord | undefined> {
+  return selectRecords(transaction, selectEntries(transaction).where('recordId', '=', id)).executeTakeFirst();
 }

@@ -1,4 +1,5 @@
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { PAGE_QUERY_LIMIT, type Page } from '../../http/pagination.js';
@@ -12,7 +13,7 @@ import { voidThankYouNote } from '../thankYouNotes/service.js';
 import * as repository from './repository.js';
 import type { ActivityRecord, ActivityRecordListQuery } from './schemas.js';
 
-const SEARCH_WINDOW_DAYS = [10, 120];
+const SEARCH_WINDOW_DAYS = [45, 365];
 
 const RECORD_KINDS = {
   referral: { label: 'referral', markVoided: voidReferral },
@@ -26,8 +27,7 @@ export async function listActivityRecords(
   query: ActivityRecordListQuery,
 ): Promise<Page<ActivityRecord>> {
   assertChapterAccess(context.caller, query.chapterId);
-  const records = await repository.listRecords(context.transaction, await listPageIds(context, query));
-  return toActivityPage(records);
+  return toActivityPage(await listPageRecords(context, query));
 }
 
 /** Voiding a voided record changes nothing and keeps the first reason. */
@@ -41,9 +41,10 @@ export async function voidActivityRecord(context: RequestContext, id: string, re
   if (record.voidedByName !== null) return record;
 
   const { label, markVoided } = RECORD_KINDS[record.kind];
-  await runAsSystem(context, async (system) => {
-    await markVoided(system, id, { voidedBy: caller.id, voidReason: reason });
-    await notifyMembers(
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    markVoided(system, id, { voidedBy: caller.id, voidReason: reason }),
+    notifyMembers(
       system,
       partyIds.map((memberId) => ({
         memberId,
@@ -53,13 +54,13 @@ export async function voidActivityRecord(context: RequestContext, id: string, re
         body: reason,
         deduplicationKey: `recordVoided.${id}`,
       })),
-    );
-  });
+    ),
+  ]);
   return getActivityRecord(context, id);
 }
 
 async function getActivityRecord({ transaction }: RequestContext, id: string): Promise<ActivityRecord> {
-  const [record] = await repository.listRecords(transaction, [id]);
+  const record = await repository.findRecord(transaction, id);
   if (!record) throw createNotFoundError('record');
   return record;
 }
@@ -68,11 +69,14 @@ async function getActivityRecord({ transaction }: RequestContext, id: string): P
  * Activity is indexed by member, so a chapter's records have to be sorted. A busy chapter fills its page
  * from a few days of them, and only a quiet one reads its whole history.
  */
-async function listPageIds({ transaction, caller }: RequestContext, query: ActivityRecordListQuery): Promise<string[]> {
+async function listPageRecords(
+  { transaction, caller }: RequestContext,
+  query: ActivityRecordListQuery,
+): Promise<ActivityRecord[]> {
   const latestDate = query.cursor?.date ?? caller.today;
   for (const dayCount of SEARCH_WINDOW_DAYS) {
-    const ids = await repository.listRecordIds(transaction, query, addToDate(latestDate, { days: -dayCount }));
-    if (ids.length === PAGE_QUERY_LIMIT) return ids;
+    const records = await repository.listRecords(transaction, query, addToDate(latestDate, { days: -dayCount }));
+    if (records.length === PAGE_QUERY_LIMIT) return records;
   }
-  return repository.listRecordIds(transaction, query);
+  return repository.listRecords(transaction, query);
 }

@@ -1,3 +1,4 @@
+import { runPipelined } from '../../database/pipeline.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createNotFoundError } from '../../http/errors.js';
@@ -17,12 +18,18 @@ export async function getAdminOverview(context: RequestContext, chapterId: strin
   if (!chapter) throw createNotFoundError('chapter');
 
   const from = addToDate(chapter.today, { days: 1 - TOTALS_DAY_COUNT });
+  const [totals, memberCounts, unmarkedMeeting = null, deletionRequests] = await runPipelined([
+    getChapterTotals(context, { chapterId, from, to: chapter.today }),
+    countMembersByFilter(context, chapterId),
+    findUnmarkedMeeting(context, chapterId),
+    getQueueSummary(context.transaction, chapterId),
+  ]);
   // Parsing drops the figures that these services return for other screens.
   return adminOverviewSchema.parse({
     ...chapter,
-    totals: await getChapterTotals(context, { chapterId, from, to: chapter.today }),
-    memberCounts: await countMembersByFilter(context, chapterId),
-    unmarkedMeeting: (await findUnmarkedMeeting(context, chapterId)) ?? null,
-    deletionRequests: await getQueueSummary(context.transaction, chapterId),
+    totals,
+    memberCounts,
+    unmarkedMeeting,
+    deletionRequests,
   } satisfies AdminOverview);
 }

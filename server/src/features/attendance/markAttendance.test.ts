@@ -10,7 +10,7 @@ import {
   patchMarks,
   patchMeeting,
 } from '../../../test/meetingFixtures.js';
-import { database } from '../../../test/testServer.js';
+import { dependencies } from '../../../test/testServer.js';
 import { runMemberTransaction } from '../../database/transactions.js';
 import { findUnmarkedMeeting } from './service.js';
 
@@ -152,7 +152,7 @@ describe('GET /attendance/roll-call', () => {
 
 describe('findUnmarkedMeeting', () => {
   const findAsLeader = (leader) =>
-    runMemberTransaction(database, leader.id, (context) => findUnmarkedMeeting(context, leader.chapterId));
+    runMemberTransaction(dependencies.pool, leader.id, (context) => findUnmarkedMeeting(context, leader.chapterId));
 
   it('returns the latest meeting while it is partly marked', async () => {
     const { leader, member, meeting } = await createRollCallFixture();

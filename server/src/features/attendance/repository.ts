@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { runPipelined } from '../../database/pipeline.js';
 import type { AttendanceMark } from '../../database/schema.generated.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { isListedMember } from '../members/expressions.js';
@@ -64,16 +65,18 @@ export async function replaceReceipt(
 ): Promise<string[]> {
   if (changeIds.length === 0) return [];
   const key = { meetingId, leaderId: caller.id };
-  const previousReceipt = await transaction
-    .selectFrom('attendanceReceipts')
-    .select('changeIds')
-    .where((where) => where.and(key))
-    .executeTakeFirst();
-  await transaction
-    .insertInto('attendanceReceipts')
-    .values({ ...key, changeIds })
-    .onConflict((conflict) => conflict.columns(['meetingId', 'leaderId']).doUpdateSet({ changeIds }))
-    .execute();
+  const [previousReceipt] = await runPipelined([
+    transaction
+      .selectFrom('attendanceReceipts')
+      .select('changeIds')
+      .where((where) => where.and(key))
+      .executeTakeFirst(),
+    transaction
+      .insertInto('attendanceReceipts')
+      .values({ ...key, changeIds })
+      .onConflict((conflict) => conflict.columns(['meetingId', 'leaderId']).doUpdateSet({ changeIds }))
+      .execute(),
+  ]);
   return previousReceipt?.changeIds ?? [];
 }
 

@@ -1,6 +1,7 @@
 import { lockMembers } from '../../database/locks.js';
+import { runPipelined } from '../../database/pipeline.js';
 import type { AttendanceMark } from '../../database/schema.generated.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import type { ChapterMeeting } from '../meetings/schemas.js';
@@ -15,12 +16,20 @@ type MarkChange = MarkAttendance['marks'][number];
 /** Without `meetingId` it includes the coming meetings, so that a cached copy serves on a later meeting day. */
 export async function getRollCall(context: RequestContext, query: RollCallQuery): Promise<RollCall> {
   assertChapterAccess(context.caller, query.chapterId);
-  const meetings = await listRollCallMeetings(context, query);
-  const marksByMember = await repository.getMarksByMember(context.transaction, meetings);
-  const attendees = await repository.listAttendees(context.transaction, query.chapterId);
+  const [meetings, attendees] = await runPipelined([
+    listRollCallMeetings(context, query),
+    repository.listAttendees(context.transaction, query.chapterId),
+  ]);
+  const heldMeetings = meetings.filter(({ hasAttendance }) => hasAttendance);
+  const marksByMember = await repository.getMarksByMember(context.transaction, heldMeetings);
   return {
-    members: attendees.filter(({ isOnRoster }) => isOnRoster).map(({ isOnRoster, photoUrl, ...member }) => member),
-    meetings: meetings.map((meeting, index) => ({ ...meeting, marks: getMarksAtIndex(marksByMember, index) })),
+    members: attendees
+      .filter(({ isOnRoster }) => isOnRoster)
+      .map(({ id, fullName, joinedOn, membershipExpiry }) => ({ id, fullName, joinedOn, membershipExpiry })),
+    meetings: meetings.map((meeting) => ({
+      marks: meeting.hasAttendance ? getMarksAtIndex(marksByMember, heldMeetings.indexOf(meeting)) : {},
+      ...meeting,
+    })),
   };
 }
 
@@ -34,8 +43,7 @@ export async function markAttendance(context: RequestContext, meetingId: string,
     throw createConflictError('meetingInFuture', 'Attendance can’t be marked before the day of the meeting');
   }
 
-  const marks = await omitReplayedMarks(context, meetingId, input.marks);
-  const changes = await listMarkChanges(context, meeting, { ...input, marks });
+  const changes = await listMarkChanges(context, meeting, input);
   if (changes.length === 0) return;
   const getMemberIds = (predicate: (mark: MarkChange['mark']) => boolean) =>
     changes.filter(({ mark }) => predicate(mark)).map(({ memberId }) => memberId);
@@ -44,13 +52,14 @@ export async function markAttendance(context: RequestContext, meetingId: string,
   const otherIds = getMemberIds((mark) => mark !== 'present');
   const newMarks = changes.filter((change): change is repository.MemberMark => change.mark !== null);
 
-  await repository.deleteMarks(context.transaction, meetingId, clearedIds);
-  await repository.upsertMarks(context.transaction, meetingId, newMarks);
-  await runAsSystem(context, async (system) => {
-    await lockMembers(system, [...presentIds, ...otherIds]);
-    await reversePoints(system, { kind: 'attendance', sourceId: meetingId }, otherIds);
-    await meetingService.awardAttendancePoints(system, meeting, presentIds);
-  });
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    repository.deleteMarks(context.transaction, meetingId, clearedIds),
+    repository.upsertMarks(context.transaction, meetingId, newMarks),
+    lockMembers(system, [...presentIds, ...otherIds]),
+    reversePoints(system, { kind: 'attendance', sourceId: meetingId }, otherIds),
+    meetingService.awardAttendancePoints(system, meeting, presentIds),
+  ]);
 }
 
 async function omitReplayedMarks(
@@ -63,26 +72,30 @@ async function omitReplayedMarks(
   return marks.filter(({ id }) => id === undefined || !appliedIds.includes(id));
 }
 
-/** The marks that `input` asks for and that differ from the stored ones. */
+/** The marks that `input` asks for, that are not replays and that differ from the stored ones. */
 async function listMarkChanges(
-  { transaction }: RequestContext,
+  context: RequestContext,
   meeting: ChapterMeeting,
-  { marks, markRestPresent }: MarkAttendance,
+  input: MarkAttendance,
 ): Promise<MarkChange[]> {
-  const attendees = await repository.listAttendees(transaction, meeting.chapterId);
+  const [marks, attendees, marksByMember] = await runPipelined([
+    omitReplayedMarks(context, meeting.id, input.marks),
+    repository.listAttendees(context.transaction, meeting.chapterId),
+    repository.getMarksByMember(context.transaction, [meeting]),
+  ]);
   const attendeeIds = new Set(attendees.map(({ id }) => id));
   if (marks.some(({ memberId }) => !attendeeIds.has(memberId))) {
     throw createFieldError('marks', 'Someone in this roll call is not a member of this chapter');
   }
 
-  const storedMarks = getMarksAtIndex(await repository.getMarksByMember(transaction, [meeting]), 0);
-  const mergedMarks = { ...storedMarks, ...Object.fromEntries(marks.map(({ memberId, mark }) => [memberId, mark])) };
-  return attendees
-    .map((attendee): MarkChange => {
-      const defaultMark = markRestPresent && isExpectedOn(attendee, meeting.date) ? 'present' : null;
-      return { memberId: attendee.id, mark: mergedMarks[attendee.id] ?? defaultMark };
-    })
-    .filter(({ memberId, mark }) => mark !== (storedMarks[memberId] ?? null));
+  const requestedMarks = new Map(marks.map(({ memberId, mark }) => [memberId, mark]));
+  return attendees.flatMap((attendee) => {
+    const storedMark = marksByMember.get(attendee.id)?.[0] ?? null;
+    const chosenMark = requestedMarks.has(attendee.id) ? requestedMarks.get(attendee.id) : storedMark;
+    const defaultMark = input.markRestPresent && isExpectedOn(attendee, meeting.date) ? 'present' : null;
+    const mark = chosenMark ?? defaultMark;
+    return mark === storedMark ? [] : { memberId: attendee.id, mark };
+  });
 }
 
 async function listRollCallMeetings(
@@ -94,8 +107,10 @@ async function listRollCallMeetings(
     if (meeting.chapterId !== chapterId) throw createNotFoundError('meeting');
     return [meeting];
   }
-  const lastMeeting = await meetingService.findLatestMeeting(transaction, chapterId, { includeToday: false });
-  const comingMeetings = await meetingService.listComingMeetings(transaction, chapterId);
+  const [lastMeeting, comingMeetings] = await runPipelined([
+    meetingService.findLatestMeeting(transaction, chapterId, { includeToday: false }),
+    meetingService.listComingMeetings(transaction, chapterId),
+  ]);
   return lastMeeting ? [lastMeeting, ...comingMeetings] : comingMeetings;
 }
 

@@ -1,3 +1,4 @@
+import { runPipelined } from '../../database/pipeline.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { assertAccess, assertChapterAccess } from '../../http/access.js';
 import type { FileResponse } from '../../http/defineRoute.js';
@@ -53,13 +54,13 @@ export async function getOwnAttendance(
   { transaction, caller }: RequestContext,
   range: DateRange,
 ): Promise<OwnAttendance> {
-  const meetings = await listPastMeetings(transaction, caller.chapterId, range);
+  const [meetings, attendee] = await runPipelined([
+    listPastMeetings(transaction, caller.chapterId, range),
+    repository.getAttendee(transaction, caller.chapterId, caller.id),
+  ]);
   const heldMeetings = meetings.filter(({ hasAttendance }) => hasAttendance).reverse();
-  const countedMeetings = listCountedMeetings(
-    await repository.getAttendee(transaction, caller.chapterId, caller.id),
-    heldMeetings,
-    await repository.getMarksByMember(transaction, heldMeetings, caller.id),
-  );
+  const marksByMember = await repository.getMarksByMember(transaction, heldMeetings, caller.id);
+  const countedMeetings = listCountedMeetings(attendee, heldMeetings, marksByMember);
   return {
     ...summarizeMarks(countedMeetings),
     meetings: countedMeetings.map(({ meeting: { id, date }, mark }) => ({ id, date, mark })),
@@ -75,8 +76,10 @@ export async function findUnmarkedMeeting(
   if (!meeting) return undefined;
 
   const { id, date, hasAttendance } = meeting;
-  const marksByMember = await repository.getMarksByMember(transaction, [meeting]);
-  const attendees = await repository.listAttendees(transaction, chapterId);
+  const [marksByMember, attendees] = await runPipelined([
+    repository.getMarksByMember(transaction, [meeting]),
+    repository.listAttendees(transaction, chapterId),
+  ]);
   const unmarked = attendees.filter((attendee) => isExpectedOn(attendee, date) && !marksByMember.has(attendee.id));
   return unmarked.length > 0 ? { id, date, hasAttendance, unmarkedCount: unmarked.length } : undefined;
 }

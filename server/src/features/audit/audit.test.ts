@@ -8,7 +8,7 @@ import {
   postMember,
   postMemberAction,
 } from '../../../test/memberAdminFixtures.js';
-import { database, PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
+import { dependencies, PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
 import { runSystemTransaction } from '../../database/transactions.js';
 import { erasePersonalAuditValues, recordAuditEvents } from './service.js';
 
@@ -53,7 +53,7 @@ describe('a member’s history', () => {
   it('continues on a second page', async () => {
     const { leader, member } = await createLeaderFixture();
     const events = Array(32).fill({ memberId: member.id, actorId: leader.id, action: 'reminderSent' });
-    await runSystemTransaction(database, (system) => recordAuditEvents(system, events));
+    await runSystemTransaction(dependencies.pool, (system) => recordAuditEvents(system, events));
     const { history } = await getAdminMember(leader, member);
 
     const { body } = await leader.api.get(`/admin/members/${member.id}/history`).query({ cursor: history.nextCursor });
@@ -70,7 +70,7 @@ describe('a member’s history', () => {
       role: 'vp',
     });
 
-    await runSystemTransaction(database, (system) => erasePersonalAuditValues(system, member.id));
+    await runSystemTransaction(dependencies.pool, (system) => erasePersonalAuditValues(system, member.id));
 
     const [event] = await listHistory(leader, member);
     expect(event.changes).toEqual([{ field: 'role', from: 'member', to: 'vp' }]);

@@ -13,18 +13,18 @@ export const sendSignInCodeJob = defineJob<{ memberId: string }>({
   // Six attempts span about four minutes; a later code would arrive after the member has given up.
   maxAttempts: 6,
   isUrgent: true,
-  async run({ database, tokenSigner, mailSender }, { memberId }) {
-    const email = await runSystemTransaction(database, (system) => repository.findEmail(system, memberId));
+  async run({ pool, tokenSigner, mailSender }, { memberId }) {
+    const email = await runSystemTransaction(pool, (system) => repository.findEmail(system, memberId));
     if (!email) return;
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const codeHash = hashCode(tokenSigner, email, code);
-    await runSystemTransaction(database, (system) => repository.insertCode(system, memberId, codeHash));
+    await runSystemTransaction(pool, (system) => repository.insertCode(system, memberId, codeHash));
     try {
       await mailSender.send(createCodeMail(email, code));
     } catch (error) {
       // An undelivered code must not displace a delivered one from the newest three.
-      await runSystemTransaction(database, (system) => repository.deleteCode(system, memberId, codeHash));
+      await runSystemTransaction(pool, (system) => repository.deleteCode(system, memberId, codeHash));
       throw error;
     }
   },
@@ -33,8 +33,8 @@ export const sendSignInCodeJob = defineJob<{ memberId: string }>({
 export const deleteExpiredCredentialsJob = defineJob({
   name: 'deleteExpiredCredentials',
   schedule: '40 21 * * *',
-  run: ({ database }) =>
-    runSystemTransaction(database, async (system) => {
+  run: ({ pool }) =>
+    runSystemTransaction(pool, async (system) => {
       await repository.deleteExpiredSignInData(system);
       await deleteExpiredTokens(system);
     }),

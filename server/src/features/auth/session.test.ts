@@ -1,4 +1,4 @@
-import { decodeJwt } from 'jose';
+import { createDecoder } from 'fast-jwt';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
@@ -52,7 +52,7 @@ describe('POST /auth/refresh', () => {
 
     const { body } = await postRefresh(refreshToken);
 
-    expect(decodeJwt(body.accessToken).role).toBe('treasury');
+    expect(createDecoder()(body.accessToken).role).toBe('treasury');
   });
 });
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { runPipelined } from '../../database/pipeline.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 import type { AccessTokenClaims } from '../../http/tokenSigner.js';
 
@@ -53,8 +54,10 @@ export async function deleteSession(system: SystemTransaction, tokenHash: string
 }
 
 export async function deleteMemberSessions(system: SystemTransaction, memberId: string): Promise<void> {
-  await system.deleteFrom('refreshTokens').where('memberId', '=', memberId).execute();
-  await system.deleteFrom('pushTokens').where('memberId', '=', memberId).execute();
+  await runPipelined([
+    system.deleteFrom('refreshTokens').where('memberId', '=', memberId).execute(),
+    system.deleteFrom('pushTokens').where('memberId', '=', memberId).execute(),
+  ]);
 }
 
 export async function deleteExpiredTokens(system: SystemTransaction): Promise<void> {

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { runPipelined } from '../../database/pipeline.js';
 import { runSystemTransaction, type SystemTransaction } from '../../database/transactions.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createUnauthorizedError } from '../../http/errors.js';
@@ -17,9 +18,9 @@ export function startSession(
 }
 
 /** `refreshToken` stays valid until a successor is used, so a lost response signs no one out. */
-export function refreshSession({ database, tokenSigner }: Dependencies, refreshToken: string): Promise<TokenPair> {
+export function refreshSession({ pool, tokenSigner }: Dependencies, refreshToken: string): Promise<TokenPair> {
   const tokenHash = tokenSigner.hashSecret(refreshToken);
-  return runSystemTransaction(database, async (system) => {
+  return runSystemTransaction(pool, async (system) => {
     const session = await repository.findSession(system, tokenHash);
     if (!session) throw createUnauthorizedError();
     await repository.deleteSupersededTokens(system, session.sessionId, tokenHash);
@@ -27,16 +28,13 @@ export function refreshSession({ database, tokenSigner }: Dependencies, refreshT
   });
 }
 
-export function endSession({ database, tokenSigner }: Dependencies, refreshToken: string): Promise<void> {
-  return runSystemTransaction(database, (system) =>
-    repository.deleteSession(system, tokenSigner.hashSecret(refreshToken)),
-  );
+export function endSession({ pool, tokenSigner }: Dependencies, refreshToken: string): Promise<void> {
+  return runSystemTransaction(pool, (system) => repository.deleteSession(system, tokenSigner.hashSecret(refreshToken)));
 }
 
 /** Deletes the member's refresh tokens, push tokens and sign-in codes. */
 export async function revokeCredentials(system: SystemTransaction, memberId: string): Promise<void> {
-  await repository.deleteMemberSessions(system, memberId);
-  await deleteMemberCodes(system, memberId);
+  await runPipelined([repository.deleteMemberSessions(system, memberId), deleteMemberCodes(system, memberId)]);
 }
 
 async function issueTokens(
@@ -47,5 +45,5 @@ async function issueTokens(
 ): Promise<TokenPair> {
   const refreshToken = randomBytes(32).toString('base64url');
   await repository.insertRefreshToken(system, session, tokenSigner.hashSecret(refreshToken), parentTokenHash);
-  return { accessToken: await tokenSigner.signAccessToken(session), refreshToken };
+  return { accessToken: tokenSigner.signAccessToken(session), refreshToken };
 }

@@ -1,4 +1,4 @@
-import { decodeJwt } from 'jose';
+import { createDecoder } from 'fast-jwt';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
@@ -69,7 +69,7 @@ describe('POST /auth/verify', () => {
 
     const { body } = await postCode(member, await requestCode(member));
 
-    const claims = decodeJwt(body.accessToken);
+    const claims = createDecoder()(body.accessToken);
     expect(claims).toMatchObject({
       memberId: member.id,
       chapterId: member.chapterId,

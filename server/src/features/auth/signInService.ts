@@ -14,17 +14,13 @@ const LOCKOUT_MINUTES = 15;
 const MAX_FAILURES_PER_DAY = 20;
 
 export async function requestCode(dependencies: Dependencies, email: string): Promise<void> {
-  const { memberId } = await runSystemTransaction(dependencies.database, (system) => getSignInMember(system, email));
+  const { memberId } = await runSystemTransaction(dependencies.pool, (system) => getSignInMember(system, email));
   await limitCodeRequests(dependencies, email);
-  await runSystemTransaction(dependencies.database, (system) => enqueueJobs(system, sendSignInCodeJob, [{ memberId }]));
+  await runSystemTransaction(dependencies.pool, (system) => enqueueJobs(system, sendSignInCodeJob, [{ memberId }]));
 }
 
-export async function verifyCode(
-  { database, tokenSigner }: Dependencies,
-  email: string,
-  code: string,
-): Promise<TokenPair> {
-  const tokens = await runSystemTransaction(database, async (system) => {
+export async function verifyCode({ pool, tokenSigner }: Dependencies, email: string, code: string): Promise<TokenPair> {
+  const tokens = await runSystemTransaction(pool, async (system) => {
     const member = await getSignInMember(system, email);
     const lockout = await repository.findLockout(system, member.memberId);
     if (lockout) throw createLockoutError(lockout);

@@ -3,6 +3,7 @@ import pg from 'pg';
 
 import type { Database } from '../../database/connection.js';
 import type { Members } from '../../database/schema.generated.js';
+import { containsAllWords } from '../../database/textSearch.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 import { createFieldError } from '../../http/errors.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
@@ -42,10 +43,7 @@ export function listChapters(transaction: Database, { search, cursor }: ChapterL
   let query = selectChapters(transaction)
     .orderBy(sql`lower(name), id`)
     .limit(sql.lit(PAGE_QUERY_LIMIT));
-  if (search) {
-    const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-    query = query.where(sql<boolean>`search_text like all(array(select lower(unnest(${patterns}::text[]))))`);
-  }
+  if (search) query = query.where(containsAllWords(sql`search_text`, search));
   if (cursor) query = query.where(sql<boolean>`(lower(name), id) > (lower(${cursor.name}), ${cursor.id})`);
   return query.execute();
 }

@@ -1,5 +1,6 @@
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { generateRegularMeetings } from '../meetings/service.js';
@@ -21,8 +22,10 @@ export function createChapter(context: RequestContext, input: CreateChapter): Pr
     id: input.id,
     findOwn: () => repository.findChapter(context.transaction, input.id),
     create: async () => {
-      await repository.insertChapter(context.transaction, input);
-      await runAsSystem(context, (system) => generateRegularMeetings(system, input.id));
+      await runPipelined([
+        repository.insertChapter(context.transaction, input),
+        generateRegularMeetings(getSystemTransaction(context), input.id),
+      ]);
     },
   });
 }

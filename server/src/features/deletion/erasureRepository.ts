@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 
+import { runPipelined } from '../../database/pipeline.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 import type { PersonalDetails } from './mentionPattern.js';
 
 export const FORMER_MEMBER_NAME = 'Former member';
+const VOIDABLE_TABLES = ['referrals', 'thankYouNotes', 'oneToOnes', 'inductions'] as const;
 
 export interface ErasedMember extends PersonalDetails {
   id: string;
@@ -60,32 +62,34 @@ export async function anonymiseProfile(system: SystemTransaction, { id, photoIma
 
 /** Erases what the member wrote, and what exists only for or about them. Score events stay. */
 export async function eraseOwnContent(system: SystemTransaction, id: string): Promise<void> {
-  await system.updateTable('referrals').set({ need: '' }).where('giverId', '=', id).execute();
-  await system.updateTable('thankYouNotes').set({ note: '' }).where('fromMemberId', '=', id).execute();
-  await system.updateTable('oneToOnes').set({ topics: '' }).where('fromMemberId', '=', id).execute();
-  for (const table of ['referrals', 'thankYouNotes', 'oneToOnes', 'inductions'] as const) {
-    await system.updateTable(table).set({ voidReason: '' }).where('voidedBy', '=', id).execute();
-  }
-  await system
-    .updateTable('highlights')
-    .set({ title: '', caption: '', imageId: null, deletedAt: sql`now()` })
-    .where('createdBy', '=', id)
-    .execute();
-  // An emergency reschedule must keep a reason.
-  await system
-    .updateTable('chapterMeetings')
-    .set({ reason: sql`case when kind = 'emergency' then 'Reason removed' end` })
-    .where('changedBy', '=', id)
-    .execute();
-  await system
-    .updateTable('notifications')
-    .set({ body: '' })
-    .where('actorId', '=', id)
-    .where(sql<boolean>`body <> ''`)
-    .execute();
-  await system.deleteFrom('notifications').where('memberId', '=', id).execute();
-  await system
-    .deleteFrom('testimonials')
-    .where((where) => where.or({ authorId: id, aboutMemberId: id }))
-    .execute();
+  await runPipelined([
+    system.updateTable('referrals').set({ need: '' }).where('giverId', '=', id).execute(),
+    system.updateTable('thankYouNotes').set({ note: '' }).where('fromMemberId', '=', id).execute(),
+    system.updateTable('oneToOnes').set({ topics: '' }).where('fromMemberId', '=', id).execute(),
+    ...VOIDABLE_TABLES.map((table) =>
+      system.updateTable(table).set({ voidReason: '' }).where('voidedBy', '=', id).execute(),
+    ),
+    system
+      .updateTable('highlights')
+      .set({ title: '', caption: '', imageId: null, deletedAt: sql`now()` })
+      .where('createdBy', '=', id)
+      .execute(),
+    // An emergency reschedule must keep a reason.
+    system
+      .updateTable('chapterMeetings')
+      .set({ reason: sql`case when kind = 'emergency' then 'Reason removed' end` })
+      .where('changedBy', '=', id)
+      .execute(),
+    system
+      .updateTable('notifications')
+      .set({ body: '' })
+      .where('actorId', '=', id)
+      .where(sql<boolean>`body <> ''`)
+      .execute(),
+    system.deleteFrom('notifications').where('memberId', '=', id).execute(),
+    system
+      .deleteFrom('testimonials')
+      .where((where) => where.or({ authorId: id, aboutMemberId: id }))
+      .execute(),
+  ]);
 }

@@ -5,15 +5,15 @@ import { eraseRequester } from './service.js';
 
 const completeDeletionJob = defineJob<{ id: string; memberId: string }>({
   name: 'completeDeletion',
-  run: ({ database }, request) => runSystemTransaction(database, (system) => eraseRequester(system, request)),
+  run: ({ pool }, request) => runSystemTransaction(pool, (system) => eraseRequester(system, request)),
 });
 
 /** Each request gets its own job, so one that fails holds up no other. */
 export const queueDueDeletionsJob = defineJob({
   name: 'queueDueDeletions',
   schedule: '10 21 * * *',
-  run: ({ database }) =>
-    runSystemTransaction(database, async (system) =>
+  run: ({ pool }) =>
+    runSystemTransaction(pool, async (system) =>
       enqueueJobs(system, completeDeletionJob, await listDueRequests(system)),
     ),
 });

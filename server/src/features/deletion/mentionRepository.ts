@@ -1,6 +1,7 @@
 // Removes a deleted member's name, email and phone from what other members wrote.
 import { sql, type RawBuilder } from 'kysely';
 
+import { runPipelined } from '../../database/pipeline.js';
 import type { DB } from '../../database/schema.generated.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 import { MIN_TESTIMONIAL_LENGTH } from '../testimonials/schemas.js';
@@ -73,13 +74,15 @@ async function eraseContactFields(
 
 /** A match becomes one character, because a longer replacement could take the text past its maximum length. */
 async function replaceMatches(system: SystemTransaction, pattern: string, sources: TextSource[]): Promise<void> {
-  for (const [table, columns, scope] of sources) {
-    const minLength = table === 'testimonials' ? MIN_TESTIMONIAL_LENGTH : 0;
-    for (const column of columns.map((name) => sql.ref(name))) {
+  const updates = sources.flatMap(([table, columnNames, scope]) =>
+    columnNames.map((columnName) => {
+      const column = sql.ref(columnName);
+      const minLength = table === 'testimonials' ? MIN_TESTIMONIAL_LENGTH : 0;
       const text = sql`regexp_replace(${column}, ${pattern}, '…', 'gi')`;
-      await sql`
+      return sql`
         update ${sql.table(table)} set ${column} = rpad(${text}, greatest(${minLength}, char_length(${text})))
-        where (${scope}) and ${column} ~* ${pattern}`.execute(system);
-    }
-  }
+        where (${scope}) and ${column} ~* ${pattern}`;
+    }),
+  );
+  await runPipelined(updates.map((update) => update.execute(system)));
 }

@@ -1,6 +1,12 @@
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type Caller, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import {
+  getSystemTransaction,
+  type Caller,
+  type RequestContext,
+  type SystemTransaction,
+} from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
@@ -46,23 +52,18 @@ export function createDeletionRequest(context: RequestContext, id: string): Prom
       if (isSuperAdmin(caller) && !(await repository.hasRemainingSuperAdmin(transaction, caller.id))) {
         throw createConflictError('lastSuperAdmin', 'You are the last Super Admin. Make someone else one first.');
       }
-      await mapConstraintViolation(
-        repository.insertRequest(transaction, id, caller.id),
-        'deletion_requests_one_open_per_member',
-        () => createConflictError('deletionAlreadyRequested', 'You have already asked for your data to be deleted'),
-      );
-      const leaderIds = await listLeaderIds(transaction, caller.chapterId);
-      const notification = {
-        kind: 'deletionRequested',
-        actorId: caller.id,
-        targetId: id,
-        title: '{actor} asked for their data to be deleted',
-      } as const;
-      await runAsSystem(context, (system) =>
-        notifyMembers(
-          system,
-          leaderIds.map((memberId) => ({ ...notification, memberId })),
+      const [, leaderIds] = await runPipelined([
+        mapConstraintViolation(
+          repository.insertRequest(transaction, id, caller.id),
+          'deletion_requests_one_open_per_member',
+          () => createConflictError('deletionAlreadyRequested', 'You have already asked for your data to be deleted'),
         ),
+        listLeaderIds(transaction, caller.chapterId),
+      ]);
+      const title = '{actor} asked for their data to be deleted';
+      await notifyMembers(
+        getSystemTransaction(context),
+        leaderIds.map((memberId) => ({ memberId, kind: 'deletionRequested', actorId: caller.id, targetId: id, title })),
       );
     },
   });
@@ -75,17 +76,16 @@ export async function cancelDeletionRequest({ transaction, caller }: RequestCont
   await repository.closeRequest(transaction, id, 'cancelled');
 }
 
-export function completeDeletionRequest(context: RequestContext, id: string): Promise<DeletionRequest> {
+export async function completeDeletionRequest(context: RequestContext, id: string): Promise<DeletionRequest> {
   const { caller } = context;
-  return runAsSystem(context, async (system) => {
-    const row = await getUncancelledRequest(system, id);
-    assertChapterAccess(caller, row.chapterId);
-    const blockedReason = getCompletionBlockedReason(caller, row);
-    if (blockedReason) throw createForbiddenError(blockedReason);
+  const system = getSystemTransaction(context);
+  const row = await getUncancelledRequest(system, id);
+  assertChapterAccess(caller, row.chapterId);
+  const blockedReason = getCompletionBlockedReason(caller, row);
+  if (blockedReason) throw createForbiddenError(blockedReason);
 
-    await eraseRequester(system, row);
-    return toDeletionRequest(caller, await getUncancelledRequest(system, id));
-  });
+  await eraseRequester(system, row);
+  return toDeletionRequest(caller, await getUncancelledRequest(system, id));
 }
 
 /** Closes the request and anonymises its member. It does nothing when the request is no longer open. */
@@ -95,12 +95,13 @@ export async function eraseRequester(
 ): Promise<void> {
   if (!(await repository.closeRequest(system, id, 'done'))) return;
   const member = await erasure.getMemberForErasure(system, memberId);
-  await guardLastSuperAdmin(erasure.anonymiseProfile(system, member));
-  await revokeCredentials(system, memberId);
-  await erasure.eraseOwnContent(system, memberId);
-  await deleteUnusedUploads(system, memberId);
-  await eraseMentions(system, member);
-  await erasePersonalAuditValues(system, memberId);
+  await runPipelined([
+    guardLastSuperAdmin(erasure.anonymiseProfile(system, member)),
+    revokeCredentials(system, memberId),
+    erasure.eraseOwnContent(system, memberId),
+    erasePersonalAuditValues(system, memberId),
+  ]);
+  await runPipelined([deleteUnusedUploads(system, memberId), eraseMentions(system, member)]);
 }
 
 async function getUncancelledRequest(system: SystemTransaction, id: string): Promise<repository.DeletionRequestRow> {

@@ -6,7 +6,7 @@ import { reconcileSearchWords } from './repository.js';
 export const reconcileSearchWordsJob = defineJob({
   name: 'reconcileSearchWords',
   schedule: '20 21 * * *',
-  run: ({ database }) => runSystemTransaction(database, reconcileSearchWords),
+  run: ({ pool }) => runSystemTransaction(pool, reconcileSearchWords),
 });
 
 export const directoryJobs = [reconcileSearchWordsJob];

@@ -4,6 +4,7 @@ import { findTablesContaining } from '../../../test/databaseScan.js';
 import { insertMember } from '../../../test/factories.js';
 import { createMember, expireMember, getDateFromToday, grantPoints, updateMember } from '../../../test/fixtures.js';
 import { database, dependencies, PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
+import { runSystemTransaction } from '../../database/transactions.js';
 import { reconcileSearchWordsJob } from './jobs.js';
 
 const { pool } = dependencies;
@@ -85,13 +86,14 @@ describe('search entries', () => {
   });
 
   it('let two transactions add the same new words in opposite orders', async () => {
-    const [first, second] = await Promise.all([0, 1].map(() => database.startTransaction().execute()));
-
-    await insertMember(first, { fullName: 'Concurrent Alpha' });
-    await insertMember(second, { fullName: 'Concurrent Omega' });
-    await insertMember(first, { fullName: 'Concurrent Omega' });
-    await insertMember(second, { fullName: 'Concurrent Alpha' });
-    await Promise.all([first.commit().execute(), second.commit().execute()]);
+    await runSystemTransaction(pool, (first) =>
+      runSystemTransaction(pool, async (second) => {
+        await insertMember(first, { fullName: 'Concurrent Alpha' });
+        await insertMember(second, { fullName: 'Concurrent Omega' });
+        await insertMember(first, { fullName: 'Concurrent Omega' });
+        await insertMember(second, { fullName: 'Concurrent Alpha' });
+      }),
+    );
 
     expect(await countMatches('concurrent')).toBe(4);
   });

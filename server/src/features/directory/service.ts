@@ -1,7 +1,10 @@
+import { runPipelined } from '../../database/pipeline.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { toPage } from '../../http/pagination.js';
+import { pickFields } from '../../utils/objects.js';
+import { MEMBER_COLUMNS } from '../members/expressions.js';
 import { getTierProgress } from '../scoring/points.js';
 import { getTestimonialOverview } from '../testimonials/service.js';
 import * as repository from './repository.js';
@@ -22,7 +25,7 @@ export async function searchMembers({ transaction }: RequestContext, query: Memb
 
   const { items, nextCursor } = toPage(rows, ({ sortName, id }) => ({ sortName, id, allowsTypo }));
   return {
-    items: items.map(({ sortName, matchCount, ...member }) => member),
+    items: items.map((row) => pickFields(row, MEMBER_COLUMNS)),
     nextCursor,
     totalCount: query.scope === 'chapter' ? (rows[0]?.matchCount ?? 0) : null,
     isApproximate: allowsTypo && rows.length > 0,
@@ -31,7 +34,11 @@ export async function searchMembers({ transaction }: RequestContext, query: Memb
 
 export async function getMemberProfile(context: RequestContext, id: string): Promise<MemberProfile> {
   const { transaction, caller } = context;
-  const profile = await repository.findProfile(transaction, id);
+  const [profile, sharedActivity, testimonials] = await runPipelined([
+    repository.findProfile(transaction, id),
+    id === caller.id ? undefined : repository.getSharedActivity(context, id),
+    getTestimonialOverview(context, id),
+  ]);
   if (!profile) throw createNotFoundError('member');
 
   const { tiers, ...member } = profile;
@@ -42,14 +49,15 @@ export async function getMemberProfile(context: RequestContext, id: string): Pro
     ...(member.listing !== 'listed' && !isTheirLeader && NO_CONTACT_DETAILS),
     tier,
     tierIndex,
-    sharedActivity: id === caller.id ? undefined : await repository.getSharedActivity(context, id),
-    testimonials: await getTestimonialOverview(context, id),
+    sharedActivity,
+    testimonials,
   };
 }
 
 export async function getMemberOptions(context: RequestContext): Promise<MemberOptions> {
-  return {
-    recent: await repository.listRecentCounterparts(context),
-    chapter: await repository.listChapterMembers(context),
-  };
+  const [recent, chapter] = await runPipelined([
+    repository.listRecentCounterparts(context),
+    repository.listChapterMembers(context),
+  ]);
+  return { recent, chapter };
 }

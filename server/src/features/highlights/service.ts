@@ -1,6 +1,6 @@
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertAccess, assertChapterAccess } from '../../http/access.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
@@ -56,7 +56,7 @@ export async function deleteHighlight(context: RequestContext, id: string): Prom
 
 /** Reads as the system, because row-level security would make another chapter's highlight a 404 and not a 403. */
 async function assertHighlightAccess(context: RequestContext, id: string): Promise<void> {
-  const chapterId = await runAsSystem(context, (system) => repository.findChapterId(system, id));
+  const chapterId = await repository.findChapterId(getSystemTransaction(context), id);
   if (!chapterId) throw createNotFoundError('highlight');
   assertChapterAccess(context.caller, chapterId);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { jsonKeysPlugin } from '../../database/identifiers.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { selectLiveHighlights } from '../highlights/expressions.js';
 import { isOfficeHolder } from '../members/expressions.js';
@@ -24,6 +25,7 @@ export function getHomeFeed(context: RequestContext): Promise<Omit<Home, 'standi
       ),
     ])
     .where('id', '=', caller.id)
+    .withPlugin(jsonKeysPlugin)
     .executeTakeFirstOrThrow();
 }
 

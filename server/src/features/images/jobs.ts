@@ -5,7 +5,7 @@ import { deleteUnusedImages } from './repository.js';
 export const deleteUnusedImagesJob = defineJob({
   name: 'deleteUnusedImages',
   schedule: '20 22 * * *',
-  run: ({ database }) => runSystemTransaction(database, deleteUnusedImages),
+  run: ({ pool }) => runSystemTransaction(pool, deleteUnusedImages),
 });
 
 export const imageJobs = [deleteUnusedImagesJob];

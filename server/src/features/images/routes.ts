@@ -37,7 +37,7 @@ export const imageRoutes = [
     response: fileResponseSchema,
     responseContentType: 'image/jpeg',
     handler: async ({ dependencies, params, query }) => ({
-      content: await getImageContent(dependencies.database, params.id, query.size),
+      content: await getImageContent(dependencies.pool, params.id, query.size),
       headers: IMAGE_HEADERS,
     }),
   }),

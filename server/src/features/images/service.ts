@@ -1,4 +1,5 @@
-import type { Database } from '../../database/connection.js';
+import type pg from 'pg';
+
 import { runSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { createFieldError, createNotFoundError, createRateLimitError } from '../../http/errors.js';
 import { idSchema } from '../../http/schemas.js';
@@ -21,8 +22,8 @@ export async function uploadImage(context: RequestContext, content: Buffer): Pro
 }
 
 /** Needs no caller: the random id is the permission. */
-export async function getImageContent(database: Database, id: string, size: ImageSize): Promise<Buffer> {
-  const content = await runSystemTransaction(database, (system) => repository.findImageContent(system, id, size));
+export async function getImageContent(pool: pg.Pool, id: string, size: ImageSize): Promise<Buffer> {
+  const content = await runSystemTransaction(pool, (system) => repository.findImageContent(system, id, size));
   if (!content) throw createNotFoundError('photo');
   return content;
 }

@@ -1,5 +1,5 @@
-import { lockMembers } from '../../database/locks.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEvents } from '../audit/service.js';
@@ -15,10 +15,11 @@ type InductionParties = Pick<Induction, 'id' | 'chapterId' | 'inductedByMemberId
 
 /** Locks the new member's row, which every change to an induction does first, and then reads the induction. */
 export async function findInductionForUpdate(context: RequestContext, id: string): Promise<Induction | undefined> {
-  const induction = await repository.findInduction(context.transaction, id);
-  if (!induction) return undefined;
-  await runAsSystem(context, (system) => lockMembers(system, [induction.newMemberId]));
-  return repository.findInduction(context.transaction, id);
+  const [, induction] = await runPipelined([
+    repository.lockNewMember(getSystemTransaction(context), id),
+    repository.findInduction(context.transaction, id),
+  ]);
+  return induction;
 }
 
 export function listPendingInductions(
@@ -36,7 +37,7 @@ export async function approveInduction(context: RequestContext, id: string): Pro
   }
   if (induction.status !== 'pendingApproval') return induction;
 
-  await runAsSystem(context, (system) => approveInvite(system, context.caller.id, induction));
+  await approveInvite(getSystemTransaction(context), context.caller.id, induction);
   return { ...induction, status: 'invited' };
 }
 
@@ -48,11 +49,12 @@ export async function rejectInduction(context: RequestContext, id: string): Prom
   }
 
   const memberId = induction.newMemberId;
-  await runAsSystem(context, async (system) => {
-    await revokePendingInvite(system, memberId);
-    await recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'inductionRejected' }]);
-  });
-  await reverseInductionOf(context, memberId);
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    revokePendingInvite(system, memberId),
+    recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'inductionRejected' }]),
+    reverseInductionOf(context, memberId),
+  ]);
   return { ...induction, status: 'rejected', points: 0 };
 }
 
@@ -75,12 +77,12 @@ export async function approveInvite(
   induction: InductionParties,
 ): Promise<void> {
   const { id, newMemberId, inductedByMemberId } = induction;
-  await approvePendingInvite(system, newMemberId);
-  await recordAuditEvents(system, [{ memberId: newMemberId, actorId, action: 'inductionApproved' }]);
-  await sendInvitations(system, actorId, [newMemberId]);
   const title = '{actor} approved your induction';
-  await notifyMembers(system, [
-    { memberId: inductedByMemberId, kind: 'inductionApproved', actorId, targetId: id, title },
+  await runPipelined([
+    approvePendingInvite(system, newMemberId),
+    recordAuditEvents(system, [{ memberId: newMemberId, actorId, action: 'inductionApproved' }]),
+    sendInvitations(system, actorId, [newMemberId]),
+    notifyMembers(system, [{ memberId: inductedByMemberId, kind: 'inductionApproved', actorId, targetId: id, title }]),
   ]);
 }
 

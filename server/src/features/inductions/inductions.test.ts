@@ -17,7 +17,7 @@ import {
 import { createInductionFixture, postInduction, postInductionDecision } from '../../../test/inductionFixtures.js';
 import { getMemberRow, postMember, postMemberAction } from '../../../test/memberAdminFixtures.js';
 import { postReferral } from '../../../test/referralFixtures.js';
-import { database, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
+import { dependencies, listSentMail, runQueuedJobs } from '../../../test/testServer.js';
 import { runSystemTransaction } from '../../database/transactions.js';
 import { voidInduction } from './reversalService.js';
 
@@ -190,7 +190,7 @@ describe('reversal', () => {
   it('follows a void, which also cancels a pending invite', async () => {
     const { member, leader, induction } = await createInductionFixture();
 
-    await runSystemTransaction(database, (system) =>
+    await runSystemTransaction(dependencies.pool, (system) =>
       voidInduction(system, induction.id, { voidedBy: leader.id, voidReason: 'Duplicate' }),
     );
 

@@ -75,6 +75,11 @@ export function listInductions(
   return selectActivityPage(query, 'date', caller.today, filter).execute();
 }
 
+export async function lockNewMember(system: SystemTransaction, inductionId: string): Promise<void> {
+  const newMemberId = system.selectFrom('inductions').select('newMemberId').where('id', '=', inductionId);
+  await system.selectFrom('members').select('id').where('id', '=', newMemberId).forNoKeyUpdate().execute();
+}
+
 export async function insertInduction(transaction: Database, induction: Insertable<Inductions>): Promise<void> {
   await transaction.insertInto('inductions').values(induction).execute();
 }

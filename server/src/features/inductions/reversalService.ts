@@ -1,6 +1,7 @@
 // What other features call. It is apart from service.ts, which imports member administration.
 import { lockMembers } from '../../database/locks.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { markRecordVoided, type VoidDetails } from '../activity/records.js';
 import { notifyMembers } from '../notifications/service.js';
 import { reversePoints } from '../scoring/service.js';
@@ -8,14 +9,15 @@ import { revokePendingInvite } from './inviteRepository.js';
 import * as repository from './repository.js';
 
 /** Reverses the induction behind an invite that the caller rejects or revokes. It stands once that member has signed in. */
-export function reverseInductionOf(context: RequestContext, newMemberId: string): Promise<void> {
-  return runAsSystem(context, async (system) => {
-    const induction = await repository.findInductionOf(system, newMemberId);
-    if (!induction || induction.status === 'joined') return;
+export async function reverseInductionOf(context: RequestContext, newMemberId: string): Promise<void> {
+  const system = getSystemTransaction(context);
+  const induction = await repository.findInductionOf(system, newMemberId);
+  if (!induction || induction.status === 'joined') return;
 
-    await repository.markRejected(system, induction.id);
-    await reversePoints(system, { kind: 'induction', sourceId: induction.id });
-    await notifyMembers(system, [
+  await runPipelined([
+    repository.markRejected(system, induction.id),
+    reversePoints(system, { kind: 'induction', sourceId: induction.id }),
+    notifyMembers(system, [
       {
         memberId: induction.inductedByMemberId,
         kind: 'inductionRejected',
@@ -24,8 +26,8 @@ export function reverseInductionOf(context: RequestContext, newMemberId: string)
         title: '{actor} rejected your induction',
         body: 'The invite was cancelled and its points were reversed.',
       },
-    ]);
-  });
+    ]),
+  ]);
 }
 
 /** Voids an induction and reverses its points. An invite that still awaits approval is revoked with it. */

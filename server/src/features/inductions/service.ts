@@ -1,5 +1,6 @@
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type Caller, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type Caller, type RequestContext } from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
@@ -10,7 +11,6 @@ import type { ActivityListQuery } from '../activity/schemas.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { findManagedMembersByEmail, type ManagedMember } from '../memberAdmin/changeService.js';
 import { getInviteDefaults, reopenInvite } from '../memberAdmin/inviteService.js';
-import type { Member } from '../members/schemas.js';
 import { getSelectableMember } from '../members/service.js';
 import { awardPoints, movePointsToDate, reversePoints } from '../scoring/service.js';
 import { approveInvite, findInductionForUpdate, requestApproval } from './approvalService.js';
@@ -35,18 +35,18 @@ export function createInduction(context: RequestContext, input: CreateInduction)
     id,
     findOwn: () => repository.findOwnInduction(context, id),
     create: async () => {
-      const { chapterId } = await getInductingMember(context, inductedByMemberId);
+      const chapterId = await getInductingChapterId(context, inductedByMemberId);
       assertNotFuture(caller, date);
 
       const newMemberId = await createPendingInvite(context, chapterId, input);
       const induction = { id, chapterId, inductedByMemberId, newMemberId };
-      await repository.insertInduction(transaction, { ...induction, date, createdBy: caller.id });
-      await runAsSystem(context, async (system) => {
-        const recipients = [{ memberId: inductedByMemberId, counterpartId: newMemberId }];
-        await awardPoints(system, { kind: 'induction', sourceId: id, occurredOn: date, recipients });
-        if (isLeader(caller)) await approveInvite(system, caller.id, induction);
-        else await requestApproval(system, caller.id, induction);
-      });
+      const system = getSystemTransaction(context);
+      const recipients = [{ memberId: inductedByMemberId, counterpartId: newMemberId }];
+      await runPipelined([
+        repository.insertInduction(transaction, { ...induction, date, createdBy: caller.id }),
+        awardPoints(system, { kind: 'induction', sourceId: id, occurredOn: date, recipients }),
+        isLeader(caller) ? approveInvite(system, caller.id, induction) : requestApproval(system, caller.id, induction),
+      ]);
     },
   });
 }
@@ -61,16 +61,18 @@ export async function updateInduction(
   assertChangeable(context.caller, induction);
   const { fullName = induction.newMember.fullName, date = induction.date } = changes;
   assertNotFuture(context.caller, date);
-  if (fullName !== induction.newMember.fullName && induction.status !== 'pendingApproval') {
+  const isRenamed = fullName !== induction.newMember.fullName;
+  if (isRenamed && induction.status !== 'pendingApproval') {
     throw createConflictError('inductionApproved', 'The name can’t be changed here after approval', 'fullName');
   }
 
-  await repository.updateDate(context.transaction, id, date);
-  await runAsSystem(context, async (system) => {
-    await renamePendingInvite(system, induction.newMemberId, fullName);
-    await movePointsToDate(system, { kind: 'induction', sourceId: id }, date);
-  });
-  return getInduction(context, id);
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    repository.updateDate(context.transaction, id, date),
+    isRenamed && renamePendingInvite(system, induction.newMemberId, fullName),
+    movePointsToDate(system, { kind: 'induction', sourceId: id }, date),
+  ]);
+  return { ...induction, date, newMember: { ...induction.newMember, fullName } };
 }
 
 /** Removes the record and its points. An invite that a leader has approved stays. */
@@ -83,14 +85,16 @@ export async function deleteInduction(context: RequestContext, id: string): Prom
   }
   assertChangeable(context.caller, induction);
 
-  await markRecordDeleted(context.transaction, 'inductions', id);
-  await runAsSystem(context, async (system) => {
-    await revokePendingInvite(system, induction.newMemberId);
-    await reversePoints(system, { kind: 'induction', sourceId: id });
-  });
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    markRecordDeleted(context.transaction, 'inductions', id),
+    revokePendingInvite(system, induction.newMemberId),
+    reversePoints(system, { kind: 'induction', sourceId: id }),
+  ]);
 }
 
-async function getInductingMember(context: RequestContext, memberId: string): Promise<Member> {
+/** The chapter of `memberId`, if the caller may log an induction for them. */
+async function getInductingChapterId(context: RequestContext, memberId: string): Promise<string> {
   const { caller } = context;
   if (memberId !== caller.id && !isLeader(caller)) {
     throw createForbiddenError('Only chapter leaders can log an induction for another member');
@@ -99,26 +103,25 @@ async function getInductingMember(context: RequestContext, memberId: string): Pr
   if (member.chapterId !== caller.chapterId && !isSuperAdmin(caller)) {
     throw createFieldError('inductedByMemberId', 'Choose a member of your chapter');
   }
-  return member;
+  return member.chapterId;
 }
 
 /** Returns the id of the invited member. */
-function createPendingInvite(
+async function createPendingInvite(
   context: RequestContext,
   chapterId: string,
   { fullName, email }: CreateInduction,
 ): Promise<string> {
-  return runAsSystem(context, async (system) => {
-    const invite = { ...(await getInviteDefaults(system, chapterId)), chapterId, fullName, email };
-    const reopenedId = await reopenInvite(system, { ...invite, isPendingApproval: true });
-    const memberId = reopenedId ?? (await insertPendingInvite(system, invite));
-    if (!memberId) {
-      const [owner] = await findManagedMembersByEmail(system, [email]);
-      throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
-    }
-    await recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'createdByInduction' }]);
-    return memberId;
-  });
+  const system = getSystemTransaction(context);
+  const invite = { ...(await getInviteDefaults(system, chapterId)), chapterId, fullName, email };
+  const reopenedId = await reopenInvite(system, { ...invite, isPendingApproval: true });
+  const memberId = reopenedId ?? (await insertPendingInvite(system, invite));
+  if (!memberId) {
+    const [owner] = await findManagedMembersByEmail(system, [email]);
+    throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
+  }
+  await recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'createdByInduction' }]);
+  return memberId;
 }
 
 function describeEmailOwner(owner: ManagedMember | undefined): string {

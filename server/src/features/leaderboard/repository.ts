@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import { jsonKeysPlugin } from '../../database/identifiers.js';
 import type { RequestContext } from '../../database/transactions.js';
-import { isListedMember } from '../members/expressions.js';
+import { isListedMember, selectChapterMemberIds } from '../members/expressions.js';
 import { allTiers } from '../scoring/expressions.js';
 import type { Tier } from '../scoring/schemas.js';
 import type { LeaderboardQuery } from './schemas.js';
@@ -32,19 +33,25 @@ export function getRanking(
   { period, cursor }: LeaderboardQuery,
   entryLimit: number,
 ): Promise<Ranking> {
-  const monthPoints = sql<number>`get_month_points(id, ${caller.today})`;
+  const monthMemberIds = period === 'month' ? selectChapterMemberIds(caller.chapterId) : sql`select ${caller.id}::uuid`;
+  const monthPoints = sql<number>`coalesce(month_totals.points, 0)`;
   const isAfterCursor = cursor
     ? sql<boolean>`(-points, lower(full_name), member_id) > (${-cursor.points}, lower(${cursor.fullName}), ${cursor.memberId})`
     : sql.lit(true);
 
   return transaction
     .with(
+      'monthTotals',
+      () => sql<{ memberId: string }>`(select * from list_month_points(array(${monthMemberIds}), ${caller.today}))`,
+    )
+    .with(
       (cte) => cte('scores').materialized(),
       (query) =>
         query
           .selectFrom('memberProfiles')
-          .select(['id as memberId', 'fullName', 'photoUrl', 'points as lifetimePoints'])
-          .select((period === 'month' ? monthPoints : sql<number>`points`).as('points'))
+          .leftJoin('monthTotals', 'memberId', 'id')
+          .select(['id as memberId', 'fullName', 'photoUrl', 'memberProfiles.points as lifetimePoints'])
+          .select((period === 'month' ? monthPoints : sql<number>`member_profiles.points`).as('points'))
           .where('chapterId', '=', caller.chapterId)
           .where('status', '=', 'active')
           .where(isListedMember),
@@ -56,13 +63,14 @@ export function getRanking(
         .select(sql<number>`rank() over (order by points desc)`.as('rank')),
     )
     .selectFrom('members')
+    .leftJoin('monthTotals', 'memberId', 'id')
     .select(({ selectFrom }) => [
       'photoUrl',
-      'points as lifetimePoints',
+      'members.points as lifetimePoints',
       monthPoints.as('monthPoints'),
       allTiers.as('tiers'),
       sql<number>`(select count(*) from ranking)`.as('rankedMemberCount'),
-      selectFrom('ranking').select('rank').whereRef('memberId', '=', 'members.id').as('rank'),
+      selectFrom('ranking').select('rank').whereRef('ranking.memberId', '=', 'members.id').as('rank'),
       jsonArrayFrom(
         selectFrom('ranking')
           .selectAll('ranking')
@@ -72,5 +80,6 @@ export function getRanking(
       ).as('entries'),
     ])
     .where('id', '=', caller.id)
+    .withPlugin(jsonKeysPlugin)
     .executeTakeFirstOrThrow();
 }

@@ -18,8 +18,8 @@ export const sendScheduleMailJob = defineJob<ScheduleMailPayload>({
   name: 'sendScheduleMail',
   // Twelve attempts span about a day.
   maxAttempts: 12,
-  async run({ database, mailSender }, payload) {
-    const mail = await runSystemTransaction(database, (system) => createScheduleMail(system, payload));
+  async run({ pool, mailSender }, payload) {
+    const mail = await runSystemTransaction(pool, (system) => createScheduleMail(system, payload));
     if (mail) await mailSender.send(mail);
   },
 });
@@ -27,7 +27,7 @@ export const sendScheduleMailJob = defineJob<ScheduleMailPayload>({
 export const generateRegularMeetingsJob = defineJob({
   name: 'generateRegularMeetings',
   schedule: '10 20 * * *',
-  run: ({ database }) => runSystemTransaction(database, (system) => generateRegularMeetings(system)),
+  run: ({ pool }) => runSystemTransaction(pool, (system) => generateRegularMeetings(system)),
 });
 
 export const meetingJobs = [sendScheduleMailJob, generateRegularMeetingsJob];

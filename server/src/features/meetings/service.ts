@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Database } from '../../database/connection.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
@@ -37,11 +38,14 @@ export async function getMeetingForUpdate(
   context: RequestContext,
   id: string,
 ): Promise<{ meeting: ChapterMeeting; today: string }> {
-  const lock = await repository.lockMeeting(context.transaction, id);
-  if (lock) return { meeting: await getMeeting(context.transaction, id), today: lock.today };
+  const [lock, meeting] = await runPipelined([
+    repository.lockMeeting(context.transaction, id),
+    repository.findMeeting(context.transaction, id),
+  ]);
+  if (lock && meeting) return { meeting, today: lock.today };
 
   // Row-level security hides another chapter's meeting, which is a 403 and not a 404.
-  const { chapterId } = await runAsSystem(context, (system) => getMeeting(system, id));
+  const { chapterId } = await getMeeting(getSystemTransaction(context), id);
   assertChapterAccess(context.caller, chapterId);
   throw createNotFoundError('meeting');
 }
@@ -59,10 +63,12 @@ export async function getSchedule(
   chapterId: string,
 ): Promise<MeetingSchedule> {
   assertChapterAccess(caller, chapterId);
-  const defaults = await scheduleRepository.findDefaults(transaction, chapterId);
+  const [defaults, recipientIds, meetings] = await runPipelined([
+    scheduleRepository.findDefaults(transaction, chapterId),
+    scheduleRepository.listRecipientIds(transaction, chapterId, caller.id),
+    repository.listComingMeetings(transaction, chapterId),
+  ]);
   if (!defaults) throw createNotFoundError('chapter');
-  const recipientIds = await scheduleRepository.listRecipientIds(transaction, chapterId, caller.id);
-  const meetings = await repository.listComingMeetings(transaction, chapterId);
   return { ...defaults, recipientCount: recipientIds.length, meetings };
 }
 
@@ -73,20 +79,20 @@ export async function updateMeetingDefaults(
   defaults: MeetingDefaults,
 ): Promise<void> {
   const { today, ...currentDefaults } = await getScheduleForUpdate(context, chapterId);
-  await scheduleRepository.updateDefaults(context.transaction, chapterId, defaults);
-  await runAsSystem(context, async (system) => {
-    if (defaults.defaultWeekday !== currentDefaults.defaultWeekday) {
-      await scheduleRepository.deleteSupersededMeeting(system, chapterId);
-    }
-    await scheduleRepository.moveMeetingsToDefaults(system, chapterId);
-    await scheduleRepository.generateRegularMeetings(system, chapterId);
-    if (isDeepStrictEqual(currentDefaults, defaults)) return;
-    await announceChange(system, context.caller.id, { chapterId }, describeDefaults(defaults));
-  });
+  const system = getSystemTransaction(context);
+  const hasNewWeekday = defaults.defaultWeekday !== currentDefaults.defaultWeekday;
+  await runPipelined([
+    scheduleRepository.updateDefaults(context.transaction, chapterId, defaults),
+    hasNewWeekday && scheduleRepository.deleteSupersededMeeting(system, chapterId),
+    scheduleRepository.moveMeetingsToDefaults(system, chapterId),
+    scheduleRepository.generateRegularMeetings(system, chapterId),
+  ]);
+  if (isDeepStrictEqual(currentDefaults, defaults)) return;
+  await announceChange(context, { chapterId }, describeDefaults(defaults));
 }
 
 export async function createMeeting(context: RequestContext, input: CreateMeeting): Promise<ChapterMeeting> {
-  const { transaction, caller } = context;
+  const { transaction } = context;
   const { today } = await getScheduleForUpdate(context, input.chapterId);
   return createOnce(context, {
     id: input.id,
@@ -97,7 +103,7 @@ export async function createMeeting(context: RequestContext, input: CreateMeetin
     create: async () => {
       await assertStartAvailable(transaction, input);
       await repository.insertMeeting(transaction, input);
-      if (input.date > today) await runAsSystem(context, (system) => announceMeeting(system, caller.id, input.id));
+      if (input.date > today) await announceMeeting(context, await getMeeting(transaction, input.id));
     },
   });
 }
@@ -115,14 +121,16 @@ export async function updateMeeting(
   if (isDeepStrictEqual(meeting, changedMeeting)) return meeting;
   if (changes.kind !== 'cancelled') await assertStartAvailable(transaction, changedMeeting);
 
-  await repository.updateMeeting(transaction, id, { ...changes, changedBy: caller.id });
-  await runAsSystem(context, async (system) => {
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    repository.updateMeeting(transaction, id, { ...changes, changedBy: caller.id }),
     // The defaults may have changed while the meeting was moved or cancelled.
-    if (changes.kind === 'regular') await scheduleRepository.moveMeetingsToDefaults(system, meeting.chapterId);
-    if (meeting.hasAttendance) await updateAttendancePoints(system, changedMeeting);
-    if (meeting.date >= today || changes.date >= today) await announceMeeting(system, caller.id, id);
-  });
-  return getMeeting(transaction, id);
+    changes.kind === 'regular' && scheduleRepository.moveMeetingsToDefaults(system, meeting.chapterId),
+    meeting.hasAttendance && updateAttendancePoints(system, changedMeeting),
+  ]);
+  const savedMeeting = await getMeeting(transaction, id);
+  if (meeting.date >= today || changes.date >= today) await announceMeeting(context, savedMeeting);
+  return savedMeeting;
 }
 
 /** A member who already has this meeting's points is skipped. */
@@ -159,26 +167,20 @@ async function assertStartAvailable(
   }
 }
 
-async function announceMeeting(system: SystemTransaction, actorId: string, meetingId: string): Promise<void> {
-  const meeting = await getMeeting(system, meetingId);
-  await announceChange(system, actorId, { chapterId: meeting.chapterId, meetingId }, describeMeeting(meeting));
+function announceMeeting(context: RequestContext, meeting: ChapterMeeting): Promise<void> {
+  return announceChange(context, { chapterId: meeting.chapterId, meetingId: meeting.id }, describeMeeting(meeting));
 }
 
 async function announceChange(
-  system: SystemTransaction,
-  actorId: string,
+  context: RequestContext,
   change: ScheduleChange,
   announcement: Announcement,
 ): Promise<void> {
+  const system = getSystemTransaction(context);
+  const actorId = context.caller.id;
   const memberIds = await scheduleRepository.listRecipientIds(system, change.chapterId, actorId);
   const notification = { ...announcement, kind: 'chapterMeetingChanged', actorId, targetId: change.meetingId } as const;
-  await notifyMembers(
-    system,
-    memberIds.map((memberId) => ({ ...notification, memberId })),
-  );
-  await enqueueJobs(
-    system,
-    sendScheduleMailJob,
-    memberIds.map((memberId) => ({ ...change, memberId })),
-  );
+  const notifications = memberIds.map((memberId) => ({ memberId, ...notification }));
+  const mailPayloads = memberIds.map((memberId) => ({ memberId, ...change }));
+  await runPipelined([notifyMembers(system, notifications), enqueueJobs(system, sendScheduleMailJob, mailPayloads)]);
 }

@@ -1,4 +1,5 @@
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { recordAuditEvents, toAuditChanges } from '../audit/service.js';
 import { revokeCredentials } from '../auth/sessionService.js';
 import { reverseInductionOf } from '../inductions/reversalService.js';
@@ -11,15 +12,15 @@ export async function revokeAccess(context: RequestContext, id: string): Promise
   assertActionAllowed(caller, member, 'revoke');
   if (member.accessRevokedAt) return;
 
-  await writeMemberRows(transaction, [
-    { id, role: 'member', isPendingApproval: false, accessRevokedAt: new Date().toISOString() },
-  ]);
+  const system = getSystemTransaction(context);
+  const revocation = { role: 'member', isPendingApproval: false, accessRevokedAt: new Date().toISOString() } as const;
   const changes = toAuditChanges(member, pickChangedFields(member, { role: 'member' }));
-  await runAsSystem(context, async (system) => {
-    await revokeCredentials(system, id);
-    await recordAuditEvents(system, [{ memberId: id, actorId: caller.id, action: 'accessRevoked', changes }]);
-  });
-  await reverseInductionOf(context, id);
+  await runPipelined([
+    writeMemberRows(transaction, [{ id, ...revocation }]),
+    revokeCredentials(system, id),
+    recordAuditEvents(system, [{ memberId: id, actorId: caller.id, action: 'accessRevoked', changes }]),
+    reverseInductionOf(context, id),
+  ]);
 }
 
 export async function restoreAccess(context: RequestContext, id: string): Promise<void> {
@@ -28,8 +29,8 @@ export async function restoreAccess(context: RequestContext, id: string): Promis
   assertActionAllowed(caller, member, 'restore');
   if (!member.accessRevokedAt) return;
 
-  await writeMemberRows(transaction, [{ id, accessRevokedAt: null }]);
-  await runAsSystem(context, (system) =>
-    recordAuditEvents(system, [{ memberId: id, actorId: caller.id, action: 'accessRestored' }]),
-  );
+  await runPipelined([
+    writeMemberRows(transaction, [{ id, accessRevokedAt: null }]),
+    recordAuditEvents(getSystemTransaction(context), [{ memberId: id, actorId: caller.id, action: 'accessRestored' }]),
+  ]);
 }

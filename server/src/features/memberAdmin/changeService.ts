@@ -1,7 +1,8 @@
 import type { Database } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { lockMembers } from '../../database/locks.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { createConflictError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEvents, toAuditChanges } from '../audit/service.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -32,8 +33,8 @@ export async function getManagedMember(transaction: Database, id: string): Promi
 
 /** Locks the member until the transaction ends, then reads them, so that the checks see current values. */
 export async function getMemberForUpdate(transaction: Database, id: string): Promise<ManagedMember> {
-  await lockMembers(transaction, [id]);
-  return getManagedMember(transaction, id);
+  const [, member] = await runPipelined([lockMembers(transaction, [id]), getManagedMember(transaction, id)]);
+  return member;
 }
 
 /** Awaits `query`, and throws a 409 if it would leave no Super Admin. */
@@ -68,8 +69,6 @@ export async function saveMemberUpdates(
   for (const { member, changes } of updates) assertChangeAllowed(caller, member, changes);
 
   const rows = updates.map(({ member, changes, photoImageId }) => ({ ...changes, photoImageId, id: member.id }));
-  await writeMemberRows(transaction, rows);
-
   const redatedIds = rows.filter((row) => row.membershipExpiry ?? row.chapterId).map(({ id }) => id);
   const events = updates.map(({ member, changes, chapterName }) => ({
     memberId: member.id,
@@ -78,9 +77,11 @@ export async function saveMemberUpdates(
     changes: toAuditChanges(member, { ...changes, chapterName }),
   }));
   const notifications = updates.flatMap(({ member, changes }) => createChangeNotifications(member, changes, caller.id));
-  await runAsSystem(context, async (system) => {
-    await repository.syncStatuses(system, redatedIds);
-    await recordAuditEvents(system, events);
-    await notifyMembers(system, notifications);
-  });
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    writeMemberRows(transaction, rows),
+    repository.syncStatuses(system, redatedIds),
+    recordAuditEvents(system, events),
+    notifyMembers(system, notifications),
+  ]);
 }

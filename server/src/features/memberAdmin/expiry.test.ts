@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createChapter, createMember, expireMember, listNotifications, updateMember } from '../../../test/fixtures.js';
 import { getMemberRow } from '../../../test/memberAdminFixtures.js';
-import { database, dependencies } from '../../../test/testServer.js';
+import { dependencies } from '../../../test/testServer.js';
 import { addToDate } from '../../utils/dates.js';
 import { processExpiries } from './expiryService.js';
 import { memberAdminJobs } from './jobs.js';
@@ -13,7 +13,7 @@ const createExpiringMember = (overrides = {}) => createMember({ membershipExpiry
 
 /** Runs at `time` in India, `days` after the expiry date. */
 function runJob(days, time = '10:00') {
-  return processExpiries(database, new Date(`${addToDate(EXPIRY, { days })}T${time}+05:30`));
+  return processExpiries(dependencies.pool, new Date(`${addToDate(EXPIRY, { days })}T${time}+05:30`));
 }
 
 async function listTitles(member) {

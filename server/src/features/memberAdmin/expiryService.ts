@@ -1,4 +1,5 @@
-import type { Database } from '../../database/connection.js';
+import type pg from 'pg';
+
 import { runSystemTransaction } from '../../database/transactions.js';
 import { formatDate } from '../../utils/dates.js';
 import { notifyMembers, type NewNotification } from '../notifications/service.js';
@@ -7,12 +8,12 @@ import { listDueExpiryNotices, markExpiredMembers, type DueExpiryNotice } from '
 const BATCH_SIZE = 2000;
 
 /** Records expired statuses and sends the notices that are due at `now`. Repeated or concurrent runs add nothing. */
-export async function processExpiries(database: Database, now: Date): Promise<void> {
-  await runSystemTransaction(database, (system) => markExpiredMembers(system, now));
-  const notices = await runSystemTransaction(database, (system) => listDueExpiryNotices(system, now));
+export async function processExpiries(pool: pg.Pool, now: Date): Promise<void> {
+  await runSystemTransaction(pool, (system) => markExpiredMembers(system, now));
+  const notices = await runSystemTransaction(pool, (system) => listDueExpiryNotices(system, now));
   for (let offset = 0; offset < notices.length; offset += BATCH_SIZE) {
     const notifications = notices.slice(offset, offset + BATCH_SIZE).map(toNotification);
-    await runSystemTransaction(database, (system) => notifyMembers(system, notifications));
+    await runSystemTransaction(pool, (system) => notifyMembers(system, notifications));
   }
 }
 

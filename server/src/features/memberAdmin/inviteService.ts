@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
@@ -43,7 +44,6 @@ export async function createInvites(
     joinedOn: invite.joinedOn ?? defaults.joinedOn,
     membershipExpiry: invite.membershipExpiry ?? defaults.membershipExpiry,
   }));
-  await guardUniqueEmail(insertMembers(transaction, rows));
 
   const ids = invites.map(({ id }) => id);
   const events = ids.map((memberId) => ({
@@ -52,10 +52,12 @@ export async function createInvites(
     action,
     requestId: action === 'created' ? memberId : undefined,
   }));
-  await runAsSystem(context, async (system) => {
-    await syncStatuses(system, ids);
-    await recordAuditEvents(system, events);
-  });
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    guardUniqueEmail(insertMembers(transaction, rows)),
+    syncStatuses(system, ids),
+    recordAuditEvents(system, events),
+  ]);
 }
 
 /** Returns the member's id, which differs from `invite.id` when an earlier invite is reopened. */
@@ -64,13 +66,14 @@ export async function createOrReopenInvite(
   chapterId: string,
   invite: Invite,
 ): Promise<string> {
-  const reopenedId = await runAsSystem(context, async (system) => {
-    const memberId = await reopenInvite(system, { ...invite, chapterId, isPendingApproval: false });
-    const event = { actorId: context.caller.id, action: 'created', requestId: invite.id } as const;
-    if (memberId) await recordAuditEvents(system, [{ ...event, memberId }]);
+  const system = getSystemTransaction(context);
+  const memberId = await reopenInvite(system, { ...invite, chapterId, isPendingApproval: false });
+  if (memberId) {
+    await recordAuditEvents(system, [
+      { memberId, actorId: context.caller.id, action: 'created', requestId: invite.id },
+    ]);
     return memberId;
-  });
-  if (reopenedId) return reopenedId;
+  }
 
   await assertEmailAvailable(context, invite.email);
   await createInvites(context, chapterId, [invite], 'created');
@@ -101,16 +104,18 @@ export async function reopenInvite(
 export async function sendInvitations(system: SystemTransaction, actorId: string, memberIds: string[]): Promise<void> {
   const payloads = memberIds.map((memberId) => ({ memberId, actorId }));
   const events = payloads.map((payload) => ({ ...payload, action: 'invitationSent' as const }));
-  await markInvited(system, memberIds);
-  await recordAuditEvents(system, events);
-  await enqueueJobs(system, sendInvitationJob, payloads);
+  await runPipelined([
+    markInvited(system, memberIds),
+    recordAuditEvents(system, events),
+    enqueueJobs(system, sendInvitationJob, payloads),
+  ]);
 }
 
 export async function resendInvitation(context: RequestContext, id: string): Promise<void> {
   const member = await getMemberForUpdate(context.transaction, id);
   assertActionAllowed(context.caller, member, 'sendInvitation');
   if (member.invitedAt && Date.now() - Date.parse(member.invitedAt) < RESEND_INTERVAL_MS) return;
-  await runAsSystem(context, (system) => sendInvitations(system, context.caller.id, [id]));
+  await sendInvitations(getSystemTransaction(context), context.caller.id, [id]);
 }
 
 /** Throws a 409 that tells a leader who has `email` and what to do about it. */

@@ -18,7 +18,7 @@ export const sendRenewalReminderJob = defineMailJob('sendRenewalReminder', creat
 const processExpiriesJob = defineJob({
   name: 'processExpiries',
   schedule: '35 * * * *',
-  run: ({ database }) => processExpiries(database, new Date()),
+  run: ({ pool }) => processExpiries(pool, new Date()),
 });
 
 export const memberAdminJobs = [sendInvitationJob, sendRenewalReminderJob, processExpiriesJob];
@@ -29,8 +29,8 @@ function defineMailJob(
 ): Job<MailPayload> {
   return defineJob<MailPayload>({
     name,
-    async run({ database, mailSender }, { memberId, actorId }) {
-      const members = await runSystemTransaction(database, (system) => findManagedMembers(system, [memberId, actorId]));
+    async run({ pool, mailSender }, { memberId, actorId }) {
+      const members = await runSystemTransaction(pool, (system) => findManagedMembers(system, [memberId, actorId]));
       const member = members.find(({ id }) => id === memberId);
       const sender = members.find(({ id }) => id === actorId);
       if (!member?.email || member.accessRevokedAt || !sender) return;

@@ -1,3 +1,4 @@
+import { runPipelined } from '../../database/pipeline.js';
 import type { Caller, RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { toPage, type Page } from '../../http/pagination.js';
@@ -20,7 +21,7 @@ import {
   type AssignableRole,
 } from './schemas.js';
 
-export function countMembersByFilter(
+export async function countMembersByFilter(
   { transaction, caller }: RequestContext,
   chapterId: string,
   search?: string,
@@ -30,8 +31,10 @@ export function countMembersByFilter(
 }
 
 export async function listAdminMembers(context: RequestContext, query: AdminMemberListQuery): Promise<AdminMemberPage> {
-  const counts = await countMembersByFilter(context, query.chapterId, query.search);
-  const members = await listRepository.listMembers(context.transaction, query);
+  const [counts, members] = await runPipelined([
+    countMembersByFilter(context, query.chapterId, query.search),
+    listRepository.listMembers(context.transaction, query),
+  ]);
   const items = members.map((member) => toAdminMember(context.caller, member));
   return { ...toPage(items, ({ fullName, id }) => ({ fullName, id })), counts };
 }
@@ -39,13 +42,17 @@ export async function listAdminMembers(context: RequestContext, query: AdminMemb
 export async function getAdminMember(context: RequestContext, id: string): Promise<AdminMemberDetail> {
   const { transaction, caller } = context;
   const member = await getChapterMember(context, id);
+  const [assignableRoles, history] = await runPipelined([
+    listAssignableRoles(context, member),
+    listAuditEvents(transaction, id),
+  ]);
   return {
     ...toAdminMember(caller, member),
-    assignableRoles: await listAssignableRoles(context, member),
+    assignableRoles,
     restriction: getRestriction(caller, member),
     emailRestriction: findActionRefusal(caller, member, 'changeEmail')?.message ?? null,
     reminder: createReminderMessage(member, caller),
-    history: await listAuditEvents(transaction, id),
+    history,
   };
 }
 

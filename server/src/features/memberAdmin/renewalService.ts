@@ -1,5 +1,6 @@
 import { lockMembers } from '../../database/locks.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import { formatDate } from '../../utils/dates.js';
@@ -43,11 +44,12 @@ export async function sendReminders(context: RequestContext, memberIds: string[]
     title: '{actor} reminded you to renew your membership',
     body: `${createReminderMessage(member, caller).subject}.`,
   }));
-  await runAsSystem(context, async (system) => {
-    await recordAuditEvents(system, events);
-    await notifyMembers(system, notifications);
-    await enqueueJobs(system, sendRenewalReminderJob, payloads);
-  });
+  const system = getSystemTransaction(context);
+  await runPipelined([
+    recordAuditEvents(system, events),
+    notifyMembers(system, notifications),
+    enqueueJobs(system, sendRenewalReminderJob, payloads),
+  ]);
   return { sentCount: recipients.length };
 }
 
@@ -56,8 +58,7 @@ async function getSelectionForUpdate(
   ids: string[],
   action: MemberAction,
 ): Promise<ManagedMember[]> {
-  await lockMembers(transaction, ids);
-  const members = await findManagedMembers(transaction, ids);
+  const [, members] = await runPipelined([lockMembers(transaction, ids), findManagedMembers(transaction, ids)]);
   if (members.length < new Set(ids).size) throw createNotFoundError('member');
   for (const member of members) assertActionAllowed(caller, member, action);
   return members;

@@ -1,6 +1,7 @@
 import { sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { toSnakeCase } from '../../database/identifiers.js';
 import { acquireAdvisoryLock } from '../../database/locks.js';
 import type { Members } from '../../database/schema.generated.js';
 import type { SystemTransaction } from '../../database/transactions.js';
@@ -60,9 +61,8 @@ export async function lockRoles(transaction: Database): Promise<void> {
 
 /** Serialises `rows` with column names as keys, for `jsonb_populate_record`. */
 export function toColumnJson(rows: object[]): string {
-  const toColumnName = (key: string): string => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
   return JSON.stringify(
-    rows.map((row) => Object.fromEntries(Object.entries(row).map(([key, value]) => [toColumnName(key), value]))),
+    rows.map((row) => Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value]))),
   );
 }
 

@@ -1,11 +1,12 @@
-import type { Database } from '../../database/connection.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createFieldError } from '../../http/errors.js';
+import { pickFields } from '../../utils/objects.js';
 import { revokeCredentials } from '../auth/sessionService.js';
 import { resolveImageId } from '../images/service.js';
-import { memberSchema, type Member } from '../members/schemas.js';
+import { MEMBER_COLUMNS } from '../members/expressions.js';
+import type { Member } from '../members/schemas.js';
 import { getManagedMember, getMemberForUpdate, saveMemberUpdates, type MemberUpdate } from './changeService.js';
 import type { ManagedMember } from './expressions.js';
 import { findCreatedMember } from './inviteRepository.js';
@@ -23,11 +24,11 @@ export async function createMember(context: RequestContext, input: CreateMember)
   return createOnce(context, {
     id: invite.id,
     // As system, because a President who invites their successor can no longer read audit events.
-    findOwn: () => runAsSystem(context, (system) => findCreatedMember(system, invite.id, caller.id)),
+    findOwn: () => findCreatedMember(getSystemTransaction(context), invite.id, caller.id),
     create: async () => {
       const id = await createOrReopenInvite(context, chapterId, invite);
       if (role ?? photoUrl) await updateMember(context, id, { role, photoUrl });
-      if (sendInvitation) await runAsSystem(context, (system) => sendInvitations(system, caller.id, [id]));
+      if (sendInvitation) await sendInvitations(getSystemTransaction(context), caller.id, [id]);
     },
   });
 }
@@ -46,12 +47,7 @@ export async function updateMember(context: RequestContext, id: string, input: U
   await saveMemberUpdates(context, [update, ...(await vacateOffice(context, update))]);
   if (changes.email) await resetSignIn(context, member);
   if (id === caller.id) await repository.markProfileCompleted(transaction, id);
-  return getMember(transaction, id);
-}
-
-/** Parsing drops the fields that only administration uses. */
-async function getMember(transaction: Database, id: string): Promise<Member> {
-  return memberSchema.parse(await getManagedMember(transaction, id));
+  return pickFields(await getManagedMember(transaction, id), MEMBER_COLUMNS);
 }
 
 /** A move clears an office and restarts `joinedOn`, from which attendance counts, unless the update sets them. */
@@ -79,9 +75,8 @@ async function vacateOffice(
 }
 
 /** Ends the sessions of the old email address. An invitation that went there is sent again, to the new one. */
-function resetSignIn(context: RequestContext, member: ManagedMember): Promise<void> {
-  return runAsSystem(context, async (system) => {
-    await revokeCredentials(system, member.id);
-    if (member.invitedAt && !member.hasSignedIn) await sendInvitations(system, context.caller.id, [member.id]);
-  });
+async function resetSignIn(context: RequestContext, member: ManagedMember): Promise<void> {
+  const system = getSystemTransaction(context);
+  await revokeCredentials(system, member.id);
+  if (member.invitedAt && !member.hasSignedIn) await sendInvitations(system, context.caller.id, [member.id]);
 }

@@ -29,6 +29,11 @@ export const isListedMember = sql<boolean>`(access_revoked_at is null and not is
 
 export const isOfficeHolder = sql<boolean>`role in ('president', 'vp', 'treasury')`;
 
+/** Includes former members. It has no parentheses of its own. */
+export function selectChapterMemberIds(chapterId: string): RawBuilder<string> {
+  return sql`select id from members where chapter_id = ${chapterId}`;
+}
+
 /** A subquery for the `MemberSummary` of the member whose id is in `idColumn`, such as `referrals.giverId`. */
 export function selectMemberSummary(idColumn: string): RawBuilder<MemberSummary> {
   return sql<MemberSummary>`(

@@ -4,6 +4,8 @@ import type { Database } from '../../database/connection.js';
 import { isListedMember, MEMBER_COLUMNS } from './expressions.js';
 import type { CurrentMember, Member } from './schemas.js';
 
+export type SelectableMember = Pick<Member, 'fullName' | 'chapterId' | 'status'>;
+
 export function getCurrentMember(transaction: Database, id: string): Promise<CurrentMember> {
   return transaction
     .selectFrom('memberProfiles')
@@ -19,10 +21,10 @@ export function getCurrentMember(transaction: Database, id: string): Promise<Cur
     .executeTakeFirstOrThrow();
 }
 
-export function findListedMember(transaction: Database, id: string): Promise<Member | undefined> {
+export function findListedMember(transaction: Database, id: string): Promise<SelectableMember | undefined> {
   return transaction
     .selectFrom('memberProfiles')
-    .select(MEMBER_COLUMNS)
+    .select(['fullName', 'chapterId', 'status'])
     .where('id', '=', id)
     .where(isListedMember)
     .executeTakeFirst();

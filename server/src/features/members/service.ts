@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../database/transactions.js';
 import { createFieldError } from '../../http/errors.js';
 import * as repository from './repository.js';
-import type { CurrentMember, Member } from './schemas.js';
+import type { CurrentMember } from './schemas.js';
 
 export { hasMemberWithContact, listLeaderIds } from './repository.js';
 
@@ -17,7 +17,7 @@ export async function getSelectableMember(
   { transaction, caller }: RequestContext,
   id: string,
   field: string,
-): Promise<Member> {
+): Promise<repository.SelectableMember> {
   const member = await repository.findListedMember(transaction, id);
   if (!member || (member.status === 'invited' && member.chapterId !== caller.chapterId)) {
     throw createFieldError(field, 'This member isn’t available. Choose someone else.');

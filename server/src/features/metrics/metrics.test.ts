@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { postThankYouNote } from '../../../test/activityFixtures.js';
 import { createChapterMembers, createMember, getDateFromToday, grantPoints } from '../../../test/fixtures.js';
 import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
-import { database } from '../../../test/testServer.js';
+import { dependencies } from '../../../test/testServer.js';
 import { runMemberTransaction } from '../../database/transactions.js';
 import { sumPoints } from './pointsSeries.js';
 import { getMemberTotals } from './service.js';
@@ -97,7 +97,7 @@ describe('getMemberTotals', () => {
     const pointsByDate = { '2025-02-28': 1, '2025-03-01': 2, '2025-03-31': 4, '2025-04-01': 8 };
     for (const [date, points] of Object.entries(pointsByDate)) await grantPoints(member, points, date);
 
-    const totals = await runMemberTransaction(database, member.id, (context) =>
+    const totals = await runMemberTransaction(dependencies.pool, member.id, (context) =>
       getMemberTotals(context, { from: '2025-03-01', to: '2025-03-31' }),
     );
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import { jsonKeysPlugin } from '../../database/identifiers.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { countEntries, sumAmounts } from '../activity/expressions.js';
 import type { DateRange } from '../meetings/schemas.js';
@@ -39,5 +40,6 @@ export function getActivitySummary(
     ])
     .where(isOwnAndInRange)
     .where('deletedAt', 'is', null)
+    .withPlugin(jsonKeysPlugin)
     .executeTakeFirstOrThrow();
 }

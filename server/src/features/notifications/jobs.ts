@@ -7,9 +7,9 @@ export const sendPushJob = defineJob<{ notificationId: string }>({
   name: 'sendPush',
   // Eight attempts span about half an hour. After that the inbox alone carries the notification.
   maxAttempts: 8,
-  async run({ database, pushSender }, { notificationId }) {
+  async run({ pool, pushSender }, { notificationId }) {
     if (!pushSender) return;
-    const push = await runSystemTransaction(database, async (system) => {
+    const push = await runSystemTransaction(pool, async (system) => {
       const notification = await findNotification(system, notificationId);
       return notification && { ...notification, devices: await listPushDevices(system, notification.memberId) };
     });

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection.js';
 import type { NotificationKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
+import { createEnqueueCall, type Job } from '../../jobs/defineJob.js';
 import type { InboxNotification, NotificationListQuery } from './schemas.js';
 
 export interface NewNotification {
@@ -32,12 +33,13 @@ function selectNotifications(transaction: Database) {
     ]);
 }
 
-/** Returns the ids of the new notifications whose member has a push token. One JSON parameter takes any number of rows. */
+/** Queues `pushJob` for each new notification whose member has a push token. One statement takes any number of rows. */
 export async function insertNotifications(
   system: SystemTransaction,
   notifications: NewNotification[],
-): Promise<{ notificationId: string }[]> {
-  const { rows } = await sql<{ notificationId: string }>`
+  pushJob: Job<{ notificationId: string }>,
+): Promise<void> {
+  await sql`
     with inserted as (
       insert into notifications (member_id, kind, actor_id, target_id, title, body, deduplication_key)
       select "memberId", kind, "actorId", "targetId", title, coalesce(body, ''), "deduplicationKey"
@@ -48,9 +50,9 @@ export async function insertNotifications(
       on conflict do nothing
       returning id, member_id
     )
-    select id as notification_id from inserted
-    where exists (select from push_tokens where push_tokens.member_id = inserted.member_id)`.execute(system);
-  return rows;
+    select ${createEnqueueCall(pushJob, sql`json_agg(json_build_object('notificationId', id))`)} from inserted
+    where exists (select from push_tokens where push_tokens.member_id = inserted.member_id)
+    having count(*) > 0`.execute(system);
 }
 
 export function listNotifications(

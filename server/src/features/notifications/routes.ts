@@ -52,6 +52,6 @@ export const notificationRoutes = [
     method: 'post',
     path: '/push-tokens/unregister',
     body: unregisterPushTokenSchema,
-    handler: ({ dependencies, body }) => service.unregisterPushToken(dependencies.database, body.token),
+    handler: ({ dependencies, body }) => service.unregisterPushToken(dependencies.pool, body.token),
   }),
 ];

@@ -1,12 +1,12 @@
-import type { Database } from '../../database/connection.js';
+import type pg from 'pg';
+
 import {
-  runAsSystem,
+  getSystemTransaction,
   runSystemTransaction,
   type RequestContext,
   type SystemTransaction,
 } from '../../database/transactions.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { enqueueJobs } from '../../jobs/defineJob.js';
 import { sendPushJob } from './jobs.js';
 import { deletePushToken, upsertPushToken } from './pushTokenRepository.js';
 import * as repository from './repository.js';
@@ -21,7 +21,7 @@ export async function notifyMembers(
 ): Promise<void> {
   const deliverable = notifications.filter(({ memberId, actorId }) => memberId !== actorId);
   if (deliverable.length === 0) return;
-  await enqueueJobs(system, sendPushJob, await repository.insertNotifications(system, deliverable));
+  await repository.insertNotifications(system, deliverable, sendPushJob);
 }
 
 export async function listNotifications(
@@ -33,9 +33,9 @@ export async function listNotifications(
 
 export function registerPushToken(context: RequestContext, registration: PushRegistration): Promise<void> {
   // As system, because the token may still belong to the phone's previous member.
-  return runAsSystem(context, (system) => upsertPushToken(system, context.caller.id, registration));
+  return upsertPushToken(getSystemTransaction(context), context.caller.id, registration);
 }
 
-export function unregisterPushToken(database: Database, token: string): Promise<void> {
-  return runSystemTransaction(database, (system) => deletePushToken(system, token));
+export function unregisterPushToken(pool: pg.Pool, token: string): Promise<void> {
+  return runSystemTransaction(pool, (system) => deletePushToken(system, token));
 }

@@ -1,15 +1,16 @@
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
 import { formatDate } from '../../utils/dates.js';
 import { toActivityPage } from '../activity/pagination.js';
 import {
   isRecordDeleted,
-  lockRecord,
   markRecordDeleted,
   markRecordVoided,
+  readWithLock,
   type VoidDetails,
 } from '../activity/records.js';
 import { assertEditable, assertNotFuture } from '../activity/rules.js';
@@ -41,46 +42,48 @@ export function createOneToOne(context: RequestContext, input: CreateOneToOne): 
       assertNotFuture(caller, date);
       await getSelectableMember(context, withMemberId, 'withMemberId');
 
-      const insertion = repository.insertOneToOne(transaction, { ...input, fromMemberId: caller.id });
-      await mapDuplicateError(insertion, date);
-      await runAsSystem(context, async (system) => {
-        const recipients = [
-          { memberId: caller.id, counterpartId: withMemberId },
-          { memberId: withMemberId, counterpartId: caller.id },
-        ];
-        await awardPoints(system, { kind: 'meeting', sourceId: id, occurredOn: date, recipients });
-        const title = '{actor} logged a 1-to-1 with you';
-        await notifyMembers(system, [
+      const system = getSystemTransaction(context);
+      const recipients = [
+        { memberId: caller.id, counterpartId: withMemberId },
+        { memberId: withMemberId, counterpartId: caller.id },
+      ];
+      const title = '{actor} logged a 1-to-1 with you';
+      await runPipelined([
+        mapDuplicateError(repository.insertOneToOne(transaction, { ...input, fromMemberId: caller.id }), date),
+        awardPoints(system, { kind: 'meeting', sourceId: id, occurredOn: date, recipients }),
+        notifyMembers(system, [
           { memberId: withMemberId, kind: 'oneToOneLogged', actorId: caller.id, targetId: id, title },
-        ]);
-      });
+        ]),
+      ]);
     },
   });
 }
 
 export async function updateOneToOne(context: RequestContext, id: string, changes: UpdateOneToOne): Promise<OneToOne> {
   const { transaction, caller } = context;
-  await lockRecord(transaction, 'oneToOnes', id);
-  const current = await getEditableOneToOne(context, id);
+  const current = await findEditableOneToOne(context, id);
+  if (!current) throw createNotFoundError('1-to-1');
   const { date, mode, topics } = { ...current, ...changes };
   assertNotFuture(caller, date);
 
-  const update = repository.updateOneToOne(transaction, id, { date, mode, topics });
-  await mapDuplicateError(update, date);
-  if (date !== current.date) {
-    await runAsSystem(context, (system) => movePointsToDate(system, { kind: 'meeting', sourceId: id }, date));
-  }
+  await runPipelined([
+    mapDuplicateError(repository.updateOneToOne(transaction, id, { date, mode, topics }), date),
+    date !== current.date && movePointsToDate(getSystemTransaction(context), { kind: 'meeting', sourceId: id }, date),
+  ]);
   return { ...current, ...changes };
 }
 
 export async function deleteOneToOne(context: RequestContext, id: string): Promise<void> {
   const { transaction } = context;
-  await lockRecord(transaction, 'oneToOnes', id);
-  if (await isRecordDeleted(transaction, 'oneToOnes', id)) return;
-  await getEditableOneToOne(context, id);
+  if (!(await findEditableOneToOne(context, id))) {
+    if (await isRecordDeleted(transaction, 'oneToOnes', id)) return;
+    throw createNotFoundError('1-to-1');
+  }
 
-  await markRecordDeleted(transaction, 'oneToOnes', id);
-  await runAsSystem(context, (system) => reversePoints(system, { kind: 'meeting', sourceId: id }));
+  await runPipelined([
+    markRecordDeleted(transaction, 'oneToOnes', id),
+    reversePoints(getSystemTransaction(context), { kind: 'meeting', sourceId: id }),
+  ]);
 }
 
 export async function voidOneToOne(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
@@ -88,9 +91,13 @@ export async function voidOneToOne(system: SystemTransaction, id: string, detail
   if (isNewlyVoided) await reversePoints(system, { kind: 'meeting', sourceId: id });
 }
 
-async function getEditableOneToOne(context: RequestContext, id: string): Promise<OneToOne> {
-  const oneToOne = await getOneToOne(context, id);
-  assertEditable(context.caller, oneToOne.fromMemberId, oneToOne.editableUntil);
+/** Locks and returns the 1-to-1, or throws if the caller may not change it. */
+async function findEditableOneToOne(
+  { transaction, caller }: RequestContext,
+  id: string,
+): Promise<OneToOne | undefined> {
+  const oneToOne = await readWithLock(transaction, 'oneToOnes', id, repository.findOneToOne);
+  if (oneToOne) assertEditable(caller, oneToOne.fromMemberId, oneToOne.editableUntil);
   return oneToOne;
 }
 

@@ -11,8 +11,8 @@ export const remindReferralReceiversJob = defineJob({
   name: 'remindReferralReceivers',
   // 10:00 in India.
   schedule: '30 4 * * *',
-  run: ({ database }) =>
-    runSystemTransaction(database, async (system) => {
+  run: ({ pool }) =>
+    runSystemTransaction(pool, async (system) => {
       const referrals = await listUncontactedReferrals(system, REMINDER_AGE_DAYS, MAX_REMINDER_AGE_DAYS);
       await notifyMembers(
         system,

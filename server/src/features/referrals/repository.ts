@@ -8,6 +8,8 @@ import { selectMemberSummary } from '../members/expressions.js';
 import { selectEarnedPoints } from '../scoring/expressions.js';
 import type { Referral, ReferralListQuery, UpdateReferral } from './schemas.js';
 
+const statusLogColumn = sql<Referral['statusLog']>`status_log`.as('statusLog');
+
 const linkedNote = sql<Referral['thankYouNote']>`(
   select json_build_object('id', note.id, 'amountInr', note.amount_inr::text)
   from thank_you_notes as note where note.referral_id = referrals.id and note.deleted_at is null)`;
@@ -19,7 +21,7 @@ function selectReferrals(transaction: Database) {
     .select([
       'occurredOn',
       'createdAt',
-      sql<Referral['statusLog']>`status_log`.as('statusLog'),
+      statusLogColumn,
       editDeadline.as('editableUntil'),
       selectMemberSummary('referrals.giverId').as('giver'),
       selectMemberSummary('referrals.receiverId').as('receiver'),
@@ -59,14 +61,20 @@ export async function updateReferral(transaction: Database, id: string, changes:
     .executeTakeFirstOrThrow();
 }
 
-export async function appendStatus(transaction: Database, id: string, status: ReferralStatus): Promise<void> {
+/** Returns the log with its new entry. */
+export async function appendStatus(
+  transaction: Database,
+  id: string,
+  status: ReferralStatus,
+): Promise<Referral['statusLog']> {
   const logEntry = JSON.stringify({ status, at: new Date().toISOString() });
-  await transaction
+  const { statusLog } = await transaction
     .updateTable('referrals')
     .set({ status, statusLog: sql`status_log || ${logEntry}::jsonb` })
     .where('id', '=', id)
-    .returning('id')
+    .returning(statusLogColumn)
     .executeTakeFirstOrThrow();
+  return statusLog;
 }
 
 export async function removeLastStatus(system: SystemTransaction, id: string): Promise<void> {

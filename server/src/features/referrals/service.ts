@@ -1,14 +1,16 @@
+import type { Database } from '../../database/connection.js';
 import { createOnce } from '../../database/createOnce.js';
+import { runPipelined } from '../../database/pipeline.js';
 import type { ReferralStatus } from '../../database/schema.generated.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
 import { toActivityPage } from '../activity/pagination.js';
 import {
   isRecordDeleted,
-  lockRecord,
   markRecordDeleted,
   markRecordVoided,
+  readWithLock,
   type VoidDetails,
 } from '../activity/records.js';
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
@@ -39,9 +41,10 @@ export async function getReferral({ transaction }: RequestContext, id: string): 
 }
 
 /** Locks the referral until the transaction ends, then reads it, so that its status and note are current. */
-export async function getReferralForUpdate(context: RequestContext, id: string): Promise<Referral> {
-  await lockRecord(context.transaction, 'referrals', id);
-  return getReferral(context, id);
+export async function getReferralForUpdate({ transaction }: RequestContext, id: string): Promise<Referral> {
+  const referral = await findReferralForUpdate(transaction, id);
+  if (!referral) throw createNotFoundError('referral');
+  return referral;
 }
 
 export async function listReferrals(context: RequestContext, query: ReferralListQuery): Promise<Page<Referral>> {
@@ -55,24 +58,19 @@ export function createReferral(context: RequestContext, input: CreateReferral): 
     id,
     findOwn: () => repository.findOwnReferral(context, id),
     create: async () => {
-      await validateReceiver(context, input);
-      if (input.type === 'outside') await validateOutsideContact(context, input.contactInfo);
+      await runPipelined([validateReceiver(context, input), validateContact(context, input)]);
 
+      const system = getSystemTransaction(context);
       const occurredOn = clampOccurredOn(caller.today, input.occurredOn);
-      await repository.insertReferral(transaction, { ...input, giverId: caller.id, occurredOn });
-      await runAsSystem(context, async (system) => {
-        const recipients = [{ memberId: caller.id, counterpartId: receiverId }];
-        await awardPoints(system, { kind: 'referralGiven', sourceId: id, occurredOn, recipients });
-        await notifyMembers(system, [
-          {
-            memberId: receiverId,
-            kind: 'referralReceived',
-            actorId: caller.id,
-            targetId: id,
-            title: '{actor} gave you a referral',
-          },
-        ]);
-      });
+      const recipients = [{ memberId: caller.id, counterpartId: receiverId }];
+      const title = '{actor} gave you a referral';
+      await runPipelined([
+        repository.insertReferral(transaction, { ...input, giverId: caller.id, occurredOn }),
+        awardPoints(system, { kind: 'referralGiven', sourceId: id, occurredOn, recipients }),
+        notifyMembers(system, [
+          { memberId: receiverId, kind: 'referralReceived', actorId: caller.id, targetId: id, title },
+        ]),
+      ]);
     },
   });
 }
@@ -81,9 +79,7 @@ export async function updateReferral(context: RequestContext, id: string, change
   const referral = await getReferralForUpdate(context, id);
   assertEditable(context.caller, referral.giverId, referral.editableUntil);
   const { contactName, contactInfo, need, heat } = { ...referral, ...changes };
-  if (referral.type === 'outside' && contactInfo !== referral.contactInfo) {
-    await validateOutsideContact(context, contactInfo);
-  }
+  if (contactInfo !== referral.contactInfo) await validateContact(context, { type: referral.type, contactInfo });
 
   await repository.updateReferral(context.transaction, id, { contactName, contactInfo, need, heat });
   return { ...referral, ...changes };
@@ -102,19 +98,19 @@ export async function updateReferralStatus(
   if (referral.status === status) return referral;
   assertForwardTransition(referral.status, status);
 
-  await repository.appendStatus(transaction, id, status);
   const title = `{actor} marked your referral as ${STATUS_LABELS[status]}`;
-  await runAsSystem(context, (system) =>
-    notifyMembers(system, [
+  const [statusLog] = await runPipelined([
+    repository.appendStatus(transaction, id, status),
+    notifyMembers(getSystemTransaction(context), [
       { memberId: referral.giverId, kind: 'referralStatusChanged', actorId: caller.id, targetId: id, title },
     ]),
-  );
-  return getReferral(context, id);
+  ]);
+  return { ...referral, status, statusLog };
 }
 
 /** Closes an open referral for the note that links it. The note's own notification tells the giver. */
-export function closeReferralAsWon({ transaction }: RequestContext, id: string): Promise<void> {
-  return repository.appendStatus(transaction, id, 'closedWon');
+export async function closeReferralAsWon({ transaction }: RequestContext, id: string): Promise<void> {
+  await repository.appendStatus(transaction, id, 'closedWon');
 }
 
 /** Undoes `closeReferralAsWon`. */
@@ -124,28 +120,37 @@ export function reopenReferral(system: SystemTransaction, id: string): Promise<v
 
 export async function deleteReferral(context: RequestContext, id: string): Promise<void> {
   const { transaction } = context;
-  await lockRecord(transaction, 'referrals', id);
-  if (await isRecordDeleted(transaction, 'referrals', id)) return;
-  const referral = await getReferral(context, id);
+  const referral = await findReferralForUpdate(transaction, id);
+  if (!referral) {
+    if (await isRecordDeleted(transaction, 'referrals', id)) return;
+    throw createNotFoundError('referral');
+  }
   assertEditable(context.caller, referral.giverId, referral.editableUntil);
   if (referral.thankYouNote) {
     throw createConflictError('referralHasNote', 'This referral has a thank-you note, so it can’t be deleted');
   }
 
-  await markRecordDeleted(transaction, 'referrals', id);
-  await runAsSystem(context, (system) => reversePoints(system, { kind: 'referralGiven', sourceId: id }));
+  await runPipelined([
+    markRecordDeleted(transaction, 'referrals', id),
+    reversePoints(getSystemTransaction(context), { kind: 'referralGiven', sourceId: id }),
+  ]);
 }
 
 export async function voidReferral(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
-  await lockRecord(system, 'referrals', id);
-  const referral = await repository.findReferral(system, id);
+  const referral = await findReferralForUpdate(system, id);
   if (!referral) return;
   if (referral.thankYouNote) {
     throw createConflictError('referralHasNote', 'This referral has a thank-you note. Void that note first.');
   }
 
-  await markRecordVoided(system, 'referrals', id, details);
-  await reversePoints(system, { kind: 'referralGiven', sourceId: id });
+  await runPipelined([
+    markRecordVoided(system, 'referrals', id, details),
+    reversePoints(system, { kind: 'referralGiven', sourceId: id }),
+  ]);
+}
+
+function findReferralForUpdate(transaction: Database, id: string): Promise<Referral | undefined> {
+  return readWithLock(transaction, 'referrals', id, repository.findReferral);
 }
 
 async function validateReceiver(context: RequestContext, { type, receiverId }: CreateReferral): Promise<void> {
@@ -164,8 +169,11 @@ async function validateReceiver(context: RequestContext, { type, receiverId }: C
   }
 }
 
-async function validateOutsideContact({ transaction }: RequestContext, contactInfo: string): Promise<void> {
-  if (await hasMemberWithContact(transaction, contactInfo)) {
+async function validateContact(
+  { transaction }: RequestContext,
+  { type, contactInfo }: Pick<Referral, 'type' | 'contactInfo'>,
+): Promise<void> {
+  if (type === 'outside' && (await hasMemberWithContact(transaction, contactInfo))) {
     throw createFieldError('contactInfo', 'This contact is a member. Make it an inside referral instead.');
   }
 }

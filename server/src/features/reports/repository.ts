@@ -2,78 +2,81 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import type { SystemTransaction } from '../../database/transactions.js';
-import type { DateRange } from '../meetings/schemas.js';
-import { isListedMember } from '../members/expressions.js';
+import { countEntries, sumAmounts } from '../activity/expressions.js';
+import type { ReportQuery } from '../attendance/schemas.js';
+import { isListedMember, selectChapterMemberIds } from '../members/expressions.js';
 import type { ActivityFigures } from './schemas.js';
 
-export interface ReportMember {
+export interface MemberActivity extends ActivityFigures {
   memberId: string;
   fullName: string;
-  businessName: string;
   photoUrl: string | null;
-  /** Whether the member is active today. */
-  isActive: boolean;
-  /** Whether the member is listed and their membership had not ended before the range. */
-  isOnRoster: boolean;
+  /** What this member adds to the chapter's count of 1-to-1s. */
+  chapterOneToOneCount: number;
 }
 
-export function listReportMembers(transaction: Database, chapterId: string, from: string): Promise<ReportMember[]> {
+export type HeadlineFigures = Pick<ActivityFigures, 'referralsGivenCount' | 'businessClosedInr' | 'oneToOneCount'>;
+
+function selectEntries(transaction: Database, { from, to }: ReportQuery) {
   return transaction
-    .selectFrom('memberProfiles')
-    .select(['id as memberId', 'fullName', 'businessName', 'photoUrl'])
+    .selectFrom('activityEntries')
+    .where(sql<boolean>`occurred_on between ${from} and ${to} and deleted_at is null`);
+}
+
+/** A 1-to-1 between two members of the chapter has two entries, and only its author's counts. */
+function countChapterOneToOnes(chapterId: string) {
+  return sql<number>`count(*) filter (
+    where kind = 'oneToOne' and (is_author or counterpart_id not in (${selectChapterMemberIds(chapterId)})))`;
+}
+
+/** In name order. A member who is no longer on the roster has a row only if they have activity in the range. */
+export function listMemberActivity(transaction: Database, query: ReportQuery): Promise<MemberActivity[]> {
+  const figures = selectEntries(transaction, query)
     .select([
-      sql<boolean>`${isListedMember} and status = 'active'`.as('isActive'),
-      sql<boolean>`${isListedMember} and membership_expiry >= ${from}`.as('isOnRoster'),
+      countEntries('referralGiven').as('referralsGivenCount'),
+      sql<number>`count(*) filter (where is_won and is_author)`.as('referralsWonCount'),
+      countEntries('referralReceived').as('referralsReceivedCount'),
+      countEntries('oneToOne').as('oneToOneCount'),
+      countChapterOneToOnes(query.chapterId).as('chapterOneToOneCount'),
+      sumAmounts('thankYouReceived').as('businessGeneratedInr'),
+      sumAmounts('thankYouWritten').as('businessClosedInr'),
+      countEntries('induction').as('inductionCount'),
     ])
-    .where('chapterId', '=', chapterId)
+    .where(sql<boolean>`member_id = members.id`)
+    .having(sql<boolean>`count(*) > 0 or (${isListedMember} and membership_expiry >= ${query.from})`);
+
+  return transaction
+    .selectFrom('members')
+    .crossJoinLateral(figures.as('figures'))
+    .select(['id as memberId', 'fullName', 'photoUrl'])
+    .selectAll('figures')
+    .where('chapterId', '=', query.chapterId)
     .orderBy(sql`lower(full_name), id`)
     .execute();
 }
 
-/** One row for each of `memberIds` that has activity in the range, and one of totals whose `memberId` is null. */
-export async function sumActivity(
-  transaction: Database,
-  memberIds: string[],
-  { from, to }: DateRange,
-): Promise<(ActivityFigures & { memberId: string | null })[]> {
-  const { rows } = await sql<ActivityFigures & { memberId: string | null }>`
-    with sums as (
-      select member_id, kind, count(*) as entry_count, count(*) filter (where is_won) as won_count,
-        sum(amount_inr) as amount_inr,
-        count(*) filter (
-          where kind = 'oneToOne' and member_id > counterpart_id and counterpart_id in (select unnest(${memberIds}::uuid[]))
-        ) as duplicate_count
-      from activity_entries
-      where member_id = any(${memberIds}) and occurred_on between ${from} and ${to} and deleted_at is null
-      group by member_id, kind
-    )
-    select member_id,
-      ${sumKind('referralGiven', 'entry_count')}::integer as referrals_given_count,
-      ${sumKind('referralGiven', 'won_count')}::integer as referrals_won_count,
-      ${sumKind('referralReceived', 'entry_count')}::integer as referrals_received_count,
-      ${sumKind('oneToOne', 'entry_count')}::integer
-        - case when member_id is null then ${sumKind('oneToOne', 'duplicate_count')}::integer else 0 end as one_to_one_count,
-      round(${sumKind('thankYouReceived', 'amount_inr')}, 2) as business_generated_inr,
-      round(${sumKind('thankYouWritten', 'amount_inr')}, 2) as business_closed_inr,
-      ${sumKind('induction', 'entry_count')}::integer as induction_count
-    from sums group by rollup (member_id)`.execute(transaction);
-  return rows;
+/** Reads four of the seven indexes behind `activity_entries`. */
+export function getHeadlineFigures(transaction: Database, query: ReportQuery): Promise<HeadlineFigures> {
+  return selectEntries(transaction, query)
+    .select([
+      countEntries('referralGiven').as('referralsGivenCount'),
+      sumAmounts('thankYouWritten').as('businessClosedInr'),
+      countChapterOneToOnes(query.chapterId).as('oneToOneCount'),
+    ])
+    .where(sql<boolean>`member_id = any(array(${selectChapterMemberIds(query.chapterId)}))`)
+    .where(sql<boolean>`(record_kind = 'oneToOne' or (is_author and record_kind <> 'induction'))`)
+    .executeTakeFirstOrThrow();
 }
 
-export function sumPoints(
+export function sumPointsByMember(
   system: SystemTransaction,
-  memberIds: string[],
-  { from, to }: DateRange,
+  { chapterId, from, to }: ReportQuery,
 ): Promise<{ memberId: string; points: number }[]> {
+  const points = sql<number>`(
+    select coalesce(sum(points), 0) from score_events where member_id = members.id and occurred_on between ${from} and ${to})`;
   return system
-    .selectFrom('scoreEvents')
-    .select(['memberId', sql<number>`sum(points)`.as('points')])
-    .where('memberId', '=', sql<string>`any(${memberIds})`)
-    .where((where) => where.between('occurredOn', from, to))
-    .groupBy('memberId')
+    .selectFrom('members')
+    .select(['id as memberId', points.as('points')])
+    .where('chapterId', '=', chapterId)
     .execute();
-}
-
-function sumKind(kind: string, column: string) {
-  return sql`coalesce(sum(${sql.ref(column)}) filter (where kind = ${sql.lit(kind)}), 0)`;
 }

@@ -1,8 +1,10 @@
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertAccess, assertChapterAccess } from '../../http/access.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { toCsv } from '../../utils/csv.js';
 import { addToDate } from '../../utils/dates.js';
+import { sumInr } from '../../utils/money.js';
 import type { ReportQuery } from '../attendance/schemas.js';
 import { getAttendanceReport } from '../attendance/service.js';
 import { calculatePercentage } from '../attendance/summary.js';
@@ -12,18 +14,8 @@ import type { ActivityFigures, ChapterReport, ChapterReportQuery } from './schem
 
 interface ChapterActivity {
   totals: ActivityFigures;
-  rows: (Omit<repository.ReportMember, 'isOnRoster'> & ActivityFigures)[];
+  rows: repository.MemberActivity[];
 }
-
-const NO_ACTIVITY: ActivityFigures = {
-  referralsGivenCount: 0,
-  referralsWonCount: 0,
-  referralsReceivedCount: 0,
-  oneToOneCount: 0,
-  businessGeneratedInr: '0.00',
-  businessClosedInr: '0.00',
-  inductionCount: 0,
-};
 
 const CSV_COLUMNS = [
   ['Referrals given', 'referralsGivenCount'],
@@ -37,61 +29,62 @@ const CSV_COLUMNS = [
   ['Points', 'points'],
 ] as const;
 
-/** Each member's activity, by name, with the chapter's totals. A former member has a row only if they have activity. */
+/** Each member's activity, by name, with the chapter's totals. */
 export async function getChapterActivity(
   { transaction, caller }: RequestContext,
-  { chapterId, ...range }: ReportQuery,
+  query: ReportQuery,
 ): Promise<ChapterActivity> {
   assertAccess(caller, 'leader');
-  assertChapterAccess(caller, chapterId);
-  const members = await repository.listReportMembers(transaction, chapterId, range.from);
-  const memberIds = members.map(({ memberId }) => memberId);
-  const sums = await repository.sumActivity(transaction, memberIds, range);
-  const figuresByMember = new Map(sums.map(({ memberId, ...figures }) => [memberId, figures]));
-  return {
-    totals: figuresByMember.get(null) ?? NO_ACTIVITY,
-    rows: members
-      .filter(({ memberId, isOnRoster }) => isOnRoster || figuresByMember.has(memberId))
-      .map(({ isOnRoster, ...member }) => ({ ...member, ...(figuresByMember.get(member.memberId) ?? NO_ACTIVITY) })),
+  assertChapterAccess(caller, query.chapterId);
+  const rows = await repository.listMemberActivity(transaction, query);
+  const totals = {
+    referralsGivenCount: sumCounts(rows, 'referralsGivenCount'),
+    referralsWonCount: sumCounts(rows, 'referralsWonCount'),
+    referralsReceivedCount: sumCounts(rows, 'referralsReceivedCount'),
+    oneToOneCount: sumCounts(rows, 'chapterOneToOneCount'),
+    businessGeneratedInr: sumInr(rows.map(({ businessGeneratedInr }) => businessGeneratedInr)),
+    businessClosedInr: sumInr(rows.map(({ businessClosedInr }) => businessClosedInr)),
+    inductionCount: sumCounts(rows, 'inductionCount'),
   };
+  return { totals, rows };
 }
 
 export async function getChapterTotals(
   context: RequestContext,
   query: ReportQuery,
-): Promise<ActivityFigures & { attendancePercentage: number | null }> {
-  const { totals } = await getChapterActivity(context, query);
-  const { averagePercentage } = await getAttendanceReport(context, query);
-  return { ...totals, attendancePercentage: averagePercentage };
+): Promise<repository.HeadlineFigures & { attendancePercentage: number | null }> {
+  const [{ averagePercentage }, figures] = await runPipelined([
+    getAttendanceReport(context, query),
+    repository.getHeadlineFigures(context.transaction, query),
+  ]);
+  return { ...figures, attendancePercentage: averagePercentage };
 }
 
 export async function getChapterReport(context: RequestContext, query: ChapterReportQuery): Promise<ChapterReport> {
   const { chapterId, to = context.caller.today } = query;
+  assertChapterAccess(context.caller, chapterId);
   const from = query.from ?? (await getLastMeetingDate(context, chapterId));
-  const activity = await getChapterActivity(context, { chapterId, from, to });
-  const attendance = await getAttendanceReport(context, { chapterId, from, to });
-  const memberIds = activity.rows.map(({ memberId }) => memberId);
-  // Leaders may see each member's total, but not the score events behind it.
-  const pointSums = await runAsSystem(context, (system) => repository.sumPoints(system, memberIds, { from, to }));
+  const [attendance, activity, pointSums] = await runPipelined([
+    getAttendanceReport(context, { chapterId, from, to }),
+    getChapterActivity(context, { chapterId, from, to }),
+    // Leaders may see each member's total, but not the score events behind it.
+    repository.sumPointsByMember(getSystemTransaction(context), { chapterId, from, to }),
+  ]);
 
   const pointsByMember = new Map(pointSums.map(({ memberId, points }) => [memberId, points]));
   const percentageByMember = new Map(attendance.rows.map(({ memberId, percentage }) => [memberId, percentage]));
-  const { referralsWonCount, referralsGivenCount } = activity.totals;
-  return {
-    from,
-    to,
-    totals: {
-      ...activity.totals,
-      referralsWonPercentage: calculatePercentage(referralsWonCount, referralsGivenCount),
-      attendancePercentage: attendance.averagePercentage,
-      points: pointSums.reduce((sum, { points }) => sum + points, 0),
-    },
-    rows: activity.rows.map(({ isActive, businessName, ...row }) => ({
-      ...row,
-      attendancePercentage: percentageByMember.get(row.memberId) ?? null,
-      points: pointsByMember.get(row.memberId) ?? 0,
-    })),
+  const rows = activity.rows.map(({ chapterOneToOneCount, ...row }) => ({
+    attendancePercentage: percentageByMember.get(row.memberId) ?? null,
+    points: pointsByMember.get(row.memberId) ?? 0,
+    ...row,
+  }));
+  const totals = {
+    ...activity.totals,
+    referralsWonPercentage: calculatePercentage(activity.totals.referralsWonCount, activity.totals.referralsGivenCount),
+    attendancePercentage: attendance.averagePercentage,
+    points: sumCounts(rows, 'points'),
   };
+  return { from, to, totals, rows };
 }
 
 export async function exportChapterReport(context: RequestContext, query: ChapterReportQuery): Promise<FileResponse> {
@@ -109,4 +102,8 @@ export async function exportChapterReport(context: RequestContext, query: Chapte
 async function getLastMeetingDate({ transaction, caller }: RequestContext, chapterId: string): Promise<string> {
   const meeting = await findLatestMeeting(transaction, chapterId, { includeToday: false });
   return meeting?.date ?? addToDate(caller.today, { weeks: -1 });
+}
+
+function sumCounts<Key extends string>(rows: Record<Key, number>[], key: Key): number {
+  return rows.reduce((sum, row) => sum + row[key], 0);
 }

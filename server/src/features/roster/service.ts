@@ -1,5 +1,5 @@
 import { lockMembers } from '../../database/locks.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import type { FileResponse, UploadedFile } from '../../http/defineRoute.js';
 import { toCsv } from '../../utils/csv.js';
@@ -35,10 +35,10 @@ export async function importRoster(
   const updates = plans.flatMap(({ update }) => update ?? []);
   const updatedIds = updates.map(({ member }) => member.id);
   const invitedIds = shouldInvite ? invites.map(({ id }) => id) : [];
-  await runAsSystem(context, (system) => lockMembers(system, updatedIds));
+  await lockMembers(getSystemTransaction(context), updatedIds);
   await saveMemberUpdates(context, updates, 'updatedByImport');
   await createInvites(context, chapterId, invites, 'createdByImport');
-  await runAsSystem(context, (system) => sendInvitations(system, caller.id, invitedIds));
+  await sendInvitations(getSystemTransaction(context), caller.id, invitedIds);
   return { ...preview, isSaved: true, invitationCount: invitedIds.length };
 }
 

@@ -1,6 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { runPipelined } from '../../database/pipeline.js';
 import type { ScoreEvents, ScoreKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { selectActivityPage } from '../activity/expressions.js';
@@ -44,10 +45,12 @@ export async function updateRule(transaction: Database, { kind, ...changes }: Sc
 }
 
 export async function replaceTiers(transaction: Database, tiers: Tier[]): Promise<void> {
-  // Without the lock, two concurrent replacements would each keep the other's rows. Reads are not blocked.
-  await sql`lock table tiers in exclusive mode`.execute(transaction);
-  await transaction.deleteFrom('tiers').execute();
-  await transaction.insertInto('tiers').values(tiers).execute();
+  await runPipelined([
+    // Without the lock, two concurrent replacements would each keep the other's rows. Reads are not blocked.
+    sql`lock table tiers in exclusive mode`.execute(transaction),
+    transaction.deleteFrom('tiers').execute(),
+    transaction.insertInto('tiers').values(tiers).execute(),
+  ]);
 }
 
 export function listOwnEvents(

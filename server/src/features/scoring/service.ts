@@ -1,3 +1,4 @@
+import { runPipelined } from '../../database/pipeline.js';
 import type { ScoreKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { createFieldError } from '../../http/errors.js';
@@ -15,7 +16,8 @@ interface Award extends repository.ScoreSource {
 }
 
 export async function getScoringTable({ transaction }: RequestContext): Promise<ScoringTable> {
-  return { rules: await repository.listRules(transaction), tiers: await repository.listTiers(transaction) };
+  const [rules, tiers] = await runPipelined([repository.listRules(transaction), repository.listTiers(transaction)]);
+  return { rules, tiers };
 }
 
 /** Existing score events keep the rule that they were scored under. */
@@ -28,8 +30,11 @@ export async function updateRule(
   if (rule.unitInr === null && (changes.unitInr !== undefined || changes.maxPoints !== undefined)) {
     throw createFieldError('unitInr', 'Only thank-you notes are scored by amount');
   }
-  await repository.updateRule(context.transaction, { ...rule, ...changes });
-  return getScoringTable(context);
+  const [, table] = await runPipelined([
+    repository.updateRule(context.transaction, { ...rule, ...changes }),
+    getScoringTable(context),
+  ]);
+  return table;
 }
 
 export async function replaceTiers(context: RequestContext, tiers: Tier[]): Promise<ScoringTable> {

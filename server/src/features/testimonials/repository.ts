@@ -2,6 +2,7 @@ import { sql, type Insertable } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/connection.js';
+import { jsonKeysPlugin } from '../../database/identifiers.js';
 import type { Testimonials, TestimonialStatus } from '../../database/schema.generated.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
@@ -84,6 +85,7 @@ export function getTestimonialOverview(
         where author_id = ${memberId} and about_member_id = ${caller.id} and status = 'requested' and deleted_at is null
       )`.as('isRequestedByCaller'),
     ])
+    .withPlugin(jsonKeysPlugin)
     .executeTakeFirstOrThrow();
 }
 

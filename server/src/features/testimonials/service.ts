@@ -1,10 +1,11 @@
 import { mapConstraintViolation } from '../../database/constraints.js';
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertAccess } from '../../http/access.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { lockRecord } from '../activity/records.js';
+import { readWithLock } from '../activity/records.js';
 import { clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember } from '../members/service.js';
 import { notifyMembers, type NewNotification } from '../notifications/service.js';
@@ -70,12 +71,14 @@ export function requestTestimonial(
       }
 
       const request = { id, authorId, aboutMemberId: caller.id };
-      await mapConstraintViolation(
-        repository.insertTestimonial(transaction, { ...request, status: 'requested' }),
-        'testimonials_one_open_request',
-        () => createConflictError('alreadyRequested', `You have already asked ${fullName} for a testimonial`),
-      );
-      await notifyOtherParty(context, request, 'requested');
+      await runPipelined([
+        mapConstraintViolation(
+          repository.insertTestimonial(transaction, { ...request, status: 'requested' }),
+          'testimonials_one_open_request',
+          () => createConflictError('alreadyRequested', `You have already asked ${fullName} for a testimonial`),
+        ),
+        notifyOtherParty(context, request, 'requested'),
+      ]);
     },
   });
 }
@@ -105,18 +108,18 @@ export function writeTestimonial(context: RequestContext, input: CreateTestimoni
       await getSelectableMember(context, aboutMemberId, 'aboutMemberId');
 
       const parties = { authorId: caller.id, aboutMemberId };
-      await repository.insertTestimonial(transaction, { ...parties, id, text, status: 'written' });
-      await repository.closeRequest(transaction, parties);
-      await runAsSystem(context, async (system) => {
+      await runPipelined([
+        repository.insertTestimonial(transaction, { ...parties, id, text, status: 'written' }),
+        repository.closeRequest(transaction, parties),
         // score_events_one_per_testimonial_pair skips an author who has already scored for this subject.
-        await awardPoints(system, {
+        awardPoints(getSystemTransaction(context), {
           kind: 'testimonialWritten',
           sourceId: id,
           occurredOn: clampOccurredOn(caller.today, input.occurredOn),
           recipients: [{ memberId: caller.id, counterpartId: aboutMemberId }],
-        });
-        await notifyMembers(system, [buildNotification(caller.id, { ...parties, id }, 'written')]);
-      });
+        }),
+        notifyOtherParty(context, { ...parties, id }, 'written'),
+      ]);
     },
   });
 }
@@ -129,8 +132,10 @@ export async function editTestimonial(context: RequestContext, id: string, text:
   if (testimonial.text === text) return testimonial;
 
   const changes = { text, status: 'written' } as const;
-  await repository.updateTestimonial(context.transaction, id, changes);
-  await notifyOtherParty(context, testimonial, 'edited');
+  await runPipelined([
+    repository.updateTestimonial(context.transaction, id, changes),
+    notifyOtherParty(context, testimonial, 'edited'),
+  ]);
   return { ...testimonial, ...changes };
 }
 
@@ -149,27 +154,25 @@ export async function updateTestimonialStatus(
     throw createConflictError('testimonialChanged', 'This testimonial has just been edited. Read it again first.');
   }
 
-  await repository.updateTestimonial(context.transaction, id, { status });
-  await notifyOtherParty(context, testimonial, status);
+  await runPipelined([
+    repository.updateTestimonial(context.transaction, id, { status }),
+    notifyOtherParty(context, testimonial, status),
+  ]);
   return { ...testimonial, status };
 }
 
 async function getTestimonialForUpdate({ transaction }: RequestContext, id: string): Promise<Testimonial> {
-  await lockRecord(transaction, 'testimonials', id);
-  const testimonial = await repository.findTestimonial(transaction, id);
+  const testimonial = await readWithLock(transaction, 'testimonials', id, repository.findTestimonial);
   if (!testimonial) throw createNotFoundError('testimonial');
   return testimonial;
 }
 
-function notifyOtherParty(context: RequestContext, testimonial: TestimonialKeys, step: Step): Promise<void> {
-  const notification = buildNotification(context.caller.id, testimonial, step);
-  return runAsSystem(context, (system) => notifyMembers(system, [notification]));
-}
-
-function buildNotification(
-  actorId: string,
+function notifyOtherParty(
+  context: RequestContext,
   { id, authorId, aboutMemberId }: TestimonialKeys,
   step: Step,
-): NewNotification {
-  return { ...NOTIFICATIONS[step], actorId, targetId: id, memberId: actorId === authorId ? aboutMemberId : authorId };
+): Promise<void> {
+  const actorId = context.caller.id;
+  const memberId = actorId === authorId ? aboutMemberId : authorId;
+  return notifyMembers(getSystemTransaction(context), [{ ...NOTIFICATIONS[step], actorId, targetId: id, memberId }]);
 }

@@ -1,13 +1,14 @@
 import { createOnce } from '../../database/createOnce.js';
-import { runAsSystem, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import { runPipelined } from '../../database/pipeline.js';
+import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
 import { toActivityPage } from '../activity/pagination.js';
 import {
   isRecordDeleted,
-  lockRecord,
   markRecordDeleted,
   markRecordVoided,
+  readWithLock,
   type VoidDetails,
 } from '../activity/records.js';
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
@@ -34,29 +35,27 @@ export async function listThankYouNotes(
 
 export function createThankYouNote(context: RequestContext, input: CreateThankYouNote): Promise<ThankYouNote> {
   const { transaction, caller } = context;
-  const { id, toMemberId, referralId, amountInr } = input;
+  const { id, toMemberId, amountInr } = input;
   return createOnce(context, {
     id,
     findOwn: () => repository.findOwnNote(context, id),
     create: async () => {
-      const referral = referralId ? await getReferralForUpdate(context, referralId) : undefined;
-      if (referral) assertLinkable(referral, caller.id, toMemberId);
-      await validateRecipient(context, input);
+      const [referral] = await runPipelined([findLinkedReferral(context, input), validateRecipient(context, input)]);
 
+      const system = getSystemTransaction(context);
       const occurredOn = clampOccurredOn(caller.today, input.occurredOn);
       const hasClosedReferral = referral !== undefined && referral.status !== 'closedWon';
-      await repository.insertNote(transaction, { ...input, fromMemberId: caller.id, hasClosedReferral, occurredOn });
-      if (hasClosedReferral) await closeReferralAsWon(context, referral.id);
-      if (toMemberId === caller.id) return;
-
-      await runAsSystem(context, async (system) => {
-        const recipients = [{ memberId: toMemberId, counterpartId: caller.id }];
-        await awardPoints(system, { kind: 'thankYouReceived', sourceId: id, occurredOn, recipients, amountInr });
-        const title = '{actor} thanked you for business closed';
-        await notifyMembers(system, [
+      // A note to oneself scores nothing.
+      const recipients = toMemberId === caller.id ? [] : [{ memberId: toMemberId, counterpartId: caller.id }];
+      const title = '{actor} thanked you for business closed';
+      await runPipelined([
+        repository.insertNote(transaction, { ...input, fromMemberId: caller.id, hasClosedReferral, occurredOn }),
+        hasClosedReferral && closeReferralAsWon(context, referral.id),
+        awardPoints(system, { kind: 'thankYouReceived', sourceId: id, occurredOn, recipients, amountInr }),
+        notifyMembers(system, [
           { memberId: toMemberId, kind: 'thankYouReceived', actorId: caller.id, targetId: id, title },
-        ]);
-      });
+        ]),
+      ]);
     },
   });
 }
@@ -66,27 +65,29 @@ export async function updateThankYouNote(
   id: string,
   changes: UpdateThankYouNote,
 ): Promise<ThankYouNote> {
-  await lockRecord(context.transaction, 'thankYouNotes', id);
-  const current = await getEditableNote(context, id);
+  const current = await findEditableNote(context, id);
+  if (!current) throw createNotFoundError('thank-you');
   const { amountInr, note } = { ...current, ...changes };
 
-  await repository.updateNote(context.transaction, id, { amountInr, note });
-  if (amountInr !== current.amountInr) {
-    await runAsSystem(context, (system) =>
-      recalculatePoints(system, { kind: 'thankYouReceived', sourceId: id }, amountInr),
-    );
-  }
+  await runPipelined([
+    repository.updateNote(context.transaction, id, { amountInr, note }),
+    amountInr !== current.amountInr &&
+      recalculatePoints(getSystemTransaction(context), { kind: 'thankYouReceived', sourceId: id }, amountInr),
+  ]);
   return getThankYouNote(context, id);
 }
 
 export async function deleteThankYouNote(context: RequestContext, id: string): Promise<void> {
   const { transaction } = context;
-  await lockRecord(transaction, 'thankYouNotes', id);
-  if (await isRecordDeleted(transaction, 'thankYouNotes', id)) return;
-  await getEditableNote(context, id);
+  if (!(await findEditableNote(context, id))) {
+    if (await isRecordDeleted(transaction, 'thankYouNotes', id)) return;
+    throw createNotFoundError('thank-you');
+  }
 
-  await markRecordDeleted(transaction, 'thankYouNotes', id);
-  await runAsSystem(context, (system) => reverseThankYouNote(system, id));
+  await runPipelined([
+    markRecordDeleted(transaction, 'thankYouNotes', id),
+    reverseThankYouNote(getSystemTransaction(context), id),
+  ]);
 }
 
 export async function voidThankYouNote(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
@@ -101,10 +102,25 @@ async function reverseThankYouNote(system: SystemTransaction, id: string): Promi
   await reversePoints(system, { kind: 'thankYouReceived', sourceId: id });
 }
 
-async function getEditableNote(context: RequestContext, id: string): Promise<ThankYouNote> {
-  const note = await getThankYouNote(context, id);
-  assertEditable(context.caller, note.fromMemberId, note.editableUntil);
+/** Locks and returns the note, or throws if the caller may not change it. */
+async function findEditableNote(
+  { transaction, caller }: RequestContext,
+  id: string,
+): Promise<ThankYouNote | undefined> {
+  const note = await readWithLock(transaction, 'thankYouNotes', id, repository.findNote);
+  if (note) assertEditable(caller, note.fromMemberId, note.editableUntil);
   return note;
+}
+
+/** Locks and returns the referral that a new note names, or throws if the note cannot link it. */
+async function findLinkedReferral(
+  context: RequestContext,
+  { toMemberId, referralId }: CreateThankYouNote,
+): Promise<Referral | undefined> {
+  if (!referralId) return undefined;
+  const referral = await getReferralForUpdate(context, referralId);
+  assertLinkable(referral, context.caller.id, toMemberId);
+  return referral;
 }
 
 async function validateRecipient(

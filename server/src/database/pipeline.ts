@@ -1,0 +1,23 @@
+import pg from 'pg';
+
+const IN_FAILED_TRANSACTION = '25P02';
+
+/**
+ * `Promise.all` for the operations of one transaction. Their first statements share a round trip, and PostgreSQL
+ * runs those in the order given. An operation's later statements may run after any statement of the others.
+ *
+ * It waits for every operation, and then throws the error of the first one that failed for a reason of its own.
+ */
+export async function runPipelined<Operations extends readonly unknown[] | []>(
+  operations: Operations,
+): Promise<{ -readonly [Index in keyof Operations]: Awaited<Operations[Index]> }> {
+  for (const outcome of await Promise.allSettled(operations)) {
+    if (outcome.status === 'rejected' && !followsEarlierError(outcome.reason)) throw outcome.reason;
+  }
+  return Promise.all(operations);
+}
+
+/** After one statement fails, PostgreSQL refuses all the others of the transaction. */
+function followsEarlierError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION;
+}
