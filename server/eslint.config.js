@@ -35,6 +35,16 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  {
+    files: ['src/features/**/*{service,Service,repository,Repository}.ts', 'src/features/assistant/handlers/**'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Promise', property: 'all', message: 'Use runPipelined, which reports the error that came first.' },
+      ],
+    },
+  },
   restrictImports(['src/**'], [toolingImports]),
   restrictImports(['src/features/*/**'], [toolingImports, foreignRepositoryImports, routeImports]),
   restrictImports(

@@ -23,7 +23,6 @@ create trigger subtract_points_on_delete after delete on score_events
   referencing old table as changed_events execute function update_member_points('-1');
 
 -- Members' totals for one calendar month are public, although the events behind them are not.
-drop function get_month_points;
 create function list_month_points(member_ids uuid[], date_in_month date) returns table (member_id uuid, points integer)
 language plpgsql stable security definer rows 31 set search_path = '' as $$
 #variable_conflict use_column
@@ -40,6 +39,13 @@ $$;
 revoke all on function list_month_points from public;
 grant execute on function list_month_points to mandali_member, mandali_system;
 
+create or replace function get_month_points(target_member_id uuid, date_in_month date) returns integer
+language plpgsql stable as $$
+begin
+  return coalesce((select points from public.list_month_points(array[target_member_id], date_in_month)), 0);
+end
+$$;
+
 -- These two need no date, so they skip the join behind get_current_member(). A revoked member's role is 'member'.
 create or replace function is_super_admin() returns boolean language plpgsql stable as $$
 begin
@@ -55,3 +61,6 @@ $$;
 
 -- For the member count of each chapter in a list.
 create index members_listed_index on members (chapter_id) where access_revoked_at is null and not is_pending_approval;
+
+create extension if not exists pg_trgm with schema public;
+create index chapters_search_index on chapters using gin (search_text gin_trgm_ops);

@@ -16,13 +16,13 @@ const logger = createLogger('info');
 const dependencies = createDependencies(config, logger);
 
 const worker = await startWorker(jobs, dependencies);
+warmUpAssistant(logger);
 const server = createHttpServer(createApp(dependencies)).listen({
   port: config.PORT,
   host: config.HOST,
 });
 await once(server, 'listening');
 logger.info({ address: server.address() }, 'server listening');
-warmUpAssistant(logger);
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 logger.info('shutting down after in-flight requests and jobs');

@@ -1,24 +1,22 @@
-import { EventEmitter, once } from 'node:events';
-
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
+import { createMember } from '../../test/fixtures.js';
 import { dependencies } from '../../test/testServer.js';
-import { runSystemTransaction } from './transactions.js';
+import { runPipelined } from './pipeline.js';
+import { getSystemTransaction, runMemberTransaction } from './transactions.js';
 
-it('runs a transaction again after PostgreSQL aborts it to end a deadlock', async () => {
-  const barrier = new EventEmitter();
-  let attemptCount = 0;
-  const takeLocks = (firstKey, secondKey) =>
-    runSystemTransaction(dependencies.pool, async (system) => {
-      await sql`select pg_advisory_xact_lock(${firstKey})`.execute(system);
-      attemptCount += 1;
-      if (attemptCount === 1) await once(barrier, 'open');
-      else barrier.emit('open');
-      await sql`select pg_advisory_xact_lock(${secondKey})`.execute(system);
-    });
+async function getCurrentRole(transaction) {
+  const { rows } = await sql`select current_user as role`.execute(transaction);
+  return rows[0].role;
+}
 
-  await Promise.all([takeLocks(1, 2), takeLocks(2, 1)]);
+it('runs each pipelined statement under the role of its own query builder', async () => {
+  const member = await createMember();
 
-  expect(attemptCount).toBe(3);
+  const roles = await runMemberTransaction(dependencies.pool, member.id, (context) =>
+    runPipelined([context.transaction, getSystemTransaction(context), context.transaction].map(getCurrentRole)),
+  );
+
+  expect(roles).toEqual(['mandali_member', 'mandali_system', 'mandali_member']);
 });

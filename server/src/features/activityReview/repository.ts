@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import type { RequestContext } from '../../database/transactions.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
 import { selectChapterMemberIds, selectMemberSummary } from '../members/expressions.js';
 import type { ActivityRecord, ActivityRecordListQuery } from './schemas.js';
@@ -40,16 +41,24 @@ function selectRecords(transaction: Database, entries: ReturnType<typeof selectE
     .orderBy(newestFirst);
 }
 
-/** One page of the chapter's records, of those dated `earliestDate` or later. */
+/** One page of the chapter's records. `memberDayCount` divided by the number of members limits how far back it looks. */
 export function listRecords(
-  transaction: Database,
+  { transaction, caller }: RequestContext,
   { chapterId, kind, cursor }: ActivityRecordListQuery,
-  earliestDate = '-infinity',
+  memberDayCount?: number,
 ): Promise<ActivityRecord[]> {
+  const memberIds = sql`array(${selectChapterMemberIds(chapterId)})`;
   let entries = selectEntries(transaction)
-    .where(sql<boolean>`member_id = any(array(${selectChapterMemberIds(chapterId)}))`)
-    .where('occurredOn', '>=', earliestDate)
+    .where(sql<boolean>`member_id = any(${memberIds})`)
     .limit(sql.lit(PAGE_QUERY_LIMIT));
+  if (memberDayCount) {
+    const dayCount = sql`${memberDayCount} / greatest(1, cardinality(${memberIds}))`;
+    entries = entries.where(
+      'occurredOn',
+      '>=',
+      sql<string>`(select ${cursor?.date ?? caller.today}::date - ${dayCount})`,
+    );
+  }
   if (kind) entries = entries.where('recordKind', '=', kind);
   if (cursor) {
     entries = entries

@@ -3,7 +3,7 @@ import { getSystemTransaction, type RequestContext } from '../../database/transa
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import { PAGE_QUERY_LIMIT, type Page } from '../../http/pagination.js';
-import { addToDate, formatDate } from '../../utils/dates.js';
+import { formatDate } from '../../utils/dates.js';
 import { toActivityPage } from '../activity/pagination.js';
 import { voidInduction } from '../inductions/reversalService.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -13,7 +13,8 @@ import { voidThankYouNote } from '../thankYouNotes/service.js';
 import * as repository from './repository.js';
 import type { ActivityRecord, ActivityRecordListQuery } from './schemas.js';
 
-const SEARCH_WINDOW_DAYS = [45, 365];
+/** In member-days: the first is 50 days of a chapter of 30, or 15 days of a chapter of 100. */
+const SEARCH_WINDOWS = [1500, 15_000];
 
 const RECORD_KINDS = {
   referral: { label: 'referral', markVoided: voidReferral },
@@ -69,14 +70,10 @@ async function getActivityRecord({ transaction }: RequestContext, id: string): P
  * Activity is indexed by member, so a chapter's records have to be sorted. A busy chapter fills its page
  * from a few days of them, and only a quiet one reads its whole history.
  */
-async function listPageRecords(
-  { transaction, caller }: RequestContext,
-  query: ActivityRecordListQuery,
-): Promise<ActivityRecord[]> {
-  const latestDate = query.cursor?.date ?? caller.today;
-  for (const dayCount of SEARCH_WINDOW_DAYS) {
-    const records = await repository.listRecords(transaction, query, addToDate(latestDate, { days: -dayCount }));
+async function listPageRecords(context: RequestContext, query: ActivityRecordListQuery): Promise<ActivityRecord[]> {
+  for (const memberDayCount of SEARCH_WINDOWS) {
+    const records = await repository.listRecords(context, query, memberDayCount);
     if (records.length === PAGE_QUERY_LIMIT) return records;
   }
-  return repository.listRecords(transaction, query);
+  return repository.listRecords(context, query);
 }

@@ -5,6 +5,7 @@ import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { listChapterMembers } from '../directory/service.js';
 import type { Member } from '../members/schemas.js';
 import { createNameIndex } from './entities/names.js';
+import { warmUpDateParser } from './entities/periodRules.js';
 import {
   ClarificationError,
   createLinkCard,
@@ -79,8 +80,9 @@ async function answerInterpretation(
   return { ...(await runHandler(input)), intent: intentName };
 }
 
-/** Starts training in the background, so that the first question does not wait for it. */
+/** Call it before the server listens. Training goes on in the background, so that no other request waits for it. */
 export function warmUpAssistant(logger: Logger): void {
+  warmUpDateParser();
   loadModel().catch((error: unknown) => logger.error({ err: error }, 'assistant training failed'));
 }
 

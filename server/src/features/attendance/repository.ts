@@ -19,14 +19,14 @@ function selectAttendees(transaction: Database, chapterId: string) {
     .select(sql<boolean>`chapter_id = ${chapterId} and ${isListedMember}`.as('isOnRoster'));
 }
 
-/** The chapter's approved members and those in `markedMemberIds`, who may have moved to another chapter, by name. */
+/** The chapter's approved members and those in `otherMemberIds`, by name. */
 export function listAttendees(
   transaction: Database,
   chapterId: string,
-  markedMemberIds: string[] = [],
+  otherMemberIds: string[] = [],
 ): Promise<Attendee[]> {
   return selectAttendees(transaction, chapterId)
-    .where(sql<boolean>`(chapter_id = ${chapterId} and not is_pending_approval or id = any(${markedMemberIds}))`)
+    .where(sql<boolean>`(chapter_id = ${chapterId} and not is_pending_approval or id = any(${otherMemberIds}))`)
     .orderBy(sql`lower(full_name), id`)
     .execute();
 }

@@ -15,10 +15,18 @@ export async function getAttendanceReport(
 ): Promise<AttendanceReport> {
   assertAccess(caller, 'leader');
   assertChapterAccess(caller, chapterId);
-  const meetings = await listPastMeetings(transaction, chapterId, range);
+  const [meetings, chapterMembers] = await runPipelined([
+    listPastMeetings(transaction, chapterId, range),
+    repository.listAttendees(transaction, chapterId),
+  ]);
   const heldMeetings = meetings.filter(({ hasAttendance }) => hasAttendance);
   const marksByMember = await repository.getMarksByMember(transaction, heldMeetings);
-  const attendees = await repository.listAttendees(transaction, chapterId, [...marksByMember.keys()]);
+  const chapterMemberIds = new Set(chapterMembers.map(({ id }) => id));
+  const movedMemberIds = [...marksByMember.keys()].filter((id) => !chapterMemberIds.has(id));
+  const attendees =
+    movedMemberIds.length === 0
+      ? chapterMembers
+      : await repository.listAttendees(transaction, chapterId, movedMemberIds);
   const reportedAttendees = attendees.filter(
     ({ id, isOnRoster, membershipExpiry }) => marksByMember.has(id) || (isOnRoster && membershipExpiry >= range.from),
   );

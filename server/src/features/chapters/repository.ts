@@ -3,7 +3,6 @@ import pg from 'pg';
 
 import type { Database } from '../../database/connection.js';
 import type { Members } from '../../database/schema.generated.js';
-import { containsAllWords } from '../../database/textSearch.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 import { createFieldError } from '../../http/errors.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
@@ -43,7 +42,13 @@ export function listChapters(transaction: Database, { search, cursor }: ChapterL
   let query = selectChapters(transaction)
     .orderBy(sql`lower(name), id`)
     .limit(sql.lit(PAGE_QUERY_LIMIT));
-  if (search) query = query.where(containsAllWords(sql`search_text`, search));
+  if (search) {
+    const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    query = query
+      // `like all` cannot use the trigram index, so the first word has a condition of its own.
+      .where(sql<boolean>`search_text like lower(${patterns[0]})`)
+      .where(sql<boolean>`search_text like all(array(select lower(unnest(${patterns}::text[]))))`);
+  }
   if (cursor) query = query.where(sql<boolean>`(lower(name), id) > (lower(${cursor.name}), ${cursor.id})`);
   return query.execute();
 }

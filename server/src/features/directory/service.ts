@@ -3,8 +3,6 @@ import type { RequestContext } from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { toPage } from '../../http/pagination.js';
-import { pickFields } from '../../utils/objects.js';
-import { MEMBER_COLUMNS } from '../members/expressions.js';
 import { getTierProgress } from '../scoring/points.js';
 import { getTestimonialOverview } from '../testimonials/service.js';
 import * as repository from './repository.js';
@@ -25,7 +23,7 @@ export async function searchMembers({ transaction }: RequestContext, query: Memb
 
   const { items, nextCursor } = toPage(rows, ({ sortName, id }) => ({ sortName, id, allowsTypo }));
   return {
-    items: items.map((row) => pickFields(row, MEMBER_COLUMNS)),
+    items: items.map(({ sortName, matchCount, ...member }) => member),
     nextCursor,
     totalCount: query.scope === 'chapter' ? (rows[0]?.matchCount ?? 0) : null,
     isApproximate: allowsTypo && rows.length > 0,

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import { jsonKeysPlugin } from '../../database/identifiers.js';
 import type { RequestContext } from '../../database/transactions.js';
 import { isListedMember, selectChapterMemberIds } from '../members/expressions.js';
 import { allTiers } from '../scoring/expressions.js';
@@ -28,58 +26,43 @@ export interface Ranking {
 }
 
 /** Reads up to `entryLimit` ranked members of the caller's chapter, with the caller's own figures, in one query. */
-export function getRanking(
+export async function getRanking(
   { transaction, caller }: RequestContext,
   { period, cursor }: LeaderboardQuery,
   entryLimit: number,
 ): Promise<Ranking> {
-  const monthMemberIds = period === 'month' ? selectChapterMemberIds(caller.chapterId) : sql`select ${caller.id}::uuid`;
-  const monthPoints = sql<number>`coalesce(month_totals.points, 0)`;
+  const monthTotals = sql`list_month_points(array(${selectChapterMemberIds(caller.chapterId)}), ${caller.today})`;
+  const [points, source] =
+    period === 'month'
+      ? [
+          sql`coalesce(totals.points, 0)`,
+          sql`member_profiles as profile left join ${monthTotals} as totals on member_id = id`,
+        ]
+      : [sql`profile.points`, sql`member_profiles as profile`];
   const isAfterCursor = cursor
-    ? sql<boolean>`(-points, lower(full_name), member_id) > (${-cursor.points}, lower(${cursor.fullName}), ${cursor.memberId})`
-    : sql.lit(true);
+    ? sql`(-points, lower(full_name), id) > (${-cursor.points}, lower(${cursor.fullName}), ${cursor.memberId})`
+    : sql`true`;
 
-  return transaction
-    .with(
-      'monthTotals',
-      () => sql<{ memberId: string }>`(select * from list_month_points(array(${monthMemberIds}), ${caller.today}))`,
+  const { rows } = await sql<Ranking>`
+    with ranking as (
+      select id, full_name, photo_url, profile.points as lifetime_points, ${points} as points,
+        rank() over (order by ${points} desc)
+      from ${source}
+      where chapter_id = ${caller.chapterId} and status = 'active' and ${isListedMember}
+    ), page as (
+      select * from ranking where ${isAfterCursor} order by rank, lower(full_name), id limit ${entryLimit}
     )
-    .with(
-      (cte) => cte('scores').materialized(),
-      (query) =>
-        query
-          .selectFrom('memberProfiles')
-          .leftJoin('monthTotals', 'memberId', 'id')
-          .select(['id as memberId', 'fullName', 'photoUrl', 'memberProfiles.points as lifetimePoints'])
-          .select((period === 'month' ? monthPoints : sql<number>`member_profiles.points`).as('points'))
-          .where('chapterId', '=', caller.chapterId)
-          .where('status', '=', 'active')
-          .where(isListedMember),
-    )
-    .with('ranking', (query) =>
-      query
-        .selectFrom('scores')
-        .selectAll()
-        .select(sql<number>`rank() over (order by points desc)`.as('rank')),
-    )
-    .selectFrom('members')
-    .leftJoin('monthTotals', 'memberId', 'id')
-    .select(({ selectFrom }) => [
-      'photoUrl',
-      'members.points as lifetimePoints',
-      monthPoints.as('monthPoints'),
-      allTiers.as('tiers'),
-      sql<number>`(select count(*) from ranking)`.as('rankedMemberCount'),
-      selectFrom('ranking').select('rank').whereRef('ranking.memberId', '=', 'members.id').as('rank'),
-      jsonArrayFrom(
-        selectFrom('ranking')
-          .selectAll('ranking')
-          .where(isAfterCursor)
-          .orderBy(sql`rank, lower(full_name), member_id`)
-          .limit(entryLimit),
-      ).as('entries'),
-    ])
-    .where('id', '=', caller.id)
-    .withPlugin(jsonKeysPlugin)
-    .executeTakeFirstOrThrow();
+    select photo_url, points as lifetime_points, get_month_points(id, ${caller.today}) as month_points,
+      ${allTiers} as tiers,
+      (select count(*) from ranking) as ranked_member_count,
+      (select rank from ranking where id = members.id) as rank,
+      to_json(array(
+        select json_build_object('memberId', id, 'fullName', full_name, 'photoUrl', photo_url, 'rank', rank,
+          'points', points, 'lifetimePoints', lifetime_points)
+        from page order by rank, lower(full_name), id
+      )) as entries
+    from members where id = ${caller.id}`.execute(transaction);
+  const [ranking] = rows;
+  if (!ranking) throw new Error(`No member has id ${caller.id}`);
+  return ranking;
 }

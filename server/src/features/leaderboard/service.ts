@@ -8,7 +8,7 @@ export async function getLeaderboard(context: RequestContext, query: Leaderboard
   const ranking = await getRanking(context, query, PAGE_QUERY_LIMIT);
   const entries = ranking.entries.map((entry) => {
     const { tier, tierIndex } = getTierProgress(ranking.tiers, entry.lifetimePoints);
-    return { ...entry, tier, tierIndex };
+    return { tier, tierIndex, ...entry };
   });
   return {
     ...toPage(entries, ({ points, fullName, memberId }) => ({ points, fullName, memberId })),

@@ -76,11 +76,11 @@ function toAdminMember(caller: Caller, member: ManagedMember): AdminMember {
   // Repeating a revocation or a restoration is accepted, but changes nothing.
   const redundantAction = member.accessRevokedAt ? 'revoke' : 'restore';
   return {
-    ...fields,
     proposedExpiry: proposeExpiry(member.membershipExpiry, today),
     allowedActions: memberActionSchema.options.filter(
       (action) => action !== redundantAction && !findActionRefusal(caller, member, action),
     ),
+    ...fields,
   };
 }
 

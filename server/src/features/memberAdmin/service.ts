@@ -2,11 +2,9 @@ import { createOnce } from '../../database/createOnce.js';
 import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createFieldError } from '../../http/errors.js';
-import { pickFields } from '../../utils/objects.js';
 import { revokeCredentials } from '../auth/sessionService.js';
 import { resolveImageId } from '../images/service.js';
-import { MEMBER_COLUMNS } from '../members/expressions.js';
-import type { Member } from '../members/schemas.js';
+import { memberSchema, type Member } from '../members/schemas.js';
 import { getManagedMember, getMemberForUpdate, saveMemberUpdates, type MemberUpdate } from './changeService.js';
 import type { ManagedMember } from './expressions.js';
 import { findCreatedMember } from './inviteRepository.js';
@@ -47,7 +45,8 @@ export async function updateMember(context: RequestContext, id: string, input: U
   await saveMemberUpdates(context, [update, ...(await vacateOffice(context, update))]);
   if (changes.email) await resetSignIn(context, member);
   if (id === caller.id) await repository.markProfileCompleted(transaction, id);
-  return pickFields(await getManagedMember(transaction, id), MEMBER_COLUMNS);
+  // Parsing drops the fields that only administration uses.
+  return memberSchema.parse(await getManagedMember(transaction, id));
 }
 
 /** A move clears an office and restarts `joinedOn`, from which attendance counts, unless the update sets them. */

@@ -59,8 +59,9 @@ async function planRows(
 export async function exportRoster({ transaction, caller }: RequestContext, chapterId: string): Promise<FileResponse> {
   assertChapterAccess(caller, chapterId);
   const fields = Object.keys(EXPORT_HEADINGS) as (keyof typeof EXPORT_HEADINGS)[];
-  const rows = (await repository.listRoster(transaction, chapterId))
-    .map((member) => ({ ...member, role: ROLE_LABELS[member.role] }))
-    .map((member) => fields.map((field) => member[field]));
+  const members = await repository.listRoster(transaction, chapterId);
+  const rows = members.map((member) =>
+    fields.map((field) => (field === 'role' ? ROLE_LABELS[member.role] : member[field])),
+  );
   return { content: toCsv([Object.values(EXPORT_HEADINGS), ...rows]), fileName: `roster-${caller.today}.csv` };
 }

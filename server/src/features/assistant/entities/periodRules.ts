@@ -91,6 +91,12 @@ function createDayPeriod(date: string): Period {
   return { range: { from: date, to: date }, label: `on ${formatDate(date)}` };
 }
 
+/** V8 compiles chrono's regular expressions on their second use, which blocks the process for half a second. */
+export function warmUpDateParser(): void {
+  britishDateParser.parse('yesterday');
+  britishDateParser.parse('3 days ago');
+}
+
 function resolveDate([phrase = '']: Groups, { today, direction }: PeriodReference): Period | undefined {
   const [result] = britishDateParser.parse(phrase, parseISO(`${today}T12:00`), { forwardDate: direction === 'future' });
   const isWeekday = result?.start.isCertain('weekday');

@@ -1,3 +1,4 @@
+import { runPipelined } from '../../../database/pipeline.js';
 import type { RequestContext } from '../../../database/transactions.js';
 import { formatDate } from '../../../utils/dates.js';
 import type { Referral, ReferralListQuery } from '../../referrals/schemas.js';
@@ -15,14 +16,13 @@ const GIVEN_WORDS = ['gave', 'given', 'passed', 'sent', 'diye'];
 
 /** Reads one page of each open status. `isComplete` is false when a status has more. */
 async function listOpenReferrals(context: RequestContext, direction: ReferralListQuery['direction']) {
-  const referrals: (Referral & { statusLabel: string })[] = [];
-  let isComplete = true;
-  for (const { status, label } of OPEN_STATUSES) {
-    const { items, nextCursor } = await listReferrals(context, { direction, status });
-    referrals.push(...items.map((referral) => ({ ...referral, statusLabel: label })));
-    isComplete &&= nextCursor === null;
-  }
-  return { referrals, isComplete };
+  const pages = await runPipelined(
+    OPEN_STATUSES.map(async ({ status, label }) => {
+      const { items, nextCursor } = await listReferrals(context, { direction, status });
+      return { items: items.map((referral) => ({ statusLabel: label, ...referral })), nextCursor };
+    }),
+  );
+  return { referrals: pages.flatMap(({ items }) => items), isComplete: pages.every(({ nextCursor }) => !nextCursor) };
 }
 
 export async function answerOpenReferrals(input: HandlerInput): Promise<Answer> {
