@@ -32,6 +32,11 @@ function AndroidDialog({
   return null;
 }
 
+function clampDate(date: Date, minimumDate: Date | undefined, maximumDate: Date | undefined): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 function IosDialog({
   mode,
   value,
@@ -41,7 +46,8 @@ function IosDialog({
   onConfirm,
   onDismiss,
 }: DateTimeDialogProps): ReactNode {
-  const [selection, setSelection] = useState(value);
+  // For a `value` outside the limits, the native picker shows the nearest limit and sends no change event.
+  const [selection, setSelection] = useState(() => clampDate(value, minimumDate, maximumDate));
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <View style={[styles.backdrop, { backgroundColor: appearance.backdropColor }]}>

@@ -1,34 +1,30 @@
-import * as Sentry from '@sentry/react-native';
-import { NativeModules } from 'react-native';
-
 import { ApiError } from '@/services/api/errors';
 
-import { createCrashReporter } from './crashReporter';
+import { installTurboModule } from '../../../test/support/nativeModules';
 
-// The real SDK runs, and hands each event to this mock of its native module.
-jest.mock('react-native', () => {
-  const reactNative = jest.requireActual('react-native');
-  reactNative.NativeModules.RNSentry = {
-    initNativeSdk: jest.fn(async () => true),
-    captureEnvelope: jest.fn(async () => true),
-    fetchNativeRelease: async () => ({ id: 'org.mandali.app', version: '1.0.0', build: '1' }),
-    fetchNativeDeviceContexts: async () => ({
-      user: { id: 'installation-id', ip_address: '203.0.113.7' },
-      contexts: { device: { name: 'Meera’s iPhone', model: 'iPhone15,2' } },
-      breadcrumbs: [{ type: 'http', data: { url: 'https://api.example.org/members?search=Meera' } }],
-    }),
-    disableNativeFramesTracking: jest.fn(),
-    setUser: jest.fn(),
-    setContext: jest.fn(),
-    addBreadcrumb: jest.fn(),
-  };
-  return reactNative;
+// From RNSentry.mm and RNSentryModuleImpl.java.
+const { initNativeSdk, captureEnvelope } = installTurboModule('RNSentry', {
+  initNativeSdk: jest.fn(async () => true),
+  captureEnvelope: jest.fn(async () => true),
+  fetchNativeRelease: async () => ({ id: 'org.mandali.app', version: '1.0.0', build: '1' }),
+  fetchNativeDeviceContexts: async () => ({
+    user: { id: 'installation-id', ip_address: '203.0.113.7' },
+    contexts: { device: { name: 'Meera’s iPhone', model: 'iPhone15,2' } },
+    breadcrumbs: [{ type: 'http', data: { url: 'https://api.example.org/members?search=Meera' } }],
+  }),
+  disableNativeFramesTracking: jest.fn(),
+  setUser: jest.fn(),
+  setContext: jest.fn(),
+  addBreadcrumb: jest.fn(),
 });
+// Importing the SDK starts a five-second interval that nothing can clear, and a real one would outlive this file.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = jest.requireActual('@sentry/react-native');
+const { createCrashReporter } = jest.requireActual('./crashReporter');
 
-const { initNativeSdk, captureEnvelope } = NativeModules.RNSentry;
 const MEMBER_ID = '7d1f0c9e-5b7a-4c53-9a0e-2f6b8d4c1e3a';
 
-beforeEach(() => captureEnvelope.mockClear());
+afterAll(() => jest.useRealTimers());
 
 describe('without a DSN', () => {
   it('neither starts Sentry nor sends an event', async () => {
@@ -43,11 +39,10 @@ describe('without a DSN', () => {
 describe('with a DSN', () => {
   let reporter;
 
-  beforeAll(() => {
+  beforeEach(() => {
     reporter = createCrashReporter('https://key@sentry.example.org/1');
+    reporter.setMemberId(MEMBER_ID);
   });
-
-  beforeEach(() => reporter.setMemberId(MEMBER_ID));
 
   async function captureEvent(error) {
     reporter.reportError(error);

@@ -9,6 +9,13 @@ export const documentPicker: DocumentPicker = {
     // No type filter: Android's file providers give CSV files many MIME types. The server checks the content.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = assets?.[0];
-    return asset && createLocalFile(asset.uri, asset.name, asset.mimeType ?? 'application/octet-stream', asset.size);
+    if (!asset) return undefined;
+    // Despite their types, `mimeType` and `size` are null on Android when the file's provider does not know them.
+    return createLocalFile(
+      asset.uri,
+      asset.name,
+      asset.mimeType ?? 'application/octet-stream',
+      asset.size ?? undefined,
+    );
   },
 };

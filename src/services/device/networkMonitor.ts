@@ -15,10 +15,11 @@ export const networkMonitor: NetworkMonitor = {
       activePoll = undefined;
     }
 
-    function reportState({ isConnected }: NetworkState): void {
+    function reportState({ isConnected, isInternetReachable }: NetworkState): void {
       cancelPoll();
-      // isInternetReachable is not used: iOS only mirrors isConnected, and the API may be on the local network.
-      const isOnline = isConnected !== false;
+      // Either is enough: the API may be on a local network without internet, and Android sets isConnected to false
+      // for a transport that expo-network does not list, such as USB.
+      const isOnline = isConnected !== false || isInternetReachable === true;
       if (!isOnline) pollTimer = setTimeout(pollState, OFFLINE_POLL_INTERVAL_MS);
       listener(isOnline);
     }

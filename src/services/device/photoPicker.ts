@@ -39,5 +39,8 @@ async function convertToJpeg({ uri, width, height }: ImagePickerAsset, maxSize: 
   if (Math.max(width, height) > maxSize) context.resize(width >= height ? { width: maxSize } : { height: maxSize });
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Each holds a decoded bitmap, which would otherwise stay in native memory until a garbage collection.
+  context.release();
+  image.release();
   return createLocalFile(result.uri, 'photo.jpg', 'image/jpeg');
 }
