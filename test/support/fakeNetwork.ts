@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 const nodeFetch = globalThis.fetch;
 const listeners = new Set();
+const resumeCallbacks = [];
 let isOnline;
 let interceptor;
 
@@ -12,6 +13,11 @@ beforeEach(() => {
   isOnline = true;
   interceptor = undefined;
   requestLog.length = 0;
+});
+
+// The timeout timer of a stalled request would fire during a later test, or keep the worker running.
+afterEach(() => {
+  for (const resumeRequest of resumeCallbacks.splice(0)) resumeRequest();
 });
 
 // Jest has no XMLHttpRequest, so axios uses fetch.
@@ -50,7 +56,11 @@ export function dropResponse(_request, forward) {
   return forward().then(dropRequest);
 }
 
-/** A handler that leaves the request unanswered until the app aborts it. */
-export function stallRequest({ signal }) {
-  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+/** A handler that leaves the request unanswered until the app aborts it or the test ends. */
+export async function stallRequest(request) {
+  await new Promise((resolve, reject) => {
+    resumeCallbacks.push(resolve);
+    request.signal.addEventListener('abort', () => reject(request.signal.reason));
+  });
+  return nodeFetch(request);
 }
