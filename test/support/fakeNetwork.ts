@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 const nodeFetch = globalThis.fetch;
 const listeners = new Set();
 const resumeCallbacks = [];
+const responsePromises = [];
 let isOnline;
 let interceptor;
 
@@ -15,17 +16,24 @@ beforeEach(() => {
   requestLog.length = 0;
 });
 
-// The timeout timer of a stalled request would fire during a later test, or keep the worker running.
-afterEach(() => {
+// The timeout timer of an unanswered request would fire during a later test, or keep the worker running.
+afterEach(async () => {
   for (const resumeRequest of resumeCallbacks.splice(0)) resumeRequest();
+  await Promise.allSettled(responsePromises.splice(0));
 });
+
+function forwardRequest(request) {
+  const responsePromise = nodeFetch(request);
+  responsePromises.push(responsePromise);
+  return responsePromise;
+}
 
 // Jest has no XMLHttpRequest, so axios uses fetch.
 globalThis.fetch = async (input, init) => {
   if (!isOnline) throw new TypeError('Network request failed');
   const request = new Request(input, init);
   requestLog.push(`${request.method} ${new URL(request.url).pathname}`);
-  return interceptor ? interceptor(request, () => nodeFetch(request)) : nodeFetch(request);
+  return interceptor ? interceptor(request, () => forwardRequest(request)) : forwardRequest(request);
 };
 
 export const fakeNetworkMonitor = {
@@ -57,10 +65,9 @@ export function dropResponse(_request, forward) {
 }
 
 /** A handler that leaves the request unanswered until the app aborts it or the test ends. */
-export async function stallRequest(request) {
-  await new Promise((resolve, reject) => {
-    resumeCallbacks.push(resolve);
+export function stallRequest(request) {
+  return new Promise((resolve, reject) => {
+    resumeCallbacks.push(() => resolve(forwardRequest(request)));
     request.signal.addEventListener('abort', () => reject(request.signal.reason));
   });
-  return nodeFetch(request);
 }
