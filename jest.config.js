@@ -11,6 +11,7 @@ const createProject = (platform, testMatch) => ({
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/test/support/fileSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
 });
 

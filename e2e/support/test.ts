@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
-import { createSession, getApiUrl } from '../../test/support/fixtures';
+import { createSession, getApiUrl, waitForStableDate } from '../../test/support/fixtures';
 
 /** The insets of a phone with a notch and a home indicator. */
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
@@ -48,6 +48,9 @@ function createAppDriver(page) {
 }
 
 export const test = base.extend({
+  // A fixture with its own timeout does not count towards the test's.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  stableDate: [({}, provide) => waitForStableDate().then(provide), { auto: true, timeout: 180_000 }],
   app: async ({ page }, provide) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));

@@ -17,6 +17,7 @@ import { jobs } from '../src/features/index.js';
 import { startWorker } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
 import { insertChapter, insertMember } from './factories.js';
+import { waitForStableDate } from './stableDate.js';
 
 const { values: options } = parseArgs({
   options: { static: { type: 'string' }, demo: { type: 'boolean' } },
@@ -31,14 +32,16 @@ const smtpServer = await startFakeSmtpServer((mail) => sentMail.push({ ...mail, 
 const dependencies = createDependencies(createDevConfig(databaseUrl, smtpServer.url), createLogger('error'));
 const { database, pool, tokenSigner } = dependencies;
 if (options.demo) await seedDemoData(dependencies);
-const worker = await startWorker(jobs, dependencies);
+// A job that ran on its schedule would change the rows of whichever test was running at that minute.
+const unscheduledJobs = jobs.map((job) => ({ ...job, schedule: undefined }));
+const worker = await startWorker(unscheduledJobs, dependencies);
 
 const fixtureHandlers = {
   chapter: (overrides) => insertChapter(database, overrides),
   member: (overrides) => insertMember(database, overrides),
   mail: ({ email }) => sentMail.filter((mail) => mail.to === email),
   sql: async ({ text, values }) => (await pool.query(text, values)).rows,
-  job: ({ name, payload = {} }) => jobs.find((job) => job.name === name).run(dependencies, payload),
+  stableDate: () => waitForStableDate(),
   async session({ email }) {
     const claims = await database
       .selectFrom('members')

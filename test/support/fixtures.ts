@@ -23,6 +23,8 @@ export const createSession = (email) => callFixture('session', { email });
 export const listSentMail = (email) => callFixture('mail', { email });
 /** Runs SQL as the schema owner. The database is shared by all test files, so change only your own rows. */
 export const runSql = (text, values = []) => callFixture('sql', { text, values });
+/** Waits until after midnight in India, if a test file that started now could run across it. */
+export const waitForStableDate = () => callFixture('stableDate');
 
 /** An API client signed in as `email`. Each call returns the response body, and throws on an error status. */
 async function createApiClient(email) {
