@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { ESSENTIAL, PERSISTED } from '@/config/queryPersister';
 import { getOwnAttendance, getRollCall } from '@/services/api/attendance';
@@ -35,18 +36,29 @@ export function getRollCallQuery(chapterId: string, meetingId?: string): QueryDe
   };
 }
 
-/** The roll call of `meetingId`, or without one of today's or the latest meeting. */
+/** The roll call of `requestedMeetingId`, or without one of today's or the latest meeting. */
 export function useRollCall(
-  meetingId: string | undefined,
+  requestedMeetingId: string | undefined,
 ): QueryState<{ members: RollCallMember[]; meeting: RollCallMeeting | undefined }> {
-  const today = useToday();
-  const findMeeting = ({ meetings }: RollCall) =>
-    meetingId ? meetings.find(({ id }) => id === meetingId) : findCurrentMeeting(meetings, today);
-
   const { id: chapterId } = useAdminChapter();
   const currentQuery = useQuery(getRollCallQuery(chapterId));
+  const currentMeetingId = useCurrentMeetingId(currentQuery.data?.meetings ?? []);
+  const meetingId = requestedMeetingId ?? currentMeetingId;
+  const findMeeting = ({ meetings }: RollCall) => meetings.find(({ id }) => id === meetingId);
+
   const isOlderMeeting = meetingId !== undefined && !(currentQuery.data && findMeeting(currentQuery.data));
   const olderQuery = useQuery({ ...getRollCallQuery(chapterId, meetingId), enabled: isOlderMeeting });
   const { data, error, isPaused, refetch } = isOlderMeeting ? olderQuery : currentQuery;
   return { data: data && { members: data.members, meeting: findMeeting(data) }, error, isPaused, refetch };
+}
+
+/**
+ * The id of today's or the latest meeting. It never changes to an earlier one, so that taps do not go to last week's
+ * roll call after another leader cancels or postpones the meeting on screen.
+ */
+function useCurrentMeetingId(meetings: RollCallMeeting[]): string | undefined {
+  const meeting = findCurrentMeeting(meetings, useToday());
+  const [latestMeeting, setLatestMeeting] = useState(meeting);
+  if (meeting && (!latestMeeting || meeting.scheduledFor > latestMeeting.scheduledFor)) setLatestMeeting(meeting);
+  return latestMeeting?.id;
 }

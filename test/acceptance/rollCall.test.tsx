@@ -14,7 +14,13 @@ import {
 } from '../support/actions';
 import { dropResponse, interceptRequests, setAirplaneMode } from '../support/fakeNetwork';
 import { createMember, DAY_MS, getDateFromToday, runSql } from '../support/fixtures';
-import { createMeetingLeader, getSavedMarks, listMeetings, markMembers } from '../support/meetingFixtures';
+import {
+  addPastMeeting,
+  createMeetingLeader,
+  getSavedMarks,
+  listMeetings,
+  markMembers,
+} from '../support/meetingFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -159,6 +165,20 @@ it('stops asking for a roll call that was saved offline', async () => {
 
   expect(await screen.findByText('Roll call and reports')).toBeOnTheScreen();
   expect(screen.queryByText(/Take the roll call/)).not.toBeOnTheScreen();
+});
+
+it('stays on a meeting that another leader cancels, and does not switch to last week’s', async () => {
+  const { leader, vp, meeting } = await createRoom();
+  await addPastMeeting(leader, 7, [[vp, 'present']]);
+  await openRollCall(leader);
+  await screen.findByText('0 of 3 marked');
+  await setAirplaneMode(true);
+  await pressMark('Asha Rao: Absent');
+
+  await vp.api.patch(`/meetings/${meeting.id}`, { kind: 'cancelled' });
+  await setAirplaneMode(false);
+
+  expect(await screen.findByRole('button', { name: 'Choose another meeting' })).toBeOnTheScreen();
 });
 
 it('clears a mark that is held down', async () => {
