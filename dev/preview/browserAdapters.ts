@@ -67,6 +67,7 @@ export const browserAdapters: DeviceAdapters = {
   },
   calendar: {
     async presentEvent({ title, startDate }) {
+      if (!window.confirm('Allow Mandali to use your calendar?')) return 'denied';
       window.alert(`On a phone, this opens the calendar with “${title}” on ${startDate.toLocaleString()}.`);
       return 'presented';
     },

@@ -16,7 +16,7 @@ import { formatOtherYear } from '@/utils/meetings';
 import { formatPercentage } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
 
-import { MarkCountPills } from './MarkCountPills';
+import { MarkCounts } from './MarkCounts';
 
 export function OwnAttendanceSection({ onShowSchedule }: { onShowSchedule(): void }): ReactNode {
   const today = useToday();
@@ -34,7 +34,7 @@ export function OwnAttendanceSection({ onShowSchedule }: { onShowSchedule(): voi
           Present at {attendance.presentCount} of {formatCount(attendance.heldMeetingCount, 'meeting')}
         </AppText>
       </HeroCard>
-      <MarkCountPills marks={attendance.meetings.map(({ mark }) => mark)} />
+      <MarkCounts marks={attendance.meetings.map(({ mark }) => mark)} />
     </>
   );
 

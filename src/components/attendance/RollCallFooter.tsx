@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -23,16 +24,20 @@ export function RollCallFooter({ members, meeting }: RollCallProps): ReactNode {
 
   return (
     <ScreenFooter>
-      <Row align="stretch">
+      <Row wrap justify="center">
         <Button
-          fill
           label="Rest are present"
           variant="secondary"
           isDisabled={unmarkedCount === 0}
           onPress={() => markAttendance({ marks: [], markRestPresent: true })}
         />
-        <Button fill label="Save" isLoading={save.isRunning} onPress={() => runIfActive(save.run)} />
+        <Row fill style={styles.save}>
+          <Button fill label="Save" isLoading={save.isRunning} onPress={() => runIfActive(save.run)} />
+        </Row>
       </Row>
     </ScreenFooter>
   );
 }
+
+// Save takes the width that the longer label leaves, or its own line when that is less than minWidth.
+const styles = StyleSheet.create({ save: { minWidth: 100 } });

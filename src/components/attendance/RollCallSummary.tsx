@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OutboxEntryBanner } from '@/components/outbox/OutboxEntryBanner';
 import { Card } from '@/components/ui/Card';
-import { ChipScroller } from '@/components/ui/Chips';
 import { DateBadge } from '@/components/ui/DateBadge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,7 +15,7 @@ import type { RollCallMeeting, RollCallMember } from '@/types/api';
 import { formatMeetingStart, formatOtherYear } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
 
-import { MarkCountPills } from './MarkCountPills';
+import { MarkCounts } from './MarkCounts';
 
 export interface RollCallProps {
   members: RollCallMember[];
@@ -51,16 +50,11 @@ export function RollCallCounts({ members, meeting }: RollCallProps): ReactNode {
   return (
     <>
       {entry?.status === 'failed' && <OutboxEntryBanner entry={entry} />}
-      <ChipScroller>
-        <View style={styles.counts}>
-          <MarkCountPills marks={marks} />
-        </View>
-      </ChipScroller>
+      <MarkCounts marks={marks} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: SPACING.md },
-  counts: { paddingVertical: SPACING.xs },
 });

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -76,7 +77,7 @@ export function ComingMeetingsSection(): ReactNode {
 function ComingMeetingRow({ meeting, onAdd }: { meeting: ChapterMeeting; onAdd(): void }): ReactNode {
   const today = useToday();
   const { kind, date, reason } = meeting;
-  const subtitle = formatDayDistance(date, today);
+  const subtitle = upperFirst(formatDayDistance(date, today));
   const label = `Add ${formatDate(date, 'd MMMM')} to calendar`;
   const addButton = <IconButton icon="calendar-outline" variant="tinted" label={label} onPress={onAdd} />;
   const hasExplanation = kind === 'cancelled' ? reason !== null : kind !== 'regular';

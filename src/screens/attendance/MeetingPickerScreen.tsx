@@ -26,14 +26,14 @@ export function MeetingPickerScreen({ navigation }: ScreenProps<'MeetingPicker'>
   function renderMeeting(meeting: ChapterMeeting): ReactElement {
     const year = formatOtherYear(meeting.date, today);
     if (meeting.kind === 'cancelled') {
-      const subtitle = joinDetails(describeMeetingChange(meeting), year);
+      const subtitle = joinDetails(year, describeMeetingChange(meeting));
       return <MeetingRow meeting={meeting} subtitle={subtitle} onPress={() => openMenu(meeting)} />;
     }
     const menuLabel = `Change the meeting of ${formatDate(meeting.date)}`;
     return (
       <MeetingRow
         meeting={meeting}
-        subtitle={joinDetails(meeting.hasAttendance ? 'Attendance taken' : 'Attendance not taken', year)}
+        subtitle={joinDetails(year, meeting.hasAttendance ? 'Marked' : 'Not marked')}
         trailing={meeting.hasAttendance ? null : <Icon name="alert-circle" color="warning" />}
         control={<IconButton icon="ellipsis-horizontal" label={menuLabel} onPress={() => openMenu(meeting)} />}
         onPress={() => navigation.popTo('RollCall', { meetingId: meeting.id })}

@@ -83,6 +83,7 @@ export function ChangeMeetingScreen({ route }: ScreenProps<'ChangeMeeting'>): Re
           control={form.control}
           name="reason"
           label={kind === 'emergency' ? 'Reason' : 'Reason (optional)'}
+          placeholder="Members will see this"
           characterLimit={MAX_REASON_LENGTH}
         />
       )}
