@@ -117,7 +117,7 @@ describe('a member’s schedule', () => {
 });
 
 describe('the attendance report', () => {
-  const findRow = (name) => screen.findByRole('listitem', { name });
+  const findRow = (name) => screen.findByRole('button', { name });
 
   async function openReport(leader) {
     const dependencies = await renderAdminArea(leader, 'Attendance');
@@ -130,7 +130,7 @@ describe('the attendance report', () => {
 
     await openReport(leader);
 
-    expect(await findRow('Asha Rao')).toHaveTextContent(/3 of 4 meetings75%/);
+    expect(await findRow('Asha Rao')).toHaveTextContent(/75%3 of 4 meetings/);
   });
 
   it('flags three absences', async () => {
@@ -139,6 +139,15 @@ describe('the attendance report', () => {
     await openReport(leader);
 
     expect(await findRow('Asha Rao')).toHaveTextContent(/3 absences/);
+  });
+
+  it('opens a member’s profile from their row', async () => {
+    const { leader, member } = await createHistory(['absent']);
+    await openReport(leader);
+
+    await pressButton('Asha Rao');
+
+    expect(await screen.findByText(member.email)).toBeOnTheScreen();
   });
 
   it('counts a custom range', async () => {
@@ -160,7 +169,7 @@ describe('the attendance report', () => {
     await pressControl('radio', 'Highest first');
 
     await screen.findByRole('button', { name: 'Sort: Highest first' });
-    expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(/Zoya Merchant/);
+    expect(screen.getAllByRole('button', { name: /of 1 meeting/ })[0]).toHaveTextContent(/Zoya Merchant/);
   });
 
   it('shares a CSV file that Excel reads as UTF-8', async () => {

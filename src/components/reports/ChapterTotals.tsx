@@ -42,6 +42,7 @@ export function ChapterTotals({ report }: { report: ChapterReport }): ReactNode 
           )}
         />
         <DetailRow label="Referrals received" value={formatNumber(totals.referralsReceivedCount)} />
+        <DetailRow label="Business closed" value={formatRupees(totals.businessClosedInr)} />
         <DetailRow label="Inductions" value={formatNumber(totals.inductionCount)} />
         <DetailRow label="Points earned" value={formatNumber(totals.points)} />
       </RowGroup>
