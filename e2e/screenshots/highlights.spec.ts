@@ -15,7 +15,7 @@ test('the demo chapter’s highlights', async ({ app, page }) => {
   await app.pressButton('Actions for Annual');
   await app.capture('highlight-menu');
 
-  await app.pressButton(/^Edit$/);
+  await app.pressButton('Its photo, text or dates');
   await app.capture('highlight-edit');
 
   await app.stallRequests('/images');

@@ -96,6 +96,18 @@ describe('the editor', () => {
     expect(screen.getByRole('tab', { name: 'Scheduled' })).toBeSelected();
   });
 
+  it('keeps a highlight’s duration when its first day moves past its last day', async () => {
+    const president = await createPresident();
+    await openHighlights(president);
+    await startHighlight('Annual dinner');
+
+    await pickDateOrTime('First day', getDateFromToday(40));
+    await saveHighlight('Annual dinner');
+
+    const { items } = await president.api.get('/highlights?state=scheduled');
+    expect(items).toMatchObject([{ endsOn: getDateFromToday(54) }]);
+  });
+
   it('saves one highlight with the later title when it is edited after a lost response', async () => {
     const president = await createPresident();
     await openHighlights(president);

@@ -45,12 +45,12 @@ export function HighlightCard({ highlight }: { highlight: Highlight }): ReactNod
     delete: deletion.run,
   };
   const options = toOptions<keyof typeof actions>({
-    edit: { label: 'Edit', icon: 'create' },
+    edit: { label: 'Edit', description: 'Its photo, text or dates', icon: 'create' },
     duplicate: { label: 'Duplicate', description: 'Use it again with new dates', icon: 'copy', tone: 'info' },
     toggle: active
       ? { label: 'Turn off', description: 'Hide it, and keep it for later', icon: 'eye-off', tone: 'neutral' }
       : { label: 'Turn on', description: 'Show it on its dates', icon: 'eye', tone: 'success' },
-    delete: { label: 'Delete', icon: 'trash', tone: 'danger' },
+    delete: { label: 'Delete', description: 'Remove it for good', icon: 'trash', tone: 'danger' },
   });
   const openMenu = () => openOptionSheet({ title: 'Highlight', subtitle: title, options }, (value) => actions[value]());
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { DateField } from '@/components/ui/DateTimeFields';
@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useToday } from '@/hooks/useCurrentMember';
 import type { HighlightValues } from '@/schemas/highlight';
 import type { HighlightState } from '@/types/api';
+import { addToDate, countDaysUntil } from '@/utils/dates';
 import { getHighlightState } from '@/utils/highlights';
 
 const DATE_PATTERN = 'd MMM';
@@ -23,10 +24,12 @@ export function HighlightScheduleFields({ form }: { form: UseFormReturn<Highligh
   const { control, setValue } = form;
   const today = useToday();
   const [startsOn, endsOn, active] = useWatch({ control, name: ['startsOn', 'endsOn', 'active'] });
+  const [initialDayCount] = useState(countDaysUntil(endsOn, startsOn));
 
+  // When startsOn passes endsOn, the highlight keeps the duration with which the form opened.
   useEffect(() => {
-    if (endsOn < startsOn) setValue('endsOn', startsOn, { shouldDirty: true });
-  }, [startsOn, endsOn, setValue]);
+    if (endsOn < startsOn) setValue('endsOn', addToDate(startsOn, { days: initialDayCount }), { shouldDirty: true });
+  }, [startsOn, endsOn, initialDayCount, setValue]);
 
   return (
     <>

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HeroBackground } from '@/components/ui/HeroBackground';
-import { RingMark } from '@/components/ui/RingMark';
 import { RADII, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/context/ThemeContext';
 
+import { AccentBackground } from './AccentBackground';
+import { RingMarkDisc } from './RingMarkDisc';
 import { Scrim } from './Scrim';
 
 const HEIGHT_TO_WINDOW_WIDTH = 0.44;
@@ -29,14 +29,13 @@ export function useSlideHeight(): number {
  * apart from the green score card below it. Large text makes the slide taller.
  */
 export function HighlightSlide({ title, caption, imageUri }: HighlightSlideProps): ReactNode {
-  const styles = useStyles();
   const minHeight = useSlideHeight();
   const textColor = imageUri ? 'onHero' : 'onAccent';
   return (
-    <View style={[styles.slide, !imageUri && styles.plainSlide, { minHeight }]}>
-      {imageUri ? <HeroBackground /> : <View style={styles.ring} />}
+    <View style={[styles.slide, { minHeight }]}>
+      {imageUri ? <HeroBackground /> : <AccentBackground />}
       <View style={styles.mark}>
-        <RingMark size={26} color="onHero" />
+        <RingMarkDisc size={42} />
       </View>
       {imageUri && (
         <Image source={imageUri} cachePolicy="memory-disk" transition={IMAGE_FADE_MS} style={StyleSheet.absoluteFill} />
@@ -56,26 +55,8 @@ export function HighlightSlide({ title, caption, imageUri }: HighlightSlideProps
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   slide: { flexGrow: 1, justifyContent: 'space-between', overflow: 'hidden', borderRadius: RADII.hero },
-  plainSlide: { backgroundColor: colors.accent },
-  ring: {
-    position: 'absolute',
-    top: -70,
-    right: -50,
-    width: 220,
-    height: 220,
-    borderRadius: RADII.pill,
-    borderWidth: 44,
-    borderColor: colors.heroTrack,
-  },
-  mark: {
-    alignSelf: 'flex-start',
-    margin: SPACING.lg,
-    marginBottom: SPACING.sm,
-    padding: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.heroEnd,
-  },
+  mark: { margin: SPACING.lg, marginBottom: SPACING.sm },
   text: { paddingHorizontal: SPACING.lg, paddingBottom: 14 },
-}));
+});

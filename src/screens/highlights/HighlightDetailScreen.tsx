@@ -1,18 +1,19 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AccentBackground } from '@/components/highlights/AccentBackground';
+import { RingMarkDisc } from '@/components/highlights/RingMarkDisc';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
+import { HeroBackground } from '@/components/ui/HeroBackground';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { RingMark } from '@/components/ui/RingMark';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMember, useRunIfActive } from '@/hooks/useCurrentMember';
@@ -76,10 +77,9 @@ export function HighlightDetailScreen({ route, navigation }: ScreenProps<'Highli
 function FullImage({ imageUri, title }: { imageUri: string | undefined; title: string }): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
   return (
-    <HeroCard style={[styles.image, { aspectRatio }]}>
-      <Column>
-        <RingMark size={72} color="onHero" />
-      </Column>
+    <View style={[styles.image, { aspectRatio }]}>
+      {imageUri ? <HeroBackground /> : <AccentBackground />}
+      <RingMarkDisc size={104} />
       {imageUri && (
         <Image
           source={imageUri}
@@ -90,10 +90,16 @@ function FullImage({ imageUri, title }: { imageUri: string | undefined; title: s
           style={StyleSheet.absoluteFill}
         />
       )}
-    </HeroCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
+  image: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    marginBottom: SPACING.sm,
+    borderRadius: RADII.hero,
+  },
 });
