@@ -92,6 +92,17 @@ describe('a Super Admin', () => {
     expect(await screen.findByText('Mondays, 7:30 am')).toBeOnTheScreen();
   });
 
+  it('opens a chapter in Admin from the list of chapters', async () => {
+    const chapter = await createChapter({ name: `Achievers ${crypto.randomUUID()}` });
+    await pressButton('Chapters');
+    await fillField('Chapter or city', chapter.name);
+    await pressButton(chapter.name);
+
+    await pressButton('Manage this chapter');
+
+    expect(await screen.findByRole('button', { name: `Chapter: ${chapter.name}` })).toBeOnTheScreen();
+  });
+
   it('sees why a rule is refused', async () => {
     await pressButton('Points and tiers');
     await pressButton('Thank-you received');

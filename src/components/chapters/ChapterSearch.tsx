@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useChapters } from '@/hooks/useChapters';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Chapter } from '@/types/api';
@@ -19,6 +21,7 @@ interface ChapterSearchProps {
 export function ChapterSearch({ header, onSelect }: ChapterSearchProps): ReactNode {
   const [search, setSearch] = useState('');
   const chapters = useChapters(useDebouncedValue(search.trim()));
+  const adminChapter = useAdminChapter();
   return (
     <Screen
       header={header}
@@ -33,6 +36,7 @@ export function ChapterSearch({ header, onSelect }: ChapterSearchProps): ReactNo
             title={chapter.name}
             subtitle={joinDetails(chapter.city, formatCount(chapter.memberCount, 'member'))}
             leading={<IconDisc icon="business" tone="info" />}
+            trailing={chapter.id === adminChapter.id ? <Pill label="Current" tone="primary" /> : undefined}
             onPress={() => onSelect(chapter)}
           />
         )}

@@ -19,41 +19,32 @@ import type { ScreenProps } from '@/types/navigation';
 import { describeParties, describePointsLoss } from '@/utils/activityReview';
 import { formatDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { formatNumber, joinDetails } from '@/utils/text';
 
 export function ActivityRecordScreen({ route }: ScreenProps<'ActivityRecord'>): ReactNode {
   const { record } = route.params;
   const refusal = useVoidRefusal(record);
-  const heading = {
-    title: RECORD_KIND_LABELS[record.kind],
-    subtitle: joinDetails(
-      describeParties(record),
-      record.amountInr && formatRupees(record.amountInr),
-      formatDate(record.occurredOn),
-    ),
-  };
+  if (!record.voidedByName && !refusal) return <VoidRecordSheet record={record} />;
 
-  if (record.voidedByName) {
-    return (
-      <Sheet {...heading}>
-        <RowGroup>
+  return (
+    <Sheet title={RECORD_KIND_LABELS[record.kind]} subtitle={describeParties(record)}>
+      <RowGroup>
+        {record.amountInr ? <DetailRow label="Amount" value={formatRupees(record.amountInr)} /> : null}
+        <DetailRow label="Date" value={formatDate(record.occurredOn)} />
+        {record.voidedByName ? (
           <DetailRow label="Voided by" value={record.voidedByName} />
-          {record.voidReason ? <DetailRow label="Reason" value={record.voidReason} /> : null}
-        </RowGroup>
-      </Sheet>
-    );
-  }
-  if (refusal) {
-    return (
-      <Sheet {...heading}>
-        <Banner tone="neutral" icon="lock-closed" message={refusal} />
-      </Sheet>
-    );
-  }
-  return <VoidRecordSheet record={record} subtitle={heading.subtitle} />;
+        ) : (
+          <DetailRow label="Points" value={formatNumber(record.points)} />
+        )}
+        {record.voidReason ? <DetailRow label="Reason" value={record.voidReason} /> : null}
+      </RowGroup>
+      {refusal && !record.voidedByName ? <Banner tone="neutral" icon="lock-closed-outline" message={refusal} /> : null}
+    </Sheet>
+  );
 }
 
-function VoidRecordSheet({ record, subtitle }: { record: ActivityRecord; subtitle: string }): ReactNode {
+function VoidRecordSheet({ record }: { record: ActivityRecord }): ReactNode {
+  const details = joinDetails(record.amountInr && formatRupees(record.amountInr), formatDate(record.occurredOn));
   const { mutateAsync: voidRecord } = useVoidRecord(record);
   const form = useForm({ resolver: yupResolver(voidRecordSchema), defaultValues: { reason: '' } });
   const formSubmit = useFormSubmit(form, { save: ({ reason }) => voidRecord(reason) });
@@ -61,7 +52,7 @@ function VoidRecordSheet({ record, subtitle }: { record: ActivityRecord; subtitl
     <FormSheet
       {...formSubmit}
       title={`Void ${RECORD_KIND_LABELS[record.kind].toLowerCase()}?`}
-      subtitle={subtitle}
+      subtitle={`${describeParties(record)}\n${details}`}
       submitLabel="Void and notify"
       isDestructive
     >
@@ -69,6 +60,7 @@ function VoidRecordSheet({ record, subtitle }: { record: ActivityRecord; subtitl
         control={form.control}
         name="reason"
         label="Reason for voiding"
+        placeholder="Such as “Logged twice”"
         multiline
         characterLimit={MAX_VOID_REASON_LENGTH}
       />

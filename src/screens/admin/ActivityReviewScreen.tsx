@@ -48,8 +48,7 @@ export function ActivityReviewScreen({ navigation }: ScreenProps<'ActivityReview
           <ListRow
             title={describeParties(record)}
             subtitle={joinDetails(
-              RECORD_KIND_LABELS[record.kind],
-              record.amountInr && formatRupees(record.amountInr),
+              record.amountInr ? formatRupees(record.amountInr) : RECORD_KIND_LABELS[record.kind],
               formatDay(record.occurredOn, today),
             )}
             leading={<IconDisc {...ACTIVITY_ICONS[record.kind]} />}

@@ -4,11 +4,14 @@ import { useForm } from 'react-hook-form';
 
 import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
 import { OptionField } from '@/components/ui/OptionField';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { WEEKDAY_OPTIONS } from '@/constants/meetings';
 import { DEFAULT_TIME_ZONE, TIME_ZONE_LABELS } from '@/constants/timeZones';
-import { useCreateChapter, useUpdateChapter } from '@/hooks/useChapters';
+import { useChooseAdminChapter, useCreateChapter, useUpdateChapter } from '@/hooks/useChapters';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -23,6 +26,7 @@ export function ChapterFormScreen({ route }: ScreenProps<'ChapterForm'>): ReactN
   const chapter = route.params?.chapter;
   const id = useRecordId(chapter?.id);
   const openTab = useOpenTab();
+  const chooseChapter = useChooseAdminChapter();
   const { mutateAsync: createChapter } = useCreateChapter();
   const { mutateAsync: updateChapter } = useUpdateChapter(id);
   const form = useForm<ChapterValues>({
@@ -60,7 +64,19 @@ export function ChapterFormScreen({ route }: ScreenProps<'ChapterForm'>): ReactN
         hint="It decides the chapter’s dates and meeting times."
         options={TIME_ZONE_OPTIONS}
       />
-      {!chapter && (
+      {chapter ? (
+        <RowGroup>
+          <ListRow
+            title="Manage this chapter"
+            subtitle="Members, meetings and reports"
+            leading={<IconDisc icon="shield-checkmark" />}
+            onPress={() => {
+              chooseChapter(chapter);
+              openTab({ screen: 'Admin' });
+            }}
+          />
+        </RowGroup>
+      ) : (
         <>
           <OptionField control={control} name="defaultWeekday" label="Meeting day" options={WEEKDAY_OPTIONS} />
           <TimeField control={control} name="defaultTime" label="Meeting time" />
