@@ -83,7 +83,10 @@ test('admin member page', async ({ app, page }) => {
 });
 
 test('admin member page states', async ({ app, page }) => {
-  const [leader, member] = await createChapterMembers(PRESIDENT, { fullName: 'Bala Nair', email: 'nair@example.org' });
+  const [leader, member] = await createChapterMembers(
+    { ...PRESIDENT, email: 'asha.deshmukh@example.org' },
+    { fullName: 'Bala Nair', email: 'nair@example.org' },
+  );
   await openMembers(app, leader.email);
   await app.stallRequests(`/admin/members/${member.id}`);
   await app.pressButton('Bala Nair');

@@ -16,6 +16,7 @@ import { joinDetails } from '@/utils/text';
 
 export function MembershipHero({ member }: { member: AdminMember }): ReactNode {
   const styles = useStyles();
+  const { label, date } = getHeadlineDate(member);
   return (
     <HeroCard style={styles.card}>
       <Row gap="md">
@@ -33,16 +34,21 @@ export function MembershipHero({ member }: { member: AdminMember }): ReactNode {
       <Row wrap justify="space-between">
         <Column accessible>
           <AppText variant="label" color="onHeroSecondary">
-            {member.status === 'expired' ? 'Membership ended' : 'Membership until'}
+            {label}
           </AppText>
           <AppText variant="title" color="onHero">
-            {formatDate(member.membershipExpiry)}
+            {formatDate(date)}
           </AppText>
         </Column>
         <Pill {...getStatusPill(member)} />
       </Row>
     </HeroCard>
   );
+}
+
+function getHeadlineDate({ accessRevokedAt, status, membershipExpiry }: AdminMember): { label: string; date: string } {
+  if (accessRevokedAt) return { label: 'Access ended', date: accessRevokedAt };
+  return { label: status === 'expired' ? 'Membership ended' : 'Membership until', date: membershipExpiry };
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -37,8 +37,8 @@ export function RoleSection({ member }: { member: CachedAdminMember }): ReactNod
       <SectionHeading>Role and chapter</SectionHeading>
       <RowGroup>
         <ListRow
-          title={canChangeRole ? 'Change role' : 'Role'}
-          subtitle={`${roleLabel} · ${member.chapterName}`}
+          title={canChangeRole ? 'Change role' : roleLabel}
+          subtitle={canChangeRole ? `${roleLabel} · ${member.chapterName}` : member.chapterName}
           leading={<IconDisc icon="shield-checkmark" tone="violet" />}
           onPress={canChangeRole ? openRoleSheet : undefined}
         />

@@ -38,6 +38,7 @@ export function RosterPreview({ fileName, preview, onChooseFile, save }: RosterP
   const filterOptions = toOptions(ROSTER_FILTER_LABELS)
     .filter(({ value }) => groups[value].length > 0)
     .map(({ value, label }) => ({ value, label: `${label} ${formatNumber(groups[value].length)}` }));
+  const hasMixedActions = new Set(preview.rows.map(({ action }) => action)).size > 1;
 
   return (
     <>
@@ -71,7 +72,7 @@ export function RosterPreview({ fileName, preview, onChooseFile, save }: RosterP
             message={`${formatCount(preview.ignoredColumns.length, 'column')} ignored: ${preview.ignoredColumns.join(', ')}`}
           />
         )}
-        <ChipTabs options={filterOptions} value={filter} onChange={(value) => setFilter(value)} />
+        {hasMixedActions && <ChipTabs options={filterOptions} value={filter} onChange={(value) => setFilter(value)} />}
       </RosterRowList>
       <ScreenFooter>
         <AppText variant="caption" color="textTertiary" align="center">

@@ -53,7 +53,10 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
     icon: 'search',
     title: 'No one matches',
     message: 'Search by name, business, speciality, email or phone.',
-    action: filter === 'all' ? undefined : { label: 'Search all members', onPress: () => setFilter('all') },
+    action:
+      filter === 'all'
+        ? { label: 'Show everyone', onPress: () => setSearch('') }
+        : { label: 'Search all members', onPress: () => setFilter('all') },
   };
 
   function pressMember(member: AdminMember): void {
