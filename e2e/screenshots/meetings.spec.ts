@@ -95,7 +95,7 @@ test('roll call without a signal', async ({ app }) => {
   const [meeting] = await listMeetings(leader);
   await leader.api.patch(`/meetings/${meeting.id}`, { kind: 'cancelled' });
   await app.setAirplaneMode(false);
-  await app.expectText('Choose another meeting');
+  await app.expectText('See all meetings');
   await app.capture('roll-call-cancelled');
 });
 
@@ -131,7 +131,7 @@ test('chapter report', async ({ app, page }) => {
 
   await app.pressTab('12 months');
   await app.expectText('Sort: Points');
-  await scrollDown(page, 360);
+  await scrollDown(page, 406);
   await app.capture('chapter-report-members');
 });
 

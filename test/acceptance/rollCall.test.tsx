@@ -178,7 +178,7 @@ it('stays on a meeting that another leader cancels, and does not switch to last 
   await vp.api.patch(`/meetings/${meeting.id}`, { kind: 'cancelled' });
   await setAirplaneMode(false);
 
-  expect(await screen.findByRole('button', { name: 'Choose another meeting' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'See all meetings' })).toBeOnTheScreen();
 });
 
 it('clears a mark that is held down', async () => {

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -11,6 +12,12 @@ import { useChapters } from '@/hooks/useChapters';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Chapter } from '@/types/api';
 import { formatCount, joinDetails } from '@/utils/text';
+
+const currentChapterIcon = (
+  <View role="img" aria-label="Current chapter">
+    <Icon name="checkmark-circle" color="primary" />
+  </View>
+);
 
 interface ChapterSearchProps {
   header: ReactNode;
@@ -36,7 +43,7 @@ export function ChapterSearch({ header, onSelect }: ChapterSearchProps): ReactNo
             title={chapter.name}
             subtitle={joinDetails(chapter.city, formatCount(chapter.memberCount, 'member'))}
             leading={<IconDisc icon="business" tone="info" />}
-            trailing={chapter.id === adminChapter.id ? <Pill label="Current" tone="primary" /> : undefined}
+            trailing={chapter.id === adminChapter.id ? currentChapterIcon : undefined}
             onPress={() => onSelect(chapter)}
           />
         )}

@@ -22,6 +22,8 @@ export function DetailsSection({ member }: { member: AdminMember }): ReactNode {
     City: member.city,
     Website: member.website && formatWebsite(member.website),
     Joined: formatDate(member.joinedOn),
+    // The hero card shows this date for every other member.
+    'Membership until': member.accessRevokedAt && formatDate(member.membershipExpiry),
     Points: formatNumber(member.points),
   };
   const openProfile = (): void => navigation.navigate('Profile', { memberId: member.id });

@@ -39,7 +39,7 @@ export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>): 
     ? {
         title: meeting.kind === 'cancelled' ? 'This meeting was cancelled' : 'This meeting is still to come',
         message: 'Attendance can be marked only for a meeting that was held.',
-        action: { label: 'Choose another meeting', onPress: () => navigation.navigate('MeetingPicker') },
+        action: { label: 'See all meetings', onPress: () => navigation.navigate('MeetingPicker') },
       }
     : {
         title: 'No meeting to mark yet',
