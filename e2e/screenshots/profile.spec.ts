@@ -12,7 +12,7 @@ test('member profiles', async ({ app, page }) => {
   await app.pressTab('Directory');
   const openProfile = async (name) => {
     await page.getByRole('searchbox').fill(name);
-    await app.expectText(/^1 member$/);
+    await app.expectText(/^1\smember$/);
     await app.pressButton(name);
   };
 

@@ -11,3 +11,9 @@ it.each([
 
   expect(screen.root).toHaveStyle({ lineHeight });
 });
+
+it('keeps a date on one line', () => {
+  render(<AppText>Due {'7 Jan'}</AppText>);
+
+  expect(screen.toJSON().children).toEqual(['Due ', '7\u00A0Jan']);
+});

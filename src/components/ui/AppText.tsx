@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { insertNoBreakSpaces } from '@/utils/lineBreaks';
 
 /** Devanagari to Sinhala. Their vowel signs reach beyond Inter's line box, and a phone clips text to that box. */
 const INDIC_CHARACTER = /[\u0900-\u0DFF]/;
@@ -25,10 +26,11 @@ export function AppText({
   isTabular,
   isFixedSize,
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
-  const indicStyle = hasIndicText(props.children) && {
+  const indicStyle = hasIndicText(children) && {
     lineHeight: Math.ceil(TYPOGRAPHY[variant].fontSize * INDIC_LINE_HEIGHT_RATIO),
     // Letter spacing breaks the line that joins the letters of a word.
     letterSpacing: 0,
@@ -45,8 +47,14 @@ export function AppText({
         indicStyle,
         style,
       ]}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}
+    </Text>
   );
+}
+
+function formatChild(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? insertNoBreakSpaces(child) : child;
 }
 
 function hasIndicText(children: ReactNode): boolean {

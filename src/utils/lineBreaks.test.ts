@@ -1,0 +1,19 @@
+import { insertNoBreakSpaces } from './lineBreaks';
+
+it.each([
+  ['Deleted by 8 Feb 2027.', 'Deleted by 8~Feb~2027.'],
+  ['Until 16 Jan, 12:30 pm', 'Until 16~Jan, 12:30~pm'],
+  ['From Zoya, 5 days ago', 'From Zoya, 5~days~ago'],
+  ['You earn +1,085 points', 'You earn +1,085~points'],
+  ['17 to Silver', '17~to~Silver'],
+  ['Call +91 98220 12345', 'Call +91~98220~12345'],
+  ['36 active · 3 expired', '36~active~· 3~expired'],
+  ['Office furniture · Not met yet', 'Office furniture~· Not~met~yet'],
+  ['Moved · The hall is closed', 'Moved~· The hall is closed'],
+])('joins "%s" as "%s"', (text, expected) => {
+  expect(insertNoBreakSpaces(text)).toBe(expected.replaceAll('~', '\u00A0'));
+});
+
+it.each(['Meera Kulkarni', '₹10,00,00,000 closed', '12 Market Road'])('lets "%s" wrap at any space', (text) => {
+  expect(insertNoBreakSpaces(text)).toBe(text);
+});

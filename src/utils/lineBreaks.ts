@@ -1,0 +1,24 @@
+const NO_BREAK_SPACE = '\u00A0';
+
+const UNBREAKABLE_PATTERNS = [
+  // "7 Jan" and "7 Jan 2027"
+  /\b\d{1,2} (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b( \d{4})?/g,
+  // "17 to Silver"
+  /\d to [A-Z]/g,
+  // "7:30 am", "+5 points" and "4 days ago". An amount in rupees is too wide to join to the next word.
+  /(?<![\d₹,.:])\d[\d,.:]{0,4} [a-z]+( ago\b)?/g,
+  // "+91 98220 12345"
+  /\+91 \d{5} \d{5}/g,
+  // A short detail after a middle dot, such as "Not met yet".
+  /(?<=· )[^·]{1,14}(?= ·|$)/g,
+  // A line does not start with a middle dot.
+  / ·/g,
+];
+
+/** Replaces the spaces inside each date, time, quantity and phone number of `text`, so that it wraps as a whole. */
+export function insertNoBreakSpaces(text: string): string {
+  return UNBREAKABLE_PATTERNS.reduce(
+    (result, pattern) => result.replace(pattern, (phrase) => phrase.replaceAll(' ', NO_BREAK_SPACE)),
+    text,
+  );
+}
