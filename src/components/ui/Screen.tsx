@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { setFooterHeight } from '@/stores/footerHeightStore';
 
 import { ConnectionBanner } from './ConnectionBanner';
 
@@ -31,11 +33,27 @@ export function Screen({ header, controls, hasConnectionBanner = true, children 
   );
 }
 
-/** The bar of main buttons at the bottom of a screen above the tabs. */
+/** The bar of main buttons at the bottom of a screen above the tabs. Toasts show above it. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>{children}</View>;
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(height);
+      return () => setFooterHeight(0);
+    }, [height]),
+  );
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - bottom)}
+      style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -8,14 +8,15 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADII, SCREEN_MARGIN, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { ToastType } from '@/services/feedback';
+import { useFooterHeightStore } from '@/stores/footerHeightStore';
 import type { IconName, Tone } from '@/types/ui';
 
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar, or a footer with one row of buttons. */
-const BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + SPACING.xl;
+/** Clears the tab bar, or the button of a sheet. */
+const MIN_BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + SPACING.xs;
 
 const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
   success: ({ text1 }) => <ToastCard icon="checkmark" tone="success" message={text1} />,
@@ -25,11 +26,18 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 };
 
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // The library's own avoidKeyboard works only on iOS.
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const bottomOffset = Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE;
-  const toast = <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
+  const footerHeight = useFooterHeightStore((state) => state.footerHeight);
+  const coveredHeight = Math.max(bottom, keyboardHeight) + Math.max(footerHeight, MIN_BOTTOM_CLEARANCE);
+  // The library reads bottomOffset only when a toast opens. The container moves an open toast too.
+  const toast = (
+    <View style={[styles.container, { bottom: coveredHeight }]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={SPACING.lg} avoidKeyboard={false} />
+    </View>
+  );
   // On iOS a sheet is a native modal, which covers everything but a window overlay.
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>
@@ -52,6 +60,8 @@ function ToastCard({ icon, tone, message }: { icon: IconName; tone: Tone; messag
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // A closed toast is transparent and rests below the container, where it would take touches unless clipped.
+  container: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
