@@ -38,6 +38,10 @@ test('a new member’s Home, online and offline', async ({ app }) => {
   await app.pressButton('Give referral');
   await app.expectText('Pending');
   await app.capture('home-offline', { hasToast: true });
+
+  await app.setAirplaneMode(false);
+  await app.expectText('Sent · Self referral');
+  await app.capture('home-synced', { hasToast: true });
 });
 
 test('Home with long text, one highlight and a moved meeting', async ({ app, page }) => {

@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import { refetchAllQueries } from '@/config/queryClient';
 import { sendRequest } from '@/services/api/client';
 import { createOutbox, type Outbox } from '@/services/outbox/createOutbox';
+import { showReplayOutcome } from '@/services/outbox/replayFeedback';
 import { createOutboxStore, type OutboxState } from '@/stores/outboxStore';
 import { useReachabilityStore } from '@/stores/reachabilityStore';
 
@@ -24,7 +25,10 @@ function createContextValue(memberId: string, queryClient: QueryClient): OutboxC
     updateEntries: store.getState().updateEntries,
     sendWrite: ({ method, path, body }) => sendRequest({ method, url: path, data: body }, memberId),
     isOnline: () => onlineManager.isOnline(),
-    onAnswered: () => void refetchAllQueries(queryClient),
+    onAnswered(backgroundEntries) {
+      showReplayOutcome(backgroundEntries);
+      void refetchAllQueries(queryClient);
+    },
   });
   return { outbox, store };
 }

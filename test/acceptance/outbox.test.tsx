@@ -65,6 +65,16 @@ it('keeps cached lists and pending entries across an offline restart', async () 
   expect(await screen.findByText('A cached need')).toBeOnTheScreen();
 });
 
+it('says when a pending entry has been sent', async () => {
+  await startAsGiver();
+  await setAirplaneMode(true);
+  await saveReferral();
+
+  await setAirplaneMode(false);
+
+  expect(await screen.findByText('Sent · Referral to Bala Nair')).toBeOnTheScreen();
+});
+
 it('drops a corrupt cache and still sends the outbox', async () => {
   const { giver, dependencies } = await startAsGiver();
   await setAirplaneMode(true);

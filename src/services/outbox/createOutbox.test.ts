@@ -103,6 +103,14 @@ describe('submit', () => {
     expect(onAnswered).toHaveBeenCalledTimes(1);
   });
 
+  it('does not report an awaited entry as a background entry', async () => {
+    const { outbox, onAnswered } = startOutbox();
+
+    await outbox.submit(buildWrite('a')).then(flushPromises);
+
+    expect(onAnswered).toHaveBeenCalledWith([]);
+  });
+
   it('throws and shows no entry when the disk write fails', async () => {
     const { outbox, getEntries } = startOutbox();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));

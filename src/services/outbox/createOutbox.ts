@@ -9,8 +9,11 @@ export interface OutboxOptions {
   updateEntries(change: (entries: OutboxEntry[]) => OutboxEntry[]): Promise<void>;
   sendWrite(write: OutboxWrite): Promise<unknown>;
   isOnline(): boolean;
-  /** Called after a run in which the server accepted or refused at least one entry. */
-  onAnswered(): void;
+  /**
+   * Called after a run in which the server accepted or refused at least one entry.
+   * `backgroundEntries` are those for which no `submit` call was waiting, with their new status.
+   */
+  onAnswered(backgroundEntries: OutboxEntry[]): void;
 }
 
 export type SubmitResult<Response> = { status: 'sent'; response: Response } | { status: 'pending' };
@@ -31,6 +34,11 @@ export interface Outbox {
   start(): () => void;
 }
 
+function applyResult(entry: OutboxEntry, result: SendResult): OutboxEntry {
+  const failure = result.status === 'failed' ? { message: result.error.message } : undefined;
+  return { ...entry, status: result.status, failure };
+}
+
 export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, onAnswered }: OutboxOptions): Outbox {
   const resultListeners = new Map<OutboxEntry, (result: SendResult) => void>();
   let isStarted = false;
@@ -41,7 +49,7 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
   const discard = (id: string) => updateEntries((entries) => entries.filter((entry) => entry.id !== id));
 
   /** Throws on a transient error, which leaves the entry pending. */
-  async function sendEntry(entry: OutboxEntry): Promise<void> {
+  async function sendEntry(entry: OutboxEntry): Promise<SendResult> {
     const result = await sendWrite(entry).then(
       (response): SendResult => ({ status: 'sent', response }),
       (error: unknown): SendResult => {
@@ -50,13 +58,10 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
       },
     );
     // After sign-out another outbox instance may own the stored entries; it replays this one harmlessly.
-    if (!isStarted) return;
-    const failure = result.status === 'failed' ? { message: result.error.message } : undefined;
+    if (!isStarted) return { status: 'pending' };
     // Compared by reference: an entry that was replaced while in flight must still be sent.
-    await updateEntries((entries) =>
-      entries.map((other) => (other === entry ? { ...entry, status: result.status, failure } : other)),
-    );
-    resultListeners.get(entry)?.(result);
+    await updateEntries((entries) => entries.map((other) => (other === entry ? applyResult(entry, result) : other)));
+    return result;
   }
 
   async function removeSentEntriesAfter(refetchLists: () => Promise<void>): Promise<void> {
@@ -71,13 +76,17 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
     isReplaying = true;
     clearTimeout(retryTimer);
     let hasAnswer = false;
+    const backgroundEntries: OutboxEntry[] = [];
     try {
       // An update that changes nothing loads the stored entries on the first run.
       await updateEntries((entries) => entries);
       while (isStarted && isOnline()) {
         const entry = findNextEntry(getEntries());
         if (!entry) break;
-        await sendEntry(entry);
+        const result = await sendEntry(entry);
+        const listener = resultListeners.get(entry);
+        if (listener) listener(result);
+        else backgroundEntries.push(applyResult(entry, result));
         hasAnswer = true;
         failureCount = 0;
       }
@@ -87,7 +96,7 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
       for (const listener of resultListeners.values()) listener({ status: 'pending' });
     }
     isReplaying = false;
-    if (hasAnswer) onAnswered();
+    if (hasAnswer && isStarted) onAnswered(backgroundEntries);
   }
 
   function waitForResult(entry: OutboxEntry): Promise<SendResult> {
