@@ -42,10 +42,13 @@ export const browserAdapters: DeviceAdapters = {
     openSettings: async () => window.alert('On a phone, this opens Settings.'),
   },
   contactPicker: {
-    pickContact: async () => ({
-      status: 'picked',
-      value: { name: 'Sanjay Bhosale', phonesAndEmails: ['90000 00201', 'sanjay@example.com'] },
-    }),
+    async pickContact() {
+      if (!window.confirm('Allow Mandali to use your contacts?')) return { status: 'denied' };
+      return {
+        status: 'picked',
+        value: { name: 'Sanjay Bhosale', phonesAndEmails: ['90000 00201', 'sanjay@example.com'] },
+      };
+    },
   },
   photoPicker: {
     async pickPhoto({ source }) {

@@ -20,6 +20,20 @@ test('referral form', async ({ app }) => {
   await app.capture('referral-form-error');
 });
 
+test('referral form with the phone’s contacts', async ({ app, page }) => {
+  await app.open('meera@example.com');
+  await app.pressButton(/^Referral$/);
+  await app.pressButton('From contacts');
+  await app.capture('referral-form-contact-choice');
+
+  await app.pressButton('90000 00201');
+  // Playwright dismisses a dialog that has no listener, which refuses the preview's permission prompt.
+  page.removeAllListeners('dialog');
+  await app.pressButton('From contacts');
+  await app.expectText('can’t use your contacts');
+  await app.capture('referral-form-contacts-refused');
+});
+
 test('received referrals', async ({ app }) => {
   await app.open('meera@example.com');
   await app.pressTab('Activity');

@@ -12,10 +12,15 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOptionSheet } from '@/hooks/usePickers';
 import { MAX_NEED_LENGTH, type ReferralValues } from '@/schemas/referral';
 import type { PickedContact } from '@/types/dependencies';
+import type { Option } from '@/types/ui';
 import { toOptions } from '@/utils/options';
 
 const HEAT_OPTIONS = toOptions(REFERRAL_HEATS);
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
+
+function toContactOption(phoneOrEmail: string): Option<string> {
+  return { value: phoneOrEmail, label: phoneOrEmail, icon: phoneOrEmail.includes('@') ? 'mail' : 'call' };
+}
 
 /** The fields of a referral that its giver can still edit after saving. */
 export function ReferralDetailFields({ form }: { form: UseFormReturn<ReferralValues> }): ReactNode {
@@ -27,7 +32,7 @@ export function ReferralDetailFields({ form }: { form: UseFormReturn<ReferralVal
   const [isAccessDenied, setIsAccessDenied] = useState(false);
 
   function fillContact({ name, phonesAndEmails }: PickedContact): void {
-    const options = [...new Set(phonesAndEmails)].map((value) => ({ value, label: value }));
+    const options = [...new Set(phonesAndEmails)].map(toContactOption);
     const setContactInfo = (value: string) => setValue('contactInfo', value, USER_EDIT);
     setValue('contactName', name, USER_EDIT);
     setContactInfo(options[0]?.value ?? '');
