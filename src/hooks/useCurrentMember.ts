@@ -28,6 +28,12 @@ export function useIsMembershipExpired(): boolean {
   return member.membershipExpiry < today;
 }
 
+/** True until the member has saved a profile that names a business or a speciality. */
+export function useNeedsBusinessDetails(): boolean {
+  const { isProfileComplete, businessName, speciality } = useCurrentMember();
+  return !isProfileComplete || (businessName === '' && speciality === '');
+}
+
 type WriteScope = 'member' | 'admin';
 
 /** Whether expiry blocks the writes in `scope`. A Super Admin's admin rights do not expire. */

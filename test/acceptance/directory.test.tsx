@@ -228,6 +228,16 @@ describe('editing the profile', () => {
     expect(screen.getByText('Add your business so members can find you.')).toBeOnTheScreen();
   });
 
+  it('keeps the reminder when the profile is saved without a business', async () => {
+    await renderApp(await createMember({ profileCompletedAt: null, businessName: '', speciality: '' }));
+
+    await pressButton('Save profile');
+    await pressButton('Your profile');
+
+    await screen.findByText('No testimonials yet');
+    expect(screen.getByText('Add your business so members can find you.')).toBeOnTheScreen();
+  });
+
   it('reopens a postponed profile from Home', async () => {
     await renderApp(await createMember({ profileCompletedAt: null }));
     await pressButton('Later');

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { ROLE_LABELS } from '@/constants/members';
-import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
+import { useCurrentMember, useNeedsBusinessDetails, useToday } from '@/hooks/useCurrentMember';
 import { useFilteredOutboxEntries } from '@/hooks/useOutbox';
 import { useWaitingGroups } from '@/hooks/useWaitingGroups';
 import type { Home } from '@/types/api';
@@ -20,7 +20,8 @@ const EXPIRY_WARNING_DAYS = 30;
 export function WaitingSection({ home }: { home: Home | undefined }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const { membershipExpiry, isProfileComplete } = useCurrentMember();
+  const { membershipExpiry } = useCurrentMember();
+  const needsBusinessDetails = useNeedsBusinessDetails();
   const failedCount = useFilteredOutboxEntries(({ status }) => status === 'failed').length;
   const daysUntilExpiry = countDaysUntil(membershipExpiry, today);
   const isActive = daysUntilExpiry >= 0;
@@ -46,7 +47,7 @@ export function WaitingSection({ home }: { home: Home | undefined }): ReactNode 
         />
       )}
       {isActive && waitingGroups.map((group) => <WaitingGroupRow key={group.kind} group={group} />)}
-      {!isProfileComplete && (
+      {needsBusinessDetails && (
         <ListRow
           title="Add your business"
           subtitle="So members can find you"

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useCurrentMember } from '@/hooks/useCurrentMember';
+import { useNeedsBusinessDetails } from '@/hooks/useCurrentMember';
 
 export function OwnProfileActions({ onShare }: { onShare(): void }): ReactNode {
   const navigation = useNavigation();
-  const { isProfileComplete } = useCurrentMember();
+  const needsBusinessDetails = useNeedsBusinessDetails();
   const openForm = () => navigation.navigate('EditProfile');
   return (
     <>
-      {!isProfileComplete && (
+      {needsBusinessDetails && (
         <Banner
           tone="info"
           icon="person-circle-outline"
