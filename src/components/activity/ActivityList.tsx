@@ -2,9 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryList } from '@/components/ui/QueryList';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { DIRECTION_OPTIONS } from '@/constants/activity';
+import { TextButton } from '@/components/ui/TextButton';
+import { DIRECTION_OPTIONS, PERIOD_LABELS } from '@/constants/activity';
+import { REFERRAL_STATUSES } from '@/constants/referrals';
 import type { ListQuery } from '@/types/query';
+import { joinDetails } from '@/utils/text';
 
 import { SectionControls, type ActivitySectionProps } from './ActivitySection';
 
@@ -19,7 +23,7 @@ interface ActivityListProps<Record> extends Pick<ActivitySectionProps, 'status' 
   empty: EmptyStateProps;
 }
 
-/** The body of an Activity section: its segments and its list of records. */
+/** The body of an Activity section: its segments, its active filter and its list of records. */
 export function ActivityList<Record extends { id: string }>({
   pluralName,
   direction,
@@ -29,11 +33,16 @@ export function ActivityList<Record extends { id: string }>({
   empty,
   ...listProps
 }: ActivityListProps<Record>): ReactNode {
+  const filterLabel = joinDetails(
+    status && `Status: ${REFERRAL_STATUSES[status].label}`,
+    period && `Last ${PERIOD_LABELS[period]}`,
+  );
+  const clearFilter = () => onChange({ status: undefined, period: undefined });
   const filteredEmptyState: EmptyStateProps = {
     icon: 'funnel',
     title: `No ${pluralName} match`,
     message: 'There are none with this filter.',
-    action: { label: 'Show all', onPress: () => onChange({ status: undefined, period: undefined }) },
+    action: { label: 'Show all', onPress: clearFilter },
   };
   return (
     <>
@@ -44,6 +53,13 @@ export function ActivityList<Record extends { id: string }>({
             value={direction}
             onChange={(segment) => onChange({ segment })}
           />
+        </SectionControls>
+      )}
+      {filterLabel !== '' && (
+        <SectionControls>
+          <SectionLabel trailing={<TextButton label="Clear filter" isInline onPress={clearFilter} />}>
+            {filterLabel}
+          </SectionLabel>
         </SectionControls>
       )}
       <QueryList

@@ -7,14 +7,11 @@ import { ChipTabs } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { TextButton } from '@/components/ui/TextButton';
 import { PERIOD_LABELS } from '@/constants/activity';
 import { REFERRAL_STATUSES } from '@/constants/referrals';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
 import type { TabParamList } from '@/types/navigation/core';
 import { toOptions } from '@/utils/options';
-import { joinDetails } from '@/utils/text';
 
 import { ACTIVITY_SECTIONS } from './sections';
 
@@ -30,10 +27,6 @@ export function ActivityScreen({
   const { segment, status } = route.params ?? {};
   const period = route.params?.period === 'lifetime' ? undefined : route.params?.period;
   const section = ACTIVITY_SECTIONS.find(({ value }) => value === route.params?.section) ?? ACTIVITY_SECTIONS[0];
-  const filterLabel = joinDetails(
-    status && `Status: ${REFERRAL_STATUSES[status].label}`,
-    period && `Last ${PERIOD_LABELS[period]}`,
-  );
 
   const openForm = () => runIfActive(() => navigation.navigate(section.formRouteName));
 
@@ -61,26 +54,11 @@ export function ActivityScreen({
     </>
   );
   const controls = (
-    <>
-      <ChipTabs
-        options={ACTIVITY_SECTIONS}
-        value={section.value}
-        onChange={(value) => replaceParams({ section: value })}
-      />
-      {filterLabel !== '' && (
-        <SectionLabel
-          trailing={
-            <TextButton
-              label="Clear filter"
-              isInline
-              onPress={() => setParams({ status: undefined, period: undefined })}
-            />
-          }
-        >
-          {filterLabel}
-        </SectionLabel>
-      )}
-    </>
+    <ChipTabs
+      options={ACTIVITY_SECTIONS}
+      value={section.value}
+      onChange={(value) => replaceParams({ section: value })}
+    />
   );
 
   return (
