@@ -8,12 +8,14 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { useGreeting } from '@/hooks/useGreeting';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { getFirstName } from '@/utils/text';
 
 export function HomeHeader({ unreadCount = 0 }: { unreadCount?: number }): ReactNode {
   const navigation = useNavigation();
   const member = useCurrentMember();
-  const greeting = useGreeting();
+  const timeOfDayGreeting = useGreeting();
+  const greeting = useIsNarrowScreen() ? 'Hello' : timeOfDayGreeting;
   return (
     <Row gap="md">
       <Touchable aria-label="Your profile" onPress={() => navigation.navigate('Profile', { memberId: member.id })}>

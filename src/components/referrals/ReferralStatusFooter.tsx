@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { NEXT_REFERRAL_STEPS } from '@/constants/referrals';
 import { useRunIfActive } from '@/hooks/useCurrentMember';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useReferralStatusAction } from '@/hooks/useReferrals';
 import type { Referral } from '@/types/api';
 import { toLinkedReferral } from '@/utils/referrals';
@@ -20,6 +21,7 @@ export function ReferralStatusFooter({ referral }: { referral: Referral }): Reac
   const nextStep = NEXT_REFERRAL_STEPS[status];
   const isSelfReferral = referral.type === 'self';
   const giverName = getFirstName(giver.fullName);
+  const isLostButtonCompact = useIsNarrowScreen() && nextStep !== undefined;
 
   function openLinkedNoteForm(): void {
     const wonReferral = toLinkedReferral({ ...referral, status: 'closedWon' });
@@ -66,7 +68,13 @@ export function ReferralStatusFooter({ referral }: { referral: Referral }): Reac
         onPress={() => runIfActive(markWon)}
       />
       <Row align="stretch">
-        <Button label="Mark as lost" variant="secondary" fill onPress={() => statusAction.run('closedLost')} />
+        <Button
+          label={isLostButtonCompact ? 'Lost' : 'Mark as lost'}
+          accessibilityLabel="Mark as lost"
+          variant="secondary"
+          fill={!isLostButtonCompact}
+          onPress={() => statusAction.run('closedLost')}
+        />
         {nextStep && <Button label={nextStep.label} fill onPress={() => statusAction.run(nextStep.status)} />}
       </Row>
     </ScreenFooter>

@@ -75,7 +75,7 @@ export function CountTiles({ metrics, onOpenList }: MetricFiguresProps): ReactNo
     <Row wrap align="stretch">
       {COUNT_TILES.map(({ field, labels: [singular, plural], icon, list }) => (
         <Card key={field} onPress={() => onOpenList(list)} style={styles.tile}>
-          <IconDisc {...icon} size={34} />
+          <IconDisc {...icon} size={30} />
           <Column fill>
             <AppText variant="heading">{formatNumber(metrics[field])}</AppText>
             <AppText variant="caption" color="textTertiary">

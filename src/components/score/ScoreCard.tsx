@@ -35,7 +35,7 @@ export function ScoreCard({ standing }: { standing: Standing }): ReactNode {
       <ProgressBar fraction={progress} label="Progress to the next tier" color="accent" trackColor="heroTrack" />
       <Row justify="space-between" wrap>
         <AppText variant="caption" color="onHeroSecondary">
-          {monthPoints > 0 ? `+${formatNumber(monthPoints)} this month` : 'No points yet this month'}
+          {monthPoints > 0 ? `+${formatNumber(monthPoints)} this month` : 'No points this month'}
         </AppText>
         <AppText variant="captionStrong" color="onHero">
           {formatTierGap(standing)}

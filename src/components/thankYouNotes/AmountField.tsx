@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { FieldError } from '@/components/ui/Field';
 import { useFigureFontSize } from '@/components/ui/HeroFigure';
 import { Column } from '@/components/ui/Layout';
-import { FONTS } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
+import { FONTS, RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import { getAmountError, type ThankYouNoteValues } from '@/schemas/thankYouNote';
 import { formatAmountInput, parseAmountInput } from '@/utils/amountInput';
 import { formatAmountInWords } from '@/utils/money';
@@ -23,6 +23,7 @@ interface AmountFieldProps {
 
 /** Groups the amount as it is typed, and reads it back in lakh and crore so that an extra zero is noticed. */
 export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode {
+  const styles = useStyles();
   const { colors, scheme } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
@@ -48,7 +49,7 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
           allowFontScaling={false}
           testID="fixed-size-text"
           selectionColor={colors.accent}
-          style={[styles.input, { fontSize, color: colors.onHero }]}
+          style={[styles.input, value === '' && styles.emptyInput, { fontSize }]}
         />
       </AmountCard>
       <FieldError message={error?.message} />
@@ -56,7 +57,7 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   input: {
     zIndex: 1,
     alignSelf: 'stretch',
@@ -64,7 +65,10 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
     fontFamily: FONTS.bold,
+    color: colors.onHero,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+  // A rupee sign alone does not look like a field.
+  emptyInput: { marginHorizontal: SPACING.xxl, borderRadius: RADII.input, backgroundColor: colors.heroTrack },
+}));

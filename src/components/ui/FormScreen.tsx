@@ -7,6 +7,7 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { FormSubmit } from '@/hooks/useFormSubmit';
 
 import { Button } from './Button';
+import { Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Screen, ScreenFooter } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -51,7 +52,9 @@ export function FormScreen({
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <ScreenFooter>
-          <Button label={submitLabel} onPress={submit} isLoading={isSubmitting} />
+          <Row>
+            <Button label={submitLabel} fill onPress={submit} isLoading={isSubmitting} />
+          </Row>
         </ScreenFooter>
       </KeyboardStickyView>
     </Screen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ConnectionError, getErrorMessage, hasStatus } from '@/services/api/errors';
@@ -30,16 +31,7 @@ export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>;
       />
     );
   }
-  if (hasStatus(query.error, 404)) {
-    return (
-      <EmptyState
-        icon="search"
-        tone="neutral"
-        title={getErrorMessage(query.error)}
-        message="It may have been deleted since you last saw it."
-      />
-    );
-  }
+  if (hasStatus(query.error, 404)) return <NotFoundState title={getErrorMessage(query.error)} />;
   if (query.error) {
     return (
       <EmptyState
@@ -52,4 +44,17 @@ export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>;
     );
   }
   return <SkeletonPulse>{skeleton}</SkeletonPulse>;
+}
+
+function NotFoundState({ title }: { title: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title={title}
+      message="It may have been deleted since you last saw it."
+      action={navigation.canGoBack() ? { label: 'Go back', onPress: () => navigation.goBack() } : undefined}
+    />
+  );
 }

@@ -17,6 +17,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
   icon?: IconName;
   /** Shows a counter near this length. Longer text is kept, and refused by the form's schema. */
   characterLimit?: number;
+  /** Gives a multiline input more initial height, for a form whose main content is this text. */
+  isTall?: boolean;
 }
 
 /** A labelled text input bound to a react-hook-form field. Typing re-renders only this component. */
@@ -28,6 +30,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   icon,
   characterLimit,
+  isTall,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const {
@@ -55,7 +58,7 @@ export function TextField<Values extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          style={inputProps.multiline && styles.multiline}
+          style={[inputProps.multiline && styles.multiline, isTall && styles.tall]}
         />
       </View>
       {characterLimit !== undefined && <CharacterCounter length={text.length} limit={characterLimit} />}
@@ -65,4 +68,5 @@ export function TextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 92, maxHeight: 220, lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
+  tall: { minHeight: 168 },
 });

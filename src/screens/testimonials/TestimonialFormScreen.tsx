@@ -59,6 +59,7 @@ export function TestimonialFormScreen({ route }: ScreenProps<'TestimonialForm'>)
         placeholder="What did they do for you, and what was the result?"
         hint={`${MIN_TESTIMONIAL_LENGTH} to ${MAX_TESTIMONIAL_LENGTH} characters. Name one specific result.`}
         multiline
+        isTall
         characterLimit={MAX_TESTIMONIAL_LENGTH}
       />
       <Banner icon="shield-checkmark-outline" message={approvalMessage} />
