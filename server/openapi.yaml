@@ -104,6 +104,8 @@ components:
         defaultTime:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        hasPresident:
+          type: boolean
         totals:
           type: object
           properties:
@@ -183,6 +185,7 @@ components:
       required:
         - defaultWeekday
         - defaultTime
+        - hasPresident
         - totals
         - memberCounts
         - highlightCounts

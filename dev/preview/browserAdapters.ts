@@ -8,7 +8,7 @@ function chooseFile(accept: string): Promise<LocalFile | undefined> {
     input.oncancel = () => resolve(undefined);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file && { uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size, formPart: file });
+      resolve(file && { uri: URL.createObjectURL(file), name: file.name, formPart: file });
     };
     input.click();
   });

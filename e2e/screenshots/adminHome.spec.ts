@@ -116,8 +116,8 @@ test('a new chapter', async ({ app, page }) => {
   await app.capture('admin-members-unsent');
 
   await app.pressButton(/^Back$/);
-  await app.expectText('No one is active yet');
-  await app.capture('admin-home-no-one-active');
+  await app.expectText('This chapter has no President');
+  await app.capture('admin-home-no-president');
 
   await app.pressButton('Chapter:');
   await app.capture('chapter-picker');

@@ -2,7 +2,6 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { ServerConfig } from './config.js';
-import { createDatabase, type Database } from './database/connection.js';
 import { createPool } from './database/pool.js';
 import { createMailSender, type MailSender } from './gateways/mailSender.js';
 import { createPushSender, type PushSender } from './gateways/pushSender.js';
@@ -11,9 +10,8 @@ import { createTokenSigner, type TokenSigner } from './http/tokenSigner.js';
 export interface Dependencies {
   config: ServerConfig;
   logger: Logger;
-  pool: pg.Pool;
   /** Connected as the schema owner. Query it through `runMemberTransaction` or `runSystemTransaction`. */
-  database: Database;
+  pool: pg.Pool;
   mailSender: MailSender;
   /** Undefined when no push relay is configured. */
   pushSender: PushSender | undefined;
@@ -26,7 +24,6 @@ export function createDependencies(config: ServerConfig, logger: Logger): Depend
     config,
     logger,
     pool,
-    database: createDatabase(pool),
     mailSender: createMailSender(config.SMTP_URL, config.MAIL_FROM),
     pushSender: config.PUSH_RELAY_URL ? createPushSender(config.PUSH_RELAY_URL) : undefined,
     tokenSigner: createTokenSigner(config.JWT_SECRET),

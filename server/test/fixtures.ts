@@ -18,7 +18,7 @@ export function createChapter(overrides = {}) {
 /** Inserts a member and returns the row with `api`, an HTTP client signed in as them. */
 export async function createMember(overrides = {}) {
   const member = await insertMember(database, overrides);
-  const accessToken = await dependencies.tokenSigner.signAccessToken({ ...member, memberId: member.id });
+  const accessToken = dependencies.tokenSigner.signAccessToken({ ...member, memberId: member.id });
   return { ...member, api: createClient(accessToken) };
 }
 

@@ -9,6 +9,7 @@ import { createTemporaryDatabaseUrl, dropDatabase, ensureDatabase } from '../dev
 import { seedDemoData } from '../dev/demo/index.js';
 import { createDevApp, createDevConfig } from '../dev/devApp.js';
 import { extractSignInCode, startFakeSmtpServer } from '../dev/fakeSmtpServer.js';
+import { createDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { runSystemTransaction } from '../src/database/transactions.js';
 import { createDependencies } from '../src/dependencies.js';
@@ -30,7 +31,8 @@ await migrateDatabase(databaseUrl);
 const sentMail = [];
 const smtpServer = await startFakeSmtpServer((mail) => sentMail.push({ ...mail, code: extractSignInCode(mail) }));
 const dependencies = createDependencies(createDevConfig(databaseUrl, smtpServer.url), createLogger('error'));
-const { database, pool, tokenSigner } = dependencies;
+const { pool, tokenSigner } = dependencies;
+const database = createDatabase(pool);
 if (options.demo) await seedDemoData(dependencies);
 // A job that ran on its schedule would change the rows of whichever test was running at that minute.
 const unscheduledJobs = jobs.map((job) => ({ ...job, schedule: undefined }));
@@ -48,7 +50,7 @@ const fixtureHandlers = {
       .select(['id as memberId', 'chapterId', 'role'])
       .where('email', '=', email)
       .executeTakeFirstOrThrow();
-    return runSystemTransaction(database, (system) => startSession(system, tokenSigner, claims));
+    return runSystemTransaction(pool, (system) => startSession(system, tokenSigner, claims));
   },
 };
 

@@ -10,6 +10,7 @@ import { createTemporaryDatabaseUrl, dropDatabase, ensureDatabase } from '../dev
 import { createDevConfig } from '../dev/devApp.js';
 import { startFakeSmtpServer } from '../dev/fakeSmtpServer.js';
 import { createApp } from '../src/app.js';
+import { createDatabase } from '../src/database/connection.js';
 import { runMemberTransaction } from '../src/database/transactions.js';
 import { createDependencies } from '../src/dependencies.js';
 import { jobs } from '../src/features/index.js';
@@ -37,7 +38,7 @@ export async function startTestServer() {
     { ...createDevConfig(databaseUrl, smtpServer.url), TRUST_PROXY: 'loopback' },
     createLogger('info', { write: (line) => logLines.push(line) }),
   );
-  database = dependencies.database;
+  database = createDatabase(dependencies.pool);
   // Without an idle timeout, the server never closes a connection just as the client reuses it.
   server = createServer({ keepAliveTimeout: 0 }, createApp(dependencies)).listen(0, '127.0.0.1');
   await once(server, 'listening');

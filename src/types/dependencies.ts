@@ -63,7 +63,6 @@ export interface ContactPicker {
 export interface LocalFile {
   uri: string;
   name: string;
-  sizeBytes?: number;
   /** What `FormData.append` takes for this file. */
   formPart: Blob;
 }

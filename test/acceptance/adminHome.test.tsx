@@ -22,6 +22,12 @@ it('tells a leader what needs attention', async () => {
   expect(screen.getByText('2 active · 1 invited')).toBeOnTheScreen();
 });
 
+it('tells a Super Admin that the chapter has no President', async () => {
+  await openAdmin(await createMember({ role: 'superAdmin' }));
+
+  expect(await screen.findByText(/^This chapter has no President/)).toBeOnTheScreen();
+});
+
 it('lets a leader email every unsent invitation at once', async () => {
   const [leader] = await createChapterMembers({ role: 'vp' }, { authId: null }, { authId: null });
   await openAdmin(leader);

@@ -5,7 +5,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startFakeSmtpServer } from '../../dev/fakeSmtpServer.js';
 import { createMailSender } from '../../src/gateways/mailSender.js';
 import { createChapterMembers, getDateFromToday } from '../fixtures.js';
-import { dependencies, retryFailedJobs, runQueuedJobs } from '../testServer.js';
+import { database, dependencies, retryFailedJobs, runQueuedJobs } from '../testServer.js';
 
 /** Runs `action` and its jobs while SMTP is down, then brings SMTP back and returns the addresses that get mail. */
 async function listRecipientsAfterOutage(action) {
@@ -41,7 +41,7 @@ describe('after an SMTP outage', () => {
       date: getDateFromToday({ days: 3 }),
       time: '07:30',
     };
-    await dependencies.database.insertInto('chapterMeetings').values(meeting).execute();
+    await database.insertInto('chapterMeetings').values(meeting).execute();
 
     const recipients = await listRecipientsAfterOutage(() =>
       president.api.patch(`/meetings/${meeting.id}`).send({ kind: 'cancelled' }).expect(200),

@@ -6,14 +6,14 @@ import { SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 
-/** A label and its value, for a `RowGroup`. */
+/** A label and its value, for a `RowGroup`. A value that does not fit beside its label goes below it. */
 export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row gap="lg" style={styles.row}>
+    <Row wrap gap="lg" style={styles.row}>
       <AppText variant="caption" color="textTertiary">
         {label}
       </AppText>
-      <AppText variant="captionStrong" align="right" selectable style={styles.value}>
+      <AppText variant="captionStrong" selectable style={styles.value}>
         {value}
       </AppText>
     </Row>
@@ -21,6 +21,12 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 45, paddingVertical: SPACING.md },
-  value: { flex: 1, minWidth: 0 },
+  row: {
+    minHeight: 45,
+    paddingVertical: SPACING.md,
+    rowGap: 0,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
+  value: { flexShrink: 1 },
 });

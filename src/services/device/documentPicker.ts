@@ -10,12 +10,7 @@ export const documentPicker: DocumentPicker = {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = assets?.[0];
     if (!asset) return undefined;
-    // Despite their types, `mimeType` and `size` are null on Android when the file's provider does not know them.
-    return createLocalFile(
-      asset.uri,
-      asset.name,
-      asset.mimeType ?? 'application/octet-stream',
-      asset.size ?? undefined,
-    );
+    // Despite its type, `mimeType` is null on Android when the file's provider does not know it.
+    return createLocalFile(asset.uri, asset.name, asset.mimeType ?? 'application/octet-stream');
   },
 };

@@ -93,7 +93,7 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
     } catch {
       failureCount += 1;
       if (isStarted) retryTimer = setTimeout(replay, getRetryDelayMs(failureCount));
-      for (const listener of resultListeners.values()) listener({ status: 'pending' });
+      resolveSubmitsAsPending();
     }
     isReplaying = false;
     if (hasAnswer && isStarted) onAnswered(backgroundEntries);
@@ -109,6 +109,10 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
       const timer = setTimeout(() => finish({ status: 'pending' }), SUBMIT_TIMEOUT_MS);
       resultListeners.set(entry, finish);
     });
+  }
+
+  function resolveSubmitsAsPending(): void {
+    for (const listener of resultListeners.values()) listener({ status: 'pending' });
   }
 
   async function submit<Response>(write: OutboxWrite): Promise<SubmitResult<Response>> {
@@ -130,6 +134,7 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
     return () => {
       isStarted = false;
       clearTimeout(retryTimer);
+      resolveSubmitsAsPending();
     };
   }
 

@@ -37,6 +37,13 @@ describe('GET /admin/overview', () => {
     });
   });
 
+  it.each([
+    ['president', true],
+    ['vp', false],
+  ])('says of a chapter led only by a %s that hasPresident is %s', async (role, expected) => {
+    expect((await getOverview(await createMember({ role }))).body.hasPresident).toBe(expected);
+  });
+
   it('reports what needs attention', async () => {
     const [leader, member] = await createChapterMembers(
       { role: 'vp' },

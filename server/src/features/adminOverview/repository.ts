@@ -4,7 +4,9 @@ import type { Database } from '../../database/connection.js';
 import { selectHighlightCounts } from '../highlights/expressions.js';
 import type { AdminOverview } from './schemas.js';
 
-type ChapterSummary = Pick<AdminOverview, 'defaultWeekday' | 'defaultTime' | 'highlightCounts'> & { today: string };
+type ChapterSummary = Pick<AdminOverview, 'defaultWeekday' | 'defaultTime' | 'hasPresident' | 'highlightCounts'> & {
+  today: string;
+};
 
 export function findChapterSummary(transaction: Database, chapterId: string): Promise<ChapterSummary | undefined> {
   return transaction
@@ -12,6 +14,9 @@ export function findChapterSummary(transaction: Database, chapterId: string): Pr
     .select([
       'defaultWeekday',
       'defaultTime',
+      sql<boolean>`exists (select from members where chapter_id = chapters.id and role = 'president')`.as(
+        'hasPresident',
+      ),
       selectHighlightCounts(chapterId).as('highlightCounts'),
       sql<string>`get_local_date(time_zone)`.as('today'),
     ])

@@ -8,6 +8,7 @@ export const adminOverviewSchema = z
   .object({
     defaultWeekday: z.int(),
     defaultTime: timeSchema,
+    hasPresident: z.boolean(),
     totals: z
       .object({
         businessClosedInr: amountSchema,

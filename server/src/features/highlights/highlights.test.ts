@@ -34,11 +34,15 @@ describe('GET /highlights', () => {
     expect(await listTitles(president, { state })).toEqual([state]);
   });
 
-  // At any time of day, the date in at least one of these zones differs from the date in India.
-  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('takes today from the chapter’s zone, %s', async (timeZone) => {
+  it('takes today from the chapter’s time zone', async () => {
+    const getToday = (timeZone) => new Date().toLocaleDateString('en-CA', { timeZone });
+    // The first of these whose date differs from India's is always at least an hour from its own midnight.
+    const timeZone = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'].find(
+      (zone) => getToday(zone) !== getToday('Asia/Kolkata'),
+    );
     const { id: chapterId } = await createChapter({ timeZone });
     const superAdmin = await createMember({ role: 'superAdmin' });
-    const today = new Date().toLocaleDateString('en-CA', { timeZone });
+    const today = getToday(timeZone);
     await postHighlight(superAdmin, { chapterId, title: 'Today', startsOn: today, endsOn: today }).expect(201);
 
     expect(await listTitles(superAdmin, { chapterId })).toEqual(['Today']);

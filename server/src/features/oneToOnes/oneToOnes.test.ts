@@ -55,13 +55,14 @@ describe('POST /one-to-ones', () => {
   });
 
   it('accepts the chapter’s today while the UTC date differs', async () => {
-    const timeZone = new Date().getUTCHours() >= 11 ? 'Etc/GMT-14' : 'Etc/GMT+12';
-    const date = new Date().toLocaleDateString('en-CA', { timeZone });
+    const now = new Date();
+    const timeZone = now.getUTCHours() >= 11 ? 'Etc/GMT-14' : 'Etc/GMT+12';
+    const date = now.toLocaleDateString('en-CA', { timeZone });
     const author = await createMember({ chapterId: (await createChapter({ timeZone })).id });
 
     const { body } = await postOneToOne(author, await createMember(), { date });
 
-    expect(date).not.toBe(new Date().toISOString().slice(0, 10));
+    expect(date).not.toBe(now.toISOString().slice(0, 10));
     expect(body.date).toBe(date);
   });
 

@@ -1,4 +1,5 @@
 import { formatDate } from '../../../utils/dates.js';
+import { formatPhone } from '../../../utils/phone.js';
 import { ROLE_LABELS } from '../../memberAdmin/roles.js';
 import { createLinkCard, createMemberCard, createMemberListAnswer, type Answer, type HandlerInput } from './answer.js';
 import { listNamedOfficeHolders } from './resolveMembers.js';
@@ -18,7 +19,7 @@ export function answerChapterLeaders(input: HandlerInput): Answer {
   );
   const [holder] = listNamedOfficeHolders(input);
   const opening = holder
-    ? `Your ${ROLE_LABELS[holder.role]} is ${holder.fullName}${holder.phone ? `, on ${holder.phone}` : ''}. `
+    ? `Your ${ROLE_LABELS[holder.role]} is ${holder.fullName}${holder.phone ? `, on ${formatPhone(holder.phone)}` : ''}. `
     : '';
   return createMemberListAnswer(`${opening}Your chapter is led by`, cards);
 }

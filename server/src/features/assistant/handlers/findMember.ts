@@ -1,3 +1,4 @@
+import { formatPhone } from '../../../utils/phone.js';
 import type { Member } from '../../members/schemas.js';
 import { hasAnyWord } from '../entities/parseMessage.js';
 import { createWordSet, splitWords } from '../entities/words.js';
@@ -37,7 +38,8 @@ function listMembers(input: HandlerInput, introduction: string, members: Member[
 function describeNamedMembers(input: HandlerInput, members: Member[]): Answer {
   const [member] = members;
   if (!member || members.length > 1) return listMembers(input, 'These members match', members);
-  const { fullName, businessName, speciality, chapterName, phone, email } = member;
+  const { fullName, businessName, speciality, chapterName, email } = member;
+  const phone = member.phone && formatPhone(member.phone);
   const introduction = `${fullName} ${businessName ? `of ${businessName} ` : ''}is in ${chapterName}.`;
   return {
     reply: `${introduction}\n${joinDetails(speciality, member.city, phone, email)}`,
