@@ -64,3 +64,9 @@ create index members_listed_index on members (chapter_id) where access_revoked_a
 
 create extension if not exists pg_trgm with schema public;
 create index chapters_search_index on chapters using gin (search_text gin_trgm_ops);
+
+-- It only asks whether any entry still has a word, and a sample of a common word's entries answers that.
+alter function refresh_search_entry set gin_fuzzy_search_limit = 500;
+
+-- Finds the highlights that a member's deletion erases.
+create index highlights_created_by_index on highlights (created_by);

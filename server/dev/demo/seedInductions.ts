@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSystemTransaction } from '../../src/database/transactions.js';
 import { createInduction } from '../../src/features/inductions/service.js';
-import { awardPoints } from '../../src/features/scoring/service.js';
+import { awardPoints, getScoringRule } from '../../src/features/scoring/service.js';
 import { addToDate } from '../../src/utils/dates.js';
 import { getDemoMember, runAsMember, type DemoContext, type DemoMember } from './context.js';
 import { DEMO_LOGINS } from './logins.js';
@@ -33,8 +33,9 @@ async function insertPastInduction(demo: DemoContext, inductedBy: DemoMember, ne
     .insertInto('inductions')
     .values({ ...parties, id, chapterId, date, createdAt: date })
     .execute();
+  const rule = await getScoringRule(demo.transaction, 'induction');
   await runAsMember(demo, inductedBy, date, (context) =>
-    awardPoints(getSystemTransaction(context), { kind: 'induction', sourceId: id, occurredOn: date, recipients }),
+    awardPoints(getSystemTransaction(context), rule, { sourceId: id, occurredOn: date, recipients }),
   );
   await demo.transaction.updateTable('scoreEvents').set({ createdAt: date }).where('sourceId', '=', id).execute();
 }

@@ -3,7 +3,7 @@
 import { CamelCasePlugin, PostgresQueryCompiler } from 'kysely';
 import type pg from 'pg';
 
-export const toSnakeCase = memoize((name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+const toSnakeCase = memoize((name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 const toCamelCase = memoize((name) => name.replace(/_[a-z]/g, (match) => match.slice(1).toUpperCase()));
 
 export class SnakeCaseCompiler extends PostgresQueryCompiler {
@@ -15,11 +15,20 @@ export class SnakeCaseCompiler extends PostgresQueryCompiler {
 /** Converts column names only. The keys inside a JSON value stay as the query wrote them. */
 export function toCamelCaseRows<Row>({ fields, rows }: pg.QueryArrayResult): Row[] {
   const keys = fields.map(({ name }) => toCamelCase(name));
+  // V8 turns an object that gains many computed keys into a hash table, which is slow to copy and to serialise.
+  const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
   return rows.map((values) => {
-    const row: Record<string, unknown> = {};
+    const row = { ...emptyRow };
     keys.forEach((key, index) => (row[key] = values[index]));
     return row as Row;
   });
+}
+
+/** Serialises `rows` with column names as keys, for `jsonb_populate_recordset`. */
+export function toColumnJson(rows: object[]): string {
+  return JSON.stringify(
+    rows.map((row) => Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value]))),
+  );
 }
 
 /** A query that uses `jsonArrayFrom` or `jsonObjectFrom` needs this, because they name JSON keys after columns. */

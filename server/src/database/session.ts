@@ -39,6 +39,8 @@ export class DatabaseSession {
     stream.cork();
     process.nextTick(() => stream.uncork());
 
+    // PostgreSQL discards a statement's plan whenever another role runs it, so each role prepares its own.
+    if (statement.name) statement.name += `_${role}`;
     if (role === this.#role) return this.#client.query(statement);
     const roleChange = this.#role ? `set local role ${role}` : `begin; set local role ${role}`;
     this.#role = role;

@@ -86,6 +86,13 @@ describe('own figures', () => {
     );
   });
 
+  it('counts the open referrals that it does not list', async () => {
+    const [giver, receiver] = await createChapterMembers({}, {});
+    await Promise.all(Array.from({ length: 32 }, () => postReferral(giver, receiver).expect(201)));
+
+    expect(await getReply(receiver, 'which referrals are waiting for me')).toMatch(/^32 referrals that you received/);
+  });
+
   it('lists only the referrals that are still open', async () => {
     const { giver, receiver, referral } = await createReferralFixture();
     const { body: lostReferral } = await postReferral(giver, receiver);
@@ -143,6 +150,12 @@ describe('scoring rules', () => {
 });
 
 describe('finding members', () => {
+  it('groups the digits of a phone number', async () => {
+    const [member] = await createChapterMembers({}, { role: 'president', phone: '+919822054321' });
+
+    expect(await getReply(member, 'who is our president')).toContain('+91 98220 54321');
+  });
+
   it('finds a trade by its synonym, in the own chapter first', async () => {
     const [asha] = await createChapterMembers(
       {},

@@ -12,7 +12,7 @@ import { recordAuditEvents } from '../audit/service.js';
 import { findManagedMembersByEmail, type ManagedMember } from '../memberAdmin/changeService.js';
 import { getInviteDefaults, reopenInvite } from '../memberAdmin/inviteService.js';
 import { getSelectableMember } from '../members/service.js';
-import { awardPoints, movePointsToDate, reversePoints } from '../scoring/service.js';
+import { awardPoints, getScoringRule, movePointsToDate, reversePoints } from '../scoring/service.js';
 import { approveInvite, findInductionForUpdate, requestApproval } from './approvalService.js';
 import { insertPendingInvite, renamePendingInvite, revokePendingInvite } from './inviteRepository.js';
 import * as repository from './repository.js';
@@ -34,8 +34,9 @@ export function createInduction(context: RequestContext, input: CreateInduction)
   return createOnce(context, {
     id,
     findOwn: () => repository.findOwnInduction(context, id),
-    create: async () => {
-      const chapterId = await getInductingChapterId(context, inductedByMemberId);
+    prepare: () =>
+      runPipelined([getScoringRule(transaction, 'induction'), getInductingChapterId(context, inductedByMemberId)]),
+    create: async ([rule, chapterId]) => {
       assertNotFuture(caller, date);
 
       const newMemberId = await createPendingInvite(context, chapterId, input);
@@ -44,7 +45,8 @@ export function createInduction(context: RequestContext, input: CreateInduction)
       const recipients = [{ memberId: inductedByMemberId, counterpartId: newMemberId }];
       await runPipelined([
         repository.insertInduction(transaction, { ...induction, date, createdBy: caller.id }),
-        awardPoints(system, { kind: 'induction', sourceId: id, occurredOn: date, recipients }),
+        recordAuditEvents(system, [{ memberId: newMemberId, actorId: caller.id, action: 'createdByInduction' }]),
+        awardPoints(system, rule, { sourceId: id, occurredOn: date, recipients }),
         isLeader(caller) ? approveInvite(system, caller.id, induction) : requestApproval(system, caller.id, induction),
       ]);
     },
@@ -114,14 +116,11 @@ async function createPendingInvite(
 ): Promise<string> {
   const system = getSystemTransaction(context);
   const invite = { ...(await getInviteDefaults(system, chapterId)), chapterId, fullName, email };
-  const reopenedId = await reopenInvite(system, { ...invite, isPendingApproval: true });
-  const memberId = reopenedId ?? (await insertPendingInvite(system, invite));
-  if (!memberId) {
-    const [owner] = await findManagedMembersByEmail(system, [email]);
-    throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
-  }
-  await recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'createdByInduction' }]);
-  return memberId;
+  const memberId =
+    (await insertPendingInvite(system, invite)) ?? (await reopenInvite(system, { ...invite, isPendingApproval: true }));
+  if (memberId) return memberId;
+  const [owner] = await findManagedMembersByEmail(system, [email]);
+  throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
 }
 
 function describeEmailOwner(owner: ManagedMember | undefined): string {

@@ -9,7 +9,7 @@ import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import { notifyMembers } from '../notifications/service.js';
-import { awardPoints, movePointsToDate, reversePoints } from '../scoring/service.js';
+import { awardPoints, getScoringRule, movePointsToDate, reversePoints } from '../scoring/service.js';
 import { describeDefaults, describeMeeting, type Announcement } from './announcements.js';
 import { resolveChanges } from './changes.js';
 import { sendScheduleMailJob, type ScheduleChange } from './jobs.js';
@@ -134,13 +134,15 @@ export async function updateMeeting(
 }
 
 /** A member who already has this meeting's points is skipped. */
-export function awardAttendancePoints(
+export async function awardAttendancePoints(
   system: SystemTransaction,
   { id, date }: ChapterMeeting,
   memberIds: string[],
 ): Promise<void> {
+  if (memberIds.length === 0) return;
+  const rule = await getScoringRule(system, 'attendance');
   const recipients = memberIds.map((memberId) => ({ memberId, counterpartId: null }));
-  return awardPoints(system, { kind: 'attendance', sourceId: id, occurredOn: date, recipients });
+  await awardPoints(system, rule, { sourceId: id, occurredOn: date, recipients });
 }
 
 async function updateAttendancePoints(system: SystemTransaction, meeting: ChapterMeeting): Promise<void> {

@@ -1,11 +1,11 @@
 import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { toColumnJson } from '../../database/identifiers.js';
 import type { Members } from '../../database/schema.generated.js';
 import type { SystemTransaction } from '../../database/transactions.js';
 import { MEMBER_COLUMNS } from '../members/expressions.js';
 import type { Member } from '../members/schemas.js';
-import { toColumnJson } from './repository.js';
 
 /** Inserts any number of members in one statement. */
 export async function insertMembers(transaction: Database, rows: Insertable<Members>[]): Promise<void> {

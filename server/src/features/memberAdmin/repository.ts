@@ -1,7 +1,7 @@
 import { sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
-import { toSnakeCase } from '../../database/identifiers.js';
+import { toColumnJson } from '../../database/identifiers.js';
 import { acquireAdvisoryLock } from '../../database/locks.js';
 import type { Members } from '../../database/schema.generated.js';
 import type { SystemTransaction } from '../../database/transactions.js';
@@ -57,13 +57,6 @@ export async function hasOtherSuperAdmin(transaction: Database, memberId: string
 /** Makes changes of role run one at a time. The trigger guard_last_super_admin takes the same lock. */
 export async function lockRoles(transaction: Database): Promise<void> {
   await acquireAdvisoryLock(transaction, 'memberRoles');
-}
-
-/** Serialises `rows` with column names as keys, for `jsonb_populate_record`. */
-export function toColumnJson(rows: object[]): string {
-  return JSON.stringify(
-    rows.map((row) => Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value]))),
-  );
 }
 
 /** Sets the columns that each row names, in one statement, and returns the count of rows that the policies allowed. */

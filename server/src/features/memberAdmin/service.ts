@@ -1,4 +1,5 @@
 import { createOnce } from '../../database/createOnce.js';
+import { runPipelined } from '../../database/pipeline.js';
 import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import { createFieldError } from '../../http/errors.js';
@@ -43,10 +44,13 @@ export async function updateMember(context: RequestContext, id: string, input: U
   const photoImageId = photoUrl === undefined ? undefined : await resolveImageId(context, photoUrl, 'photoUrl');
   const update = await applyChapterMove(context, { member, changes, photoImageId });
   await saveMemberUpdates(context, [update, ...(await vacateOffice(context, update))]);
-  if (changes.email) await resetSignIn(context, member);
-  if (id === caller.id) await repository.markProfileCompleted(transaction, id);
+  const [savedMember] = await runPipelined([
+    getManagedMember(transaction, id),
+    changes.email !== undefined && resetSignIn(context, member),
+    id === caller.id && repository.markProfileCompleted(transaction, id),
+  ]);
   // Parsing drops the fields that only administration uses.
-  return memberSchema.parse(await getManagedMember(transaction, id));
+  return memberSchema.parse(savedMember);
 }
 
 /** A move clears an office and restarts `joinedOn`, from which attendance counts, unless the update sets them. */

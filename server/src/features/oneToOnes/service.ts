@@ -17,7 +17,7 @@ import { assertEditable, assertNotFuture } from '../activity/rules.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { getSelectableMember } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
-import { awardPoints, movePointsToDate, reversePoints } from '../scoring/service.js';
+import { awardPoints, getScoringRule, movePointsToDate, reversePoints } from '../scoring/service.js';
 import * as repository from './repository.js';
 import type { CreateOneToOne, OneToOne, UpdateOneToOne } from './schemas.js';
 
@@ -37,11 +37,8 @@ export function createOneToOne(context: RequestContext, input: CreateOneToOne): 
   return createOnce(context, {
     id,
     findOwn: () => repository.findOwnOneToOne(context, id),
-    create: async () => {
-      if (withMemberId === caller.id) throw createFieldError('withMemberId', 'Choose another member');
-      assertNotFuture(caller, date);
-      await getSelectableMember(context, withMemberId, 'withMemberId');
-
+    prepare: () => runPipelined([getScoringRule(transaction, 'meeting'), validateOneToOne(context, input)]),
+    create: async ([rule]) => {
       const system = getSystemTransaction(context);
       const recipients = [
         { memberId: caller.id, counterpartId: withMemberId },
@@ -50,7 +47,7 @@ export function createOneToOne(context: RequestContext, input: CreateOneToOne): 
       const title = '{actor} logged a 1-to-1 with you';
       await runPipelined([
         mapDuplicateError(repository.insertOneToOne(transaction, { ...input, fromMemberId: caller.id }), date),
-        awardPoints(system, { kind: 'meeting', sourceId: id, occurredOn: date, recipients }),
+        awardPoints(system, rule, { sourceId: id, occurredOn: date, recipients }),
         notifyMembers(system, [
           { memberId: withMemberId, kind: 'oneToOneLogged', actorId: caller.id, targetId: id, title },
         ]),
@@ -89,6 +86,12 @@ export async function deleteOneToOne(context: RequestContext, id: string): Promi
 export async function voidOneToOne(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
   const isNewlyVoided = await markRecordVoided(system, 'oneToOnes', id, details);
   if (isNewlyVoided) await reversePoints(system, { kind: 'meeting', sourceId: id });
+}
+
+async function validateOneToOne(context: RequestContext, { withMemberId, date }: CreateOneToOne): Promise<void> {
+  if (withMemberId === context.caller.id) throw createFieldError('withMemberId', 'Choose another member');
+  assertNotFuture(context.caller, date);
+  await getSelectableMember(context, withMemberId, 'withMemberId');
 }
 
 /** Locks and returns the 1-to-1, or throws if the caller may not change it. */

@@ -5,8 +5,15 @@ import type { Referrals, ReferralStatus } from '../../database/schema.generated.
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
 import { editDeadline, selectActivityPage } from '../activity/expressions.js';
 import { selectMemberSummary } from '../members/expressions.js';
+import type { MemberSummary } from '../members/schemas.js';
 import { selectEarnedPoints } from '../scoring/expressions.js';
 import type { Referral, ReferralListQuery, UpdateReferral } from './schemas.js';
+
+interface OpenReferral extends Pick<Referral, 'id' | 'contactName' | 'occurredOn'> {
+  status: Exclude<ReferralStatus, 'closedWon' | 'closedLost'>;
+  counterpart: MemberSummary;
+  openCount: number;
+}
 
 const statusLogColumn = sql<Referral['statusLog']>`status_log`.as('statusLog');
 
@@ -46,6 +53,31 @@ export function listReferrals({ transaction, caller }: RequestContext, filter: R
   if (filter.status) query = query.where('status', '=', filter.status);
   if (filter.thankable) query = query.where('status', '<>', 'closedLost').where(linkedNote, 'is', null);
   return selectActivityPage(query, 'occurredOn', caller.today, filter).execute();
+}
+
+/** The caller's first `rowLimit` open referrals, by status and then newest first, with the count of all of them. */
+export function listOpenReferrals(
+  { transaction, caller }: RequestContext,
+  { direction, counterpartId }: { direction: ReferralListQuery['direction']; counterpartId?: string },
+  rowLimit: number,
+): Promise<OpenReferral[]> {
+  const [ownColumn, counterpartColumn] =
+    direction === 'given' ? (['giverId', 'receiverId'] as const) : (['receiverId', 'giverId'] as const);
+  // Every other column is in the party indexes, so only the returned rows are read from the table.
+  const contactName = sql<string>`(select contact_name from referrals as stored where stored.id = referrals.id)`;
+  let query = transaction
+    .selectFrom('referrals')
+    .select(['id', contactName.as('contactName'), 'status', 'occurredOn'])
+    .select([selectMemberSummary(counterpartColumn).as('counterpart'), sql<number>`count(*) over ()`.as('openCount')])
+    .where(ownColumn, '=', caller.id)
+    .where('status', '<', 'closedWon')
+    .where('deletedAt', 'is', null);
+  if (counterpartId) query = query.where(counterpartColumn, '=', counterpartId);
+  return query
+    .orderBy(sql`status, occurred_on desc, created_at desc`)
+    .limit(rowLimit)
+    .$narrowType<Pick<OpenReferral, 'status'>>()
+    .execute();
 }
 
 export async function insertReferral(transaction: Database, referral: Insertable<Referrals>): Promise<void> {

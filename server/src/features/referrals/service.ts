@@ -16,7 +16,7 @@ import {
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember, hasMemberWithContact } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
-import { awardPoints, reversePoints } from '../scoring/service.js';
+import { awardPoints, getScoringRule, reversePoints } from '../scoring/service.js';
 import * as repository from './repository.js';
 import {
   referralStatusSchema,
@@ -25,6 +25,8 @@ import {
   type ReferralListQuery,
   type UpdateReferral,
 } from './schemas.js';
+
+export { listOpenReferrals } from './repository.js';
 
 const STATUS_LABELS: Record<ReferralStatus, string> = {
   given: 'given',
@@ -57,16 +59,20 @@ export function createReferral(context: RequestContext, input: CreateReferral): 
   return createOnce(context, {
     id,
     findOwn: () => repository.findOwnReferral(context, id),
-    create: async () => {
-      await runPipelined([validateReceiver(context, input), validateContact(context, input)]);
-
+    prepare: () =>
+      runPipelined([
+        getScoringRule(transaction, 'referralGiven'),
+        validateReceiver(context, input),
+        validateContact(context, input),
+      ]),
+    create: async ([rule]) => {
       const system = getSystemTransaction(context);
       const occurredOn = clampOccurredOn(caller.today, input.occurredOn);
       const recipients = [{ memberId: caller.id, counterpartId: receiverId }];
       const title = '{actor} gave you a referral';
       await runPipelined([
         repository.insertReferral(transaction, { ...input, giverId: caller.id, occurredOn }),
-        awardPoints(system, { kind: 'referralGiven', sourceId: id, occurredOn, recipients }),
+        awardPoints(system, rule, { sourceId: id, occurredOn, recipients }),
         notifyMembers(system, [
           { memberId: receiverId, kind: 'referralReceived', actorId: caller.id, targetId: id, title },
         ]),

@@ -1,6 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { toColumnJson } from '../../database/identifiers.js';
 import { runPipelined } from '../../database/pipeline.js';
 import type { ScoreEvents, ScoreKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
@@ -23,7 +24,7 @@ export function listRules(transaction: Database): Promise<ScoringRule[]> {
     .execute();
 }
 
-export function getRule(transaction: Database, kind: ScoreKind): Promise<ScoringRule> {
+export function getScoringRule(transaction: Database, kind: ScoreKind): Promise<ScoringRule> {
   return transaction
     .selectFrom('scoringRules')
     .select(['kind', 'points', 'unitInr', 'maxPoints'])
@@ -79,12 +80,13 @@ export function findOriginalRule(
     .executeTakeFirst();
 }
 
+/** One JSON parameter takes any number of rows, so a roll call of any size uses the same prepared statement. */
 export async function insertEvents(system: SystemTransaction, events: Insertable<ScoreEvents>[]): Promise<void> {
-  await system
-    .insertInto('scoreEvents')
-    .values(events)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const columns = sql`member_id, counterpart_id, kind, source_id, occurred_on, points, rule_points, rule_unit_inr, rule_max_points`;
+  await sql`
+    insert into score_events (${columns})
+    select ${columns} from jsonb_populate_recordset(null::score_events, ${toColumnJson(events)})
+    on conflict do nothing`.execute(system);
 }
 
 export async function updateEvents(
@@ -104,6 +106,7 @@ export async function deleteEvents(
   { kind, sourceId }: ScoreSource,
   memberIds?: string[],
 ): Promise<void> {
+  if (memberIds?.length === 0) return;
   await system
     .deleteFrom('scoreEvents')
     .where((where) => where.and({ kind, sourceId }))

@@ -7,9 +7,12 @@ import { toActivityPage } from '../activity/pagination.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { calculatePoints } from './points.js';
 import * as repository from './repository.js';
-import type { ScoreEvent, ScoringTable, Tier, UpdateScoringRule } from './schemas.js';
+import type { ScoreEvent, ScoringRule, ScoringTable, Tier, UpdateScoringRule } from './schemas.js';
 
-interface Award extends repository.ScoreSource {
+export { getScoringRule } from './repository.js';
+
+interface Award {
+  sourceId: string;
   occurredOn: string;
   recipients: { memberId: string; counterpartId: string | null }[];
   amountInr?: string;
@@ -26,7 +29,7 @@ export async function updateRule(
   kind: ScoreKind,
   changes: UpdateScoringRule,
 ): Promise<ScoringTable> {
-  const rule = await repository.getRule(context.transaction, kind);
+  const rule = await repository.getScoringRule(context.transaction, kind);
   if (rule.unitInr === null && (changes.unitInr !== undefined || changes.maxPoints !== undefined)) {
     throw createFieldError('unitInr', 'Only thank-you notes are scored by amount');
   }
@@ -38,22 +41,25 @@ export async function updateRule(
 }
 
 export async function replaceTiers(context: RequestContext, tiers: Tier[]): Promise<ScoringTable> {
-  await repository.replaceTiers(context.transaction, tiers);
-  return getScoringTable(context);
+  const [, table] = await runPipelined([repository.replaceTiers(context.transaction, tiers), getScoringTable(context)]);
+  return table;
 }
 
 export async function listScoreEvents(context: RequestContext, query: ActivityListQuery): Promise<Page<ScoreEvent>> {
   return toActivityPage(await repository.listOwnEvents(context, query));
 }
 
-/** Scores a record under the current rule. A recipient who already scored by this record is skipped. */
+/** A recipient who already scored by this record is skipped. */
 export async function awardPoints(
   system: SystemTransaction,
-  { recipients, amountInr, ...event }: Award,
+  rule: ScoringRule,
+  { sourceId, occurredOn, recipients, amountInr }: Award,
 ): Promise<void> {
   if (recipients.length === 0) return;
-  const rule = await repository.getRule(system, event.kind);
-  const score = {
+  const event = {
+    kind: rule.kind,
+    sourceId,
+    occurredOn,
     points: calculatePoints(rule, amountInr),
     rulePoints: rule.points,
     ruleUnitInr: rule.unitInr,
@@ -61,18 +67,21 @@ export async function awardPoints(
   };
   await repository.insertEvents(
     system,
-    recipients.map((recipient) => ({ ...event, ...score, ...recipient })),
+    recipients.map(({ memberId, counterpartId }) => ({ memberId, counterpartId, ...event })),
   );
 }
 
-/** Scores a new amount under the rule that the record was first scored under. */
+/** Scores a new amount under the rule that the record was first scored under, and returns the new points. */
 export async function recalculatePoints(
   system: SystemTransaction,
   source: repository.ScoreSource,
   amountInr: string,
-): Promise<void> {
+): Promise<number> {
   const rule = await repository.findOriginalRule(system, source);
-  if (rule) await repository.updateEvents(system, source, { points: calculatePoints(rule, amountInr) });
+  if (!rule) return 0;
+  const points = calculatePoints(rule, amountInr);
+  await repository.updateEvents(system, source, { points });
+  return points;
 }
 
 export function movePointsToDate(

@@ -9,7 +9,7 @@ import { readWithLock } from '../activity/records.js';
 import { clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember } from '../members/service.js';
 import { notifyMembers, type NewNotification } from '../notifications/service.js';
-import { awardPoints } from '../scoring/service.js';
+import { awardPoints, getScoringRule } from '../scoring/service.js';
 import * as repository from './repository.js';
 import type {
   CreateTestimonial,
@@ -63,13 +63,8 @@ export function requestTestimonial(
       const request = await repository.findRequest(transaction, id);
       return request?.aboutMemberId === caller.id ? request : undefined;
     },
-    create: async () => {
-      if (authorId === caller.id) throw createFieldError('authorId', 'Ask another member for a testimonial');
-      const { fullName, status } = await getSelectableMember(context, authorId, 'authorId');
-      if (status === 'expired') {
-        throw createFieldError('authorId', `${fullName}’s membership has expired, so they can’t write a testimonial`);
-      }
-
+    prepare: () => getRequestedAuthorName(context, authorId),
+    create: async (fullName) => {
       const request = { id, authorId, aboutMemberId: caller.id };
       await runPipelined([
         mapConstraintViolation(
@@ -101,19 +96,15 @@ export function writeTestimonial(context: RequestContext, input: CreateTestimoni
       const testimonial = await repository.findTestimonial(transaction, id);
       return testimonial?.authorId === caller.id ? testimonial : undefined;
     },
-    create: async () => {
-      if (aboutMemberId === caller.id) {
-        throw createFieldError('aboutMemberId', 'You can’t write a testimonial about yourself');
-      }
-      await getSelectableMember(context, aboutMemberId, 'aboutMemberId');
-
+    prepare: () =>
+      runPipelined([getScoringRule(transaction, 'testimonialWritten'), validateSubject(context, aboutMemberId)]),
+    create: async ([rule]) => {
       const parties = { authorId: caller.id, aboutMemberId };
       await runPipelined([
         repository.insertTestimonial(transaction, { ...parties, id, text, status: 'written' }),
         repository.closeRequest(transaction, parties),
         // score_events_one_per_testimonial_pair skips an author who has already scored for this subject.
-        awardPoints(getSystemTransaction(context), {
-          kind: 'testimonialWritten',
+        awardPoints(getSystemTransaction(context), rule, {
           sourceId: id,
           occurredOn: clampOccurredOn(caller.today, input.occurredOn),
           recipients: [{ memberId: caller.id, counterpartId: aboutMemberId }],
@@ -159,6 +150,23 @@ export async function updateTestimonialStatus(
     notifyOtherParty(context, testimonial, status),
   ]);
   return { ...testimonial, status };
+}
+
+/** Throws if the caller cannot ask this member for a testimonial. */
+async function getRequestedAuthorName(context: RequestContext, authorId: string): Promise<string> {
+  if (authorId === context.caller.id) throw createFieldError('authorId', 'Ask another member for a testimonial');
+  const { fullName, status } = await getSelectableMember(context, authorId, 'authorId');
+  if (status === 'expired') {
+    throw createFieldError('authorId', `${fullName}’s membership has expired, so they can’t write a testimonial`);
+  }
+  return fullName;
+}
+
+async function validateSubject(context: RequestContext, aboutMemberId: string): Promise<void> {
+  if (aboutMemberId === context.caller.id) {
+    throw createFieldError('aboutMemberId', 'You can’t write a testimonial about yourself');
+  }
+  await getSelectableMember(context, aboutMemberId, 'aboutMemberId');
 }
 
 async function getTestimonialForUpdate({ transaction }: RequestContext, id: string): Promise<Testimonial> {

@@ -16,7 +16,7 @@ import { getSelectableMember } from '../members/service.js';
 import { notifyMembers } from '../notifications/service.js';
 import type { Referral } from '../referrals/schemas.js';
 import { closeReferralAsWon, getReferralForUpdate, reopenReferral } from '../referrals/service.js';
-import { awardPoints, recalculatePoints, reversePoints } from '../scoring/service.js';
+import { awardPoints, getScoringRule, recalculatePoints, reversePoints } from '../scoring/service.js';
 import * as repository from './repository.js';
 import type { CreateThankYouNote, ThankYouNote, ThankYouNoteListQuery, UpdateThankYouNote } from './schemas.js';
 
@@ -39,9 +39,13 @@ export function createThankYouNote(context: RequestContext, input: CreateThankYo
   return createOnce(context, {
     id,
     findOwn: () => repository.findOwnNote(context, id),
-    create: async () => {
-      const [referral] = await runPipelined([findLinkedReferral(context, input), validateRecipient(context, input)]);
-
+    prepare: () =>
+      runPipelined([
+        getScoringRule(transaction, 'thankYouReceived'),
+        findLinkedReferral(context, input),
+        validateRecipient(context, input),
+      ]),
+    create: async ([rule, referral]) => {
       const system = getSystemTransaction(context);
       const occurredOn = clampOccurredOn(caller.today, input.occurredOn);
       const hasClosedReferral = referral !== undefined && referral.status !== 'closedWon';
@@ -51,7 +55,7 @@ export function createThankYouNote(context: RequestContext, input: CreateThankYo
       await runPipelined([
         repository.insertNote(transaction, { ...input, fromMemberId: caller.id, hasClosedReferral, occurredOn }),
         hasClosedReferral && closeReferralAsWon(context, referral.id),
-        awardPoints(system, { kind: 'thankYouReceived', sourceId: id, occurredOn, recipients, amountInr }),
+        awardPoints(system, rule, { sourceId: id, occurredOn, recipients, amountInr }),
         notifyMembers(system, [
           { memberId: toMemberId, kind: 'thankYouReceived', actorId: caller.id, targetId: id, title },
         ]),
@@ -69,12 +73,13 @@ export async function updateThankYouNote(
   if (!current) throw createNotFoundError('thank-you');
   const { amountInr, note } = { ...current, ...changes };
 
-  await runPipelined([
+  const [, points] = await runPipelined([
     repository.updateNote(context.transaction, id, { amountInr, note }),
-    amountInr !== current.amountInr &&
-      recalculatePoints(getSystemTransaction(context), { kind: 'thankYouReceived', sourceId: id }, amountInr),
+    amountInr === current.amountInr
+      ? current.points
+      : recalculatePoints(getSystemTransaction(context), { kind: 'thankYouReceived', sourceId: id }, amountInr),
   ]);
-  return getThankYouNote(context, id);
+  return { ...current, amountInr, note, points };
 }
 
 export async function deleteThankYouNote(context: RequestContext, id: string): Promise<void> {
