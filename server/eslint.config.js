@@ -41,7 +41,11 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': [
         'error',
-        { object: 'Promise', property: 'all', message: 'Use runPipelined, which reports the error that came first.' },
+        {
+          object: 'Promise',
+          property: 'all',
+          message: 'Use runPipelined, which hides the errors that a failed statement causes.',
+        },
       ],
     },
   },

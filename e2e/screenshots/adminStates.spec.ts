@@ -5,7 +5,7 @@ const AREAS = [
   { name: 'scoring-settings', path: '/scoring', buttonName: /^Points and tiers/ },
   { name: 'activity-review', path: '/activity-records', buttonName: /^Activity review/ },
   { name: 'deletion-queue', path: '/deletion-requests', buttonName: /^Deletion requests/ },
-  { name: 'meeting-picker', path: '/meetings', parentButtonName: /^Attendance/, buttonName: /of \d+ marked/ },
+  { name: 'meeting-picker', path: '/meetings', parentButtonName: /^Attendance/, buttonName: /of \d+\smarked/ },
 ];
 
 for (const { name, path, parentButtonName, buttonName } of AREAS) {

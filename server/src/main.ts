@@ -24,12 +24,16 @@ const server = createHttpServer(createApp(dependencies)).listen({
 await once(server, 'listening');
 logger.info({ address: server.address() }, 'server listening');
 
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-logger.info('shutting down after in-flight requests and jobs');
+// The worker stops for good when it cannot record a finished job. The process then exits, so that it is restarted.
+const hasWorkerFailed = await Promise.race([
+  Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]).then(() => false),
+  Promise.allSettled([worker.promise]).then(() => true),
+]);
+logger.info({ hasWorkerFailed }, 'shutting down after in-flight requests and jobs');
 // close() waits for every connection, and the proxy would keep reusing its own.
 server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
 setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
-await Promise.all([once(server.close(), 'close'), worker.stop()]);
+await Promise.all([once(server.close(), 'close'), hasWorkerFailed || worker.stop()]);
 await dependencies.pool.end();
 // The assistant may still be training, which would keep the process alive.
-process.exit();
+process.exit(hasWorkerFailed ? 1 : 0);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ESSENTIAL, PERSISTED } from '@/config/queryPersister';
 import { getOwnAttendance, getRollCall } from '@/services/api/attendance';
+import { hasStatus } from '@/services/api/errors';
 import type { OwnAttendance, RollCall, RollCallMeeting, RollCallMember } from '@/types/api';
 import type { QueryDefinition, QueryState } from '@/types/query';
 import { resolveDateRange } from '@/utils/reports';
@@ -42,12 +43,14 @@ export function useRollCall(
 ): QueryState<{ members: RollCallMember[]; meeting: RollCallMeeting | undefined }> {
   const { id: chapterId } = useAdminChapter();
   const currentQuery = useQuery(getRollCallQuery(chapterId));
-  const currentMeetingId = useCurrentMeetingId(currentQuery.data?.meetings ?? []);
+  const [currentMeetingId, resetCurrentMeeting] = useCurrentMeetingId(currentQuery.data?.meetings ?? []);
   const meetingId = requestedMeetingId ?? currentMeetingId;
   const findMeeting = ({ meetings }: RollCall) => meetings.find(({ id }) => id === meetingId);
 
   const isOlderMeeting = meetingId !== undefined && !(currentQuery.data && findMeeting(currentQuery.data));
   const olderQuery = useQuery({ ...getRollCallQuery(chapterId, meetingId), enabled: isOlderMeeting });
+  // A change of weekday deletes that week's meeting, which a cached roll call may still have had.
+  if (!requestedMeetingId && isOlderMeeting && hasStatus(olderQuery.error, 404)) resetCurrentMeeting();
   const { data, error, isPaused, refetch } = isOlderMeeting ? olderQuery : currentQuery;
   return { data: data && { members: data.members, meeting: findMeeting(data) }, error, isPaused, refetch };
 }
@@ -56,9 +59,9 @@ export function useRollCall(
  * The id of today's or the latest meeting. It never changes to an earlier one, so that taps do not go to last week's
  * roll call after another leader cancels or postpones the meeting on screen.
  */
-function useCurrentMeetingId(meetings: RollCallMeeting[]): string | undefined {
+function useCurrentMeetingId(meetings: RollCallMeeting[]): [id: string | undefined, reset: () => void] {
   const meeting = findCurrentMeeting(meetings, useToday());
   const [latestMeeting, setLatestMeeting] = useState(meeting);
   if (meeting && (!latestMeeting || meeting.scheduledFor > latestMeeting.scheduledFor)) setLatestMeeting(meeting);
-  return latestMeeting?.id;
+  return [latestMeeting?.id, () => setLatestMeeting(meeting)];
 }

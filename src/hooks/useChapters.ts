@@ -23,10 +23,14 @@ export function useChapters(search: string): ListQuery<Chapter> {
 }
 
 /** Returns a function that opens the chapter picker. `onSelect` runs only if a chapter is chosen. */
-export function useChapterPicker(): (title: string, onSelect: (chapter: Chapter) => void) => void {
+export function useChapterPicker(): (
+  title: string,
+  currentChapterId: string,
+  onSelect: (chapter: Chapter) => void,
+) => void {
   const navigation = useNavigation();
-  return (title, onSelect) =>
-    navigation.navigate('ChapterPicker', { title, callbackId: registerPickerCallback(onSelect) });
+  return (title, currentChapterId, onSelect) =>
+    navigation.navigate('ChapterPicker', { title, currentChapterId, callbackId: registerPickerCallback(onSelect) });
 }
 
 /** Returns a function with which a Super Admin chooses the chapter that the Admin screens show. */

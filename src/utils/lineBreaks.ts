@@ -3,8 +3,8 @@ const NO_BREAK_SPACE = '\u00A0';
 const UNBREAKABLE_PATTERNS = [
   // "7 Jan" and "7 Jan 2027"
   /\b\d{1,2} (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b( \d{4})?/g,
-  // "17 to Silver"
-  /\d to [A-Z]/g,
+  // "17 to Silver" and "Top tier"
+  /\d to [A-Z]|Top tier/g,
   // "7:30 am", "+5 points" and "4 days ago". An amount in rupees is too wide to join to the next word.
   /(?<![\d₹,.:])\d[\d,.:]{0,4} [a-z]+( ago\b)?/g,
   // "+91 98220 12345"

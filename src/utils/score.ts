@@ -4,7 +4,7 @@ import { formatCount, formatNumber } from './text';
 
 /** "20 to Silver" or "Top tier". */
 export function formatTierGap({ nextTier, pointsToNextTier }: Pick<Standing, 'nextTier' | 'pointsToNextTier'>): string {
-  return pointsToNextTier === null ? 'Top\u00A0tier' : `${formatNumber(pointsToNextTier)} to ${nextTier}`;
+  return pointsToNextTier === null ? 'Top tier' : `${formatNumber(pointsToNextTier)} to ${nextTier}`;
 }
 
 /** What a screen reader says for a leaderboard entry. */

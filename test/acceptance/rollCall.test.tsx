@@ -167,18 +167,33 @@ it('stops asking for a roll call that was saved offline', async () => {
   expect(screen.queryByText(/Take the roll call/)).not.toBeOnTheScreen();
 });
 
-it('stays on a meeting that another leader cancels, and does not switch to last week’s', async () => {
+/** Only the VP was marked at the earlier meeting. */
+async function markOfflineAfterEarlierMeeting() {
   const { leader, vp, meeting } = await createRoom();
   await addPastMeeting(leader, 7, [[vp, 'present']]);
   await openRollCall(leader);
   await screen.findByText('0 of 3 marked');
   await setAirplaneMode(true);
   await pressMark('Asha Rao: Absent');
+  return { vp, meeting };
+}
+
+it('stays on a meeting that another leader cancels, and does not switch to last week’s', async () => {
+  const { vp, meeting } = await markOfflineAfterEarlierMeeting();
 
   await vp.api.patch(`/meetings/${meeting.id}`, { kind: 'cancelled' });
   await setAirplaneMode(false);
 
-  expect(await screen.findByRole('button', { name: 'See all meetings' })).toBeOnTheScreen();
+  expect(await screen.findByText('This meeting was cancelled')).toBeOnTheScreen();
+});
+
+it('moves to the latest meeting when the one on screen no longer exists', async () => {
+  const { meeting } = await markOfflineAfterEarlierMeeting();
+
+  await runSql('delete from chapter_meetings where id = $1', [meeting.id]);
+  await setAirplaneMode(false);
+
+  await waitForMark('Bala Nair: Present');
 });
 
 it('clears a mark that is held down', async () => {

@@ -37,8 +37,8 @@ const dialect: Dialect = {
 };
 
 /**
- * A query builder that passes each statement to `connection` as soon as it is executed. Kysely's own driver
- * would wait for the previous statement's result first, which rules out pipelining.
+ * A query builder that passes each statement to `connection` synchronously, and so in order. Kysely's own
+ * driver would wait for the previous statement's result first, which rules out pipelining.
  */
 export function createDatabase(connection: Connection): Database {
   const databaseConnection = { executeQuery: (query) => executeQuery(connection, query) } as DatabaseConnection;

@@ -3,8 +3,8 @@ import pg from 'pg';
 const IN_FAILED_TRANSACTION = '25P02';
 
 /**
- * `Promise.all` for the operations of one transaction. Their first statements share a round trip, and PostgreSQL
- * runs those in the order given. An operation's later statements may run after any statement of the others.
+ * `Promise.all` for the operations of one transaction. The statements that they start before their first `await`
+ * share a round trip, and PostgreSQL runs those in the order given. Later statements have no order among operations.
  *
  * It waits for every operation, and then throws the error of the first one that failed for a reason of its own.
  */

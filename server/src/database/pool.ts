@@ -5,13 +5,13 @@ const POOL_SIZE = 15;
 /** Longer than pg's 10 seconds, because a new connection has to plan every statement again. */
 const IDLE_TIMEOUT_MS = 180_000;
 /** JIT compilation takes longer than any query here, and the default random_page_cost assumes a spinning disk. */
-const CONNECTION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set random_page_cost = 1.1`;
+const CONNECTION_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   // pg's default turns a date into a Date at the process's local midnight.
   types.setTypeParser(pg.types.builtins.DATE, (value) => value);
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoTimestamp);
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
   const pool = new pg.Pool({
@@ -28,10 +28,4 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   return pool;
-}
-
-/** Turns `2027-01-14 02:00:00.5+00` into `2027-01-14T02:00:00.500Z`. */
-function toIsoTimestamp(value: string): string {
-  const milliseconds = value.slice(20, -3).padEnd(3, '0').slice(0, 3);
-  return `${value.slice(0, 10)}T${value.slice(11, 19)}.${milliseconds}Z`;
 }

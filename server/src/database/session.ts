@@ -21,7 +21,7 @@ export class DatabaseSession {
 
   /** A query builder whose statements run as `role`, whichever statements are sent between them. */
   getDatabase(role: Role): Database {
-    return createDatabase({ query: (statement) => this.#sendAs(role, statement) });
+    return createDatabase({ query: (statement) => this.#sendStatement(role, statement) });
   }
 
   async end(command: 'COMMIT' | 'ROLLBACK'): Promise<void> {
@@ -30,7 +30,7 @@ export class DatabaseSession {
     if (result.command !== command) throw new Error('COMMIT rolled back, because an earlier statement had failed');
   }
 
-  async #sendAs(role: Role, statement: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+  async #sendStatement(role: Role, statement: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
     // The connection may be serving another request by now.
     if (this.#hasEnded) throw new Error('A statement was executed after its transaction had ended');
 

@@ -11,6 +11,23 @@ async function getCurrentRole(transaction) {
   return rows[0].role;
 }
 
+it('sends a system statement before a member statement that is started after it', async () => {
+  const member = await createMember();
+
+  const [, row] = await runMemberTransaction(dependencies.pool, member.id, (context) =>
+    runPipelined([
+      getSystemTransaction(context)
+        .updateTable('members')
+        .set({ city: 'Nashik' })
+        .where('id', '=', member.id)
+        .execute(),
+      context.transaction.selectFrom('members').select('city').where('id', '=', member.id).executeTakeFirst(),
+    ]),
+  );
+
+  expect(row).toEqual({ city: 'Nashik' });
+});
+
 it('runs each pipelined statement under the role of its own query builder', async () => {
   const member = await createMember();
 

@@ -5,7 +5,7 @@ import type { Job } from './defineJob.js';
 
 const CONCURRENCY = 4;
 /** Small, because an urgent job waits behind the batch, and a killed server leaves its batch locked for four hours. */
-const BATCH_SIZE = 8;
+const BATCH_SIZE = 4;
 const BATCH_DELAY_MS = 50;
 
 /** The queue stores a failed job's error text, and an SMTP error quotes the address, so the error is replaced. */
@@ -27,7 +27,11 @@ export function createWorkerOptions(jobs: Job[], dependencies: Dependencies): Ru
     ),
     logger: new Logger((scope) => (level, _message, metadata) => {
       const isQueueError = level === 'error' && !metadata?.job;
-      if (isQueueError) dependencies.logger.error({ err: metadata?.error, source: scope.label }, 'job queue error');
+      if (isQueueError)
+        dependencies.logger.error(
+          { err: metadata?.error ?? metadata?.fatalError, source: scope.label },
+          'job queue error',
+        );
     }),
   };
 }

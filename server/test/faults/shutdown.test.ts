@@ -31,3 +31,15 @@ it('finishes a request in flight on SIGTERM, and then exits cleanly', async () =
   expect((await response).status).toBe(201);
   expect(await server.exit).toEqual([0, null]);
 });
+
+it('exits with code 1 when its worker cannot record a finished job', async () => {
+  await dependencies.pool.query(`
+    create function raise_error() returns trigger language plpgsql as 'begin raise exception ''injected fault''; end';
+    create trigger fail_completion before delete on graphile_worker._private_jobs execute function raise_error()`);
+  onTestFinished(() => dependencies.pool.query('drop function raise_error cascade'));
+  const server = await startServerProcess();
+
+  await dependencies.pool.query(`select graphile_worker.add_job('deleteUnusedImages')`);
+
+  expect(await server.exit).toEqual([1, null]);
+});

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useAdminChapter } from '@/hooks/useAdminChapter';
 import { useChapters } from '@/hooks/useChapters';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Chapter } from '@/types/api';
@@ -21,14 +20,14 @@ const currentChapterIcon = (
 
 interface ChapterSearchProps {
   header: ReactNode;
+  currentChapterId?: string;
   onSelect(chapter: Chapter): void;
 }
 
 /** The frame of a screen that lists and searches every chapter. */
-export function ChapterSearch({ header, onSelect }: ChapterSearchProps): ReactNode {
+export function ChapterSearch({ header, currentChapterId, onSelect }: ChapterSearchProps): ReactNode {
   const [search, setSearch] = useState('');
   const chapters = useChapters(useDebouncedValue(search.trim()));
-  const adminChapter = useAdminChapter();
   return (
     <Screen
       header={header}
@@ -43,7 +42,7 @@ export function ChapterSearch({ header, onSelect }: ChapterSearchProps): ReactNo
             title={chapter.name}
             subtitle={joinDetails(chapter.city, formatCount(chapter.memberCount, 'member'))}
             leading={<IconDisc icon="business" tone="info" />}
-            trailing={chapter.id === adminChapter.id ? currentChapterIcon : undefined}
+            trailing={chapter.id === currentChapterId ? currentChapterIcon : undefined}
             onPress={() => onSelect(chapter)}
           />
         )}

@@ -55,7 +55,7 @@ export function RoleSection({ member }: { member: CachedAdminMember }): ReactNod
             title="Move to another chapter"
             subtitle="Their points move with them"
             leading={<IconDisc icon="business" tone="info" />}
-            onPress={() => openChapterPicker('Move to', move.run)}
+            onPress={() => openChapterPicker('Move to', member.chapterId, move.run)}
           />
         )}
       </RowGroup>

@@ -31,7 +31,7 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [stickyViewHeight, setStickyViewHeight] = useState(0);
 
   return (
     <Screen
@@ -40,7 +40,7 @@ export function FormScreen({
       controls={<OfflineBanner consequence={worksOffline ? 'This will send when you’re back.' : undefined} />}
     >
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xl}
+        bottomOffset={stickyViewHeight + SPACING.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -49,9 +49,10 @@ export function FormScreen({
       {/* The open keyboard covers the home indicator, so the footer's inset moves behind it. */}
       <KeyboardStickyView
         offset={{ opened: bottom }}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setStickyViewHeight(nativeEvent.layout.height)}
       >
         <ScreenFooter>
+          {/* A button that fills a row has less padding, which keeps a long label on one line. */}
           <Row>
             <Button label={submitLabel} fill onPress={submit} isLoading={isSubmitting} />
           </Row>

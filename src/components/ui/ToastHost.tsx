@@ -17,6 +17,8 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar, or the button of a sheet. */
 const MIN_BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + SPACING.xs;
+/** Fits the longest message at large text. On iOS, VoiceOver may not explore by touch what lies under the container. */
+const CONTAINER_HEIGHT = 240;
 
 const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
   success: ({ text1 }) => <ToastCard icon="checkmark" tone="success" message={text1} />,
@@ -34,8 +36,8 @@ export function ToastHost(): ReactNode {
   const coveredHeight = Math.max(bottom, keyboardHeight) + Math.max(footerHeight, MIN_BOTTOM_CLEARANCE);
   // The library reads bottomOffset only when a toast opens. The container moves an open toast too.
   const toast = (
-    <View style={[styles.container, { bottom: coveredHeight }]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={SPACING.lg} avoidKeyboard={false} />
+    <View style={[styles.container, { bottom: coveredHeight - SPACING.sm }]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={SPACING.xl} avoidKeyboard={false} />
     </View>
   );
   // On iOS a sheet is a native modal, which covers everything but a window overlay.
@@ -61,7 +63,14 @@ function ToastCard({ icon, tone, message }: { icon: IconName; tone: Tone; messag
 
 const useStyles = createThemedStyles((colors) => ({
   // A closed toast is transparent and rests below the container, where it would take touches unless clipped.
-  container: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    height: CONTAINER_HEIGHT,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

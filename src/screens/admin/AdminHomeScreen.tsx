@@ -40,7 +40,7 @@ export function AdminHomeScreen(): ReactNode {
           <SelectField
             label="Chapter"
             title={chapter.name}
-            onPress={() => openChapterPicker('Choose a chapter', chooseChapter)}
+            onPress={() => openChapterPicker('Choose a chapter', chapter.id, chooseChapter)}
           />
         )}
         <AdminExpiryBanner />

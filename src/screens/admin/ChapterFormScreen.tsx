@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -41,6 +41,7 @@ export function ChapterFormScreen({ route }: ScreenProps<'ChapterForm'>): ReactN
     onSaved: chapter ? undefined : () => openTab({ screen: 'Admin' }),
   });
   const { control, setFocus } = form;
+  const formState = useFormState({ control });
   const textProps = { control, autoCapitalize: 'words', characterLimit: MAX_CHAPTER_TEXT_LENGTH } as const;
 
   return (
@@ -64,7 +65,7 @@ export function ChapterFormScreen({ route }: ScreenProps<'ChapterForm'>): ReactN
         hint="It decides the chapter’s dates and meeting times."
         options={TIME_ZONE_OPTIONS}
       />
-      {chapter ? (
+      {chapter && !formState.isDirty && (
         <RowGroup>
           <ListRow
             title="Manage this chapter"
@@ -76,7 +77,8 @@ export function ChapterFormScreen({ route }: ScreenProps<'ChapterForm'>): ReactN
             }}
           />
         </RowGroup>
-      ) : (
+      )}
+      {!chapter && (
         <>
           <OptionField control={control} name="defaultWeekday" label="Meeting day" options={WEEKDAY_OPTIONS} />
           <TimeField control={control} name="defaultTime" label="Meeting time" />

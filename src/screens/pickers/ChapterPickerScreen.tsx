@@ -8,5 +8,11 @@ import type { ScreenProps } from '@/types/navigation';
 
 export function ChapterPickerScreen({ route }: ScreenProps<'ChapterPicker'>): ReactNode {
   const selectChapter = usePickerResult<Chapter>(route.params.callbackId);
-  return <ChapterSearch header={<ScreenHeader title={route.params.title} />} onSelect={selectChapter} />;
+  return (
+    <ChapterSearch
+      header={<ScreenHeader title={route.params.title} />}
+      currentChapterId={route.params.currentChapterId}
+      onSelect={selectChapter}
+    />
+  );
 }

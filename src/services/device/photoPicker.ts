@@ -37,10 +37,11 @@ async function requestCameraAccess(): Promise<boolean> {
 async function convertToJpeg({ uri, width, height }: ImagePickerAsset, maxSize: number): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > maxSize) context.resize(width >= height ? { width: maxSize } : { height: maxSize });
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   // Each holds a decoded bitmap, which would otherwise stay in native memory until a garbage collection.
-  context.release();
-  image.release();
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }).finally(() => {
+    context.release();
+    image.release();
+  });
   return createLocalFile(result.uri, 'photo.jpg', 'image/jpeg');
 }

@@ -111,6 +111,16 @@ describe('submit', () => {
     expect(onAnswered).toHaveBeenCalledWith([]);
   });
 
+  it('leaves the report to the form when one run sends an earlier entry too', async () => {
+    const { outbox, sendWrite, onAnswered } = startOutbox();
+    sendWrite.mockRejectedValueOnce(new ConnectionError());
+    await outbox.submit(buildWrite('a'));
+
+    await outbox.submit(buildWrite('b')).then(flushPromises);
+
+    expect(onAnswered.mock.calls).toEqual([[[]]]);
+  });
+
   it('throws and shows no entry when the disk write fails', async () => {
     const { outbox, getEntries } = startOutbox();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));

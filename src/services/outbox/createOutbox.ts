@@ -11,7 +11,7 @@ export interface OutboxOptions {
   isOnline(): boolean;
   /**
    * Called after a run in which the server accepted or refused at least one entry.
-   * `backgroundEntries` are those for which no `submit` call was waiting, with their new status.
+   * `backgroundEntries` have their new status. It is empty if the run answered a `submit`, whose form reports instead.
    */
   onAnswered(backgroundEntries: OutboxEntry[]): void;
 }
@@ -76,7 +76,8 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
     isReplaying = true;
     clearTimeout(retryTimer);
     let hasAnswer = false;
-    const backgroundEntries: OutboxEntry[] = [];
+    let hasAnsweredSubmit = false;
+    const backgroundEntries = new Map<string, OutboxEntry>();
     try {
       // An update that changes nothing loads the stored entries on the first run.
       await updateEntries((entries) => entries);
@@ -85,8 +86,12 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
         if (!entry) break;
         const result = await sendEntry(entry);
         const listener = resultListeners.get(entry);
-        if (listener) listener(result);
-        else backgroundEntries.push(applyResult(entry, result));
+        if (listener) {
+          listener(result);
+          hasAnsweredSubmit = true;
+        } else {
+          backgroundEntries.set(entry.id, applyResult(entry, result));
+        }
         hasAnswer = true;
         failureCount = 0;
       }
@@ -96,7 +101,7 @@ export function createOutbox({ getEntries, updateEntries, sendWrite, isOnline, o
       resolveSubmitsAsPending();
     }
     isReplaying = false;
-    if (hasAnswer && isStarted) onAnswered(backgroundEntries);
+    if (hasAnswer && isStarted) onAnswered(hasAnsweredSubmit ? [] : [...backgroundEntries.values()]);
   }
 
   function waitForResult(entry: OutboxEntry): Promise<SendResult> {

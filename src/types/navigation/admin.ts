@@ -5,7 +5,7 @@ export type AdminParamList = {
   ActivityRecord: { record: ActivityRecord };
   Chapters: undefined;
   ChapterForm: { chapter: Chapter } | undefined;
-  ChapterPicker: { title: string; callbackId: string };
+  ChapterPicker: { title: string; currentChapterId: string; callbackId: string };
   ScoringSettings: undefined;
   EditScoringRule: { rule: ScoringRule };
   EditTiers: { tiers: Tier[] };

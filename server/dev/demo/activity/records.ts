@@ -71,7 +71,6 @@ export async function logOneToOne(
   await backdateRecord(demo, 'oneToOnes', input.id, pickTimestamp(demo, date));
 }
 
-/** One statement for all records, because each update of score events recalculates members' points. */
 export async function backdateScoreEvents({ transaction }: DemoContext): Promise<void> {
   await sql`
     update score_events set created_at = records.created_at

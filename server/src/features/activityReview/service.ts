@@ -13,8 +13,8 @@ import { voidThankYouNote } from '../thankYouNotes/service.js';
 import * as repository from './repository.js';
 import type { ActivityRecord, ActivityRecordListQuery } from './schemas.js';
 
-/** In member-days: the first is 50 days of a chapter of 30, or 15 days of a chapter of 100. */
-const SEARCH_WINDOWS = [1500, 15_000];
+/** The first is 50 days of a chapter of 30, or 15 days of a chapter of 100. */
+const SEARCH_WINDOW_MEMBER_DAYS = [1500, 15_000];
 
 const RECORD_KINDS = {
   referral: { label: 'referral', markVoided: voidReferral },
@@ -71,7 +71,7 @@ async function getActivityRecord({ transaction }: RequestContext, id: string): P
  * from a few days of them, and only a quiet one reads its whole history.
  */
 async function listPageRecords(context: RequestContext, query: ActivityRecordListQuery): Promise<ActivityRecord[]> {
-  for (const memberDayCount of SEARCH_WINDOWS) {
+  for (const memberDayCount of SEARCH_WINDOW_MEMBER_DAYS) {
     const records = await repository.listRecords(context, query, memberDayCount);
     if (records.length === PAGE_QUERY_LIMIT) return records;
   }

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { findTablesContaining } from '../../../test/databaseScan.js';
 import { insertMember } from '../../../test/factories.js';
 import { createMember, expireMember, getDateFromToday, grantPoints, updateMember } from '../../../test/fixtures.js';
-import { database, dependencies, PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
+import { dependencies, PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
 import { runSystemTransaction } from '../../database/transactions.js';
 import { reconcileSearchWordsJob } from './jobs.js';
 

@@ -116,10 +116,11 @@ async function createPendingInvite(
 ): Promise<string> {
   const system = getSystemTransaction(context);
   const invite = { ...(await getInviteDefaults(system, chapterId)), chapterId, fullName, email };
-  const memberId =
-    (await insertPendingInvite(system, invite)) ?? (await reopenInvite(system, { ...invite, isPendingApproval: true }));
+  const memberId = await insertPendingInvite(system, invite);
   if (memberId) return memberId;
+
   const [owner] = await findManagedMembersByEmail(system, [email]);
+  if (owner && (await reopenInvite(system, owner.id, { ...invite, isPendingApproval: true }))) return owner.id;
   throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
 }
 

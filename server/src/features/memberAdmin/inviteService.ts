@@ -1,12 +1,17 @@
 import type { Database } from '../../database/connection.js';
 import { runPipelined } from '../../database/pipeline.js';
-import { getSystemTransaction, type RequestContext, type SystemTransaction } from '../../database/transactions.js';
+import {
+  getSystemTransaction,
+  type Caller,
+  type RequestContext,
+  type SystemTransaction,
+} from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import { recordAuditEvents } from '../audit/service.js';
 import type { Member } from '../members/schemas.js';
-import { getMemberForUpdate, guardUniqueEmail, writeMemberRows } from './changeService.js';
+import { getMemberForUpdate, guardUniqueEmail, writeMemberRows, type ManagedMember } from './changeService.js';
 import { clearInvitedAt, insertMembers, markInvited } from './inviteRepository.js';
 import { sendInvitationJob } from './jobs.js';
 import { addTerm } from './membershipTerm.js';
@@ -66,38 +71,38 @@ export async function createOrReopenInvite(
   chapterId: string,
   invite: Invite,
 ): Promise<string> {
-  const system = getSystemTransaction(context);
-  const memberId = await reopenInvite(system, { ...invite, chapterId, isPendingApproval: false });
-  if (memberId) {
-    await recordAuditEvents(system, [
-      { memberId, actorId: context.caller.id, action: 'created', requestId: invite.id },
-    ]);
-    return memberId;
+  const [owner] = await findManagedMembersByEmail(context.transaction, [invite.email]);
+  if (!owner) {
+    await createInvites(context, chapterId, [invite], 'created');
+    return invite.id;
   }
 
-  await assertEmailAvailable(context, invite.email);
-  await createInvites(context, chapterId, [invite], 'created');
-  return invite.id;
+  const system = getSystemTransaction(context);
+  const isReopened = await reopenInvite(system, owner.id, { ...invite, chapterId, isPendingApproval: false });
+  if (!isReopened) throw createEmailInUseError(context.caller, owner);
+  await recordAuditEvents(system, [
+    { memberId: owner.id, actorId: context.caller.id, action: 'created', requestId: invite.id },
+  ]);
+  return owner.id;
 }
 
 /**
- * Reuses the record of a revoked or rejected invite to `invite.email`, from any chapter, and returns its id.
- * Returns undefined if there is none, or if that person has signed in or has private records.
+ * Reuses the member `id`, from any chapter, if it is a revoked or rejected invite.
+ * Returns false if it is not, or if that person has signed in or has private records.
  */
 export async function reopenInvite(
   system: SystemTransaction,
+  id: string,
   invite: Omit<Invite, 'id'> & { chapterId: string; isPendingApproval: boolean },
-): Promise<string | undefined> {
-  const [owner] = await findManagedMembersByEmail(system, [invite.email]);
-  if (!owner) return undefined;
-  const { id, accessRevokedAt, isEmailLocked } = await getMemberForUpdate(system, owner.id);
-  if (!accessRevokedAt || isEmailLocked) return undefined;
+): Promise<boolean> {
+  const { accessRevokedAt, isEmailLocked } = await getMemberForUpdate(system, id);
+  if (!accessRevokedAt || isEmailLocked) return false;
 
   const defaults = await getInviteDefaults(system, invite.chapterId);
   await writeMemberRows(system, [{ ...defaults, ...invite, id, accessRevokedAt: null }]);
   await clearInvitedAt(system, id);
   await syncStatuses(system, [id]);
-  return id;
+  return true;
 }
 
 /** Queues an invitation email, signed by `actorId`, to each member. */
@@ -118,18 +123,21 @@ export async function resendInvitation(context: RequestContext, id: string): Pro
   await sendInvitations(getSystemTransaction(context), context.caller.id, [id]);
 }
 
-/** Throws a 409 that tells a leader who has `email` and what to do about it. */
 export async function assertEmailAvailable({ transaction, caller }: RequestContext, email: string): Promise<void> {
   const [owner] = await findManagedMembersByEmail(transaction, [email]);
-  if (!owner) return;
+  if (owner) throw createEmailInUseError(caller, owner);
+}
+
+/** A 409 that tells a leader who has the email and what to do about it. */
+function createEmailInUseError(caller: Caller, owner: ManagedMember): Error {
   const createError = (message: string) => createConflictError('emailInUse', message, 'email');
   if (owner.chapterId !== caller.chapterId && !isSuperAdmin(caller)) {
-    throw createError('Someone in another chapter uses this email. A Super Admin can move them to yours.');
+    return createError('Someone in another chapter uses this email. A Super Admin can move them to yours.');
   }
   if (owner.accessRevokedAt) {
-    throw createError(
+    return createError(
       `${owner.fullName} has this email, but their access to ${owner.chapterName} was revoked. Restore it instead.`,
     );
   }
-  throw createError(`${owner.fullName} of ${owner.chapterName} already uses this email`);
+  return createError(`${owner.fullName} of ${owner.chapterName} already uses this email`);
 }

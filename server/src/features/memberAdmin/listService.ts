@@ -24,15 +24,15 @@ import {
 export async function countMembersByFilter(
   { transaction, caller }: RequestContext,
   chapterId: string,
-  search?: string,
 ): Promise<listRepository.MemberCounts> {
   assertChapterAccess(caller, chapterId);
-  return listRepository.countMembers(transaction, chapterId, search);
+  return listRepository.countMembers(transaction, chapterId);
 }
 
 export async function listAdminMembers(context: RequestContext, query: AdminMemberListQuery): Promise<AdminMemberPage> {
+  assertChapterAccess(context.caller, query.chapterId);
   const [counts, members] = await runPipelined([
-    countMembersByFilter(context, query.chapterId, query.search),
+    listRepository.countMembers(context.transaction, query.chapterId, query.search),
     listRepository.listMembers(context.transaction, query),
   ]);
   const items = members.map((member) => toAdminMember(context.caller, member));

@@ -70,11 +70,11 @@ export function listOpenReferrals(
     .select(['id', contactName.as('contactName'), 'status', 'occurredOn'])
     .select([selectMemberSummary(counterpartColumn).as('counterpart'), sql<number>`count(*) over ()`.as('openCount')])
     .where(ownColumn, '=', caller.id)
-    .where('status', '<', 'closedWon')
+    .where('status', 'not in', ['closedWon', 'closedLost'])
     .where('deletedAt', 'is', null);
   if (counterpartId) query = query.where(counterpartColumn, '=', counterpartId);
   return query
-    .orderBy(sql`status, occurred_on desc, created_at desc`)
+    .orderBy(sql`status, occurred_on desc, created_at desc, id desc`)
     .limit(rowLimit)
     .$narrowType<Pick<OpenReferral, 'status'>>()
     .execute();

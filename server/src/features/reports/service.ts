@@ -53,6 +53,7 @@ export async function getChapterTotals(
   context: RequestContext,
   query: ReportQuery,
 ): Promise<repository.HeadlineFigures & { attendancePercentage: number | null }> {
+  assertChapterAccess(context.caller, query.chapterId);
   const [{ averagePercentage }, figures] = await runPipelined([
     getAttendanceReport(context, query),
     repository.getHeadlineFigures(context.transaction, query),
