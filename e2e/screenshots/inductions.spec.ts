@@ -82,6 +82,8 @@ test('inductions when loading, failed and expired', async ({ app }) => {
   await openInductions(app, email);
   await app.capture('inductions-error');
 
+  await app.restoreRequests();
+  await app.pressButton('Retry');
   await app.pressButton('New induction');
   await app.capture('inductions-expired', { hasToast: true });
 });

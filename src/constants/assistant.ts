@@ -24,7 +24,7 @@ export const STARTER_QUESTIONS = {
   ],
   leader: [
     { text: 'How did the chapter do last month?', icon: 'stats-chart', tone: 'success' },
-    { text: 'Who expires soon?', icon: 'hourglass', tone: 'danger' },
+    { text: 'Who is due to renew?', icon: 'hourglass', tone: 'danger' },
     NEXT_TIER,
     NEXT_ONE_TO_ONE,
     FIND_MEMBER,

@@ -17,6 +17,7 @@ export function getStatusPill(member: AdminMember): { label: string; tone: Tone 
   if (member.accessRevokedAt) return { label: 'Revoked', tone: 'neutral' };
   if (member.isPendingApproval) return { label: 'To approve', tone: 'violet' };
   if (member.isExpiring) return { label: formatDaysLeft(member.daysUntilExpiry), tone: 'warning' };
+  if (member.status === 'invited' && !member.invitedAt) return { label: 'Added', tone: 'neutral' };
   return MEMBER_STATUS_PILLS[member.status];
 }
 

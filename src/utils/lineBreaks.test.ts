@@ -5,6 +5,7 @@ it.each([
   ['Until 16 Jan, 12:30 pm', 'Until 16~Jan, 12:30~pm'],
   ['From Zoya, 5 days ago', 'From Zoya, 5~days~ago'],
   ['You earn +1,085 points', 'You earn +1,085~points'],
+  ['Read as 4 March, up to 5 MB', 'Read as 4~March, up to 5~MB'],
   ['17 to Silver', '17~to~Silver'],
   ['Call +91 98220 12345', 'Call +91~98220~12345'],
   ['36 active · 3 expired', '36~active~· 3~expired'],

@@ -6,6 +6,9 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useCurrentMember';
 import type { MemberSummary } from '@/types/api';
 import { formatDay } from '@/utils/dates';
+import { getNameLineCount } from '@/utils/lineBreaks';
+
+const NAME_LINE_LENGTH = 10;
 
 interface BylineProps {
   member: MemberSummary;
@@ -20,7 +23,11 @@ export function Byline({ member, date, isSelfReferral }: BylineProps): ReactNode
     <Row fill>
       <Avatar member={member} size={34} />
       <Column fill>
-        <AppText variant="captionStrong" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="captionStrong"
+          color="textSecondary"
+          numberOfLines={getNameLineCount(member.fullName, NAME_LINE_LENGTH)}
+        >
           {isSelfReferral ? 'Self referral' : member.fullName}
         </AppText>
         <AppText variant="caption" color="textTertiary">

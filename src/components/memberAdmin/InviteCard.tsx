@@ -32,7 +32,7 @@ export function InviteCard({ member, onEdit }: { member: AdminMember; onEdit(): 
         <Button
           fill
           size="small"
-          label={member.invitedAt ? 'Resend invite' : 'Send invite'}
+          label={member.invitedAt ? 'Send again' : 'Send invitation'}
           isLoading={invitation.isRunning}
           onPress={invitation.run}
         />

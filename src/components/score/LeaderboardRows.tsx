@@ -7,8 +7,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { LeaderboardEntry, Standing } from '@/types/api';
+import { getNameLineCount } from '@/utils/lineBreaks';
 import { describeLeaderboardEntry, formatTierGap } from '@/utils/score';
 import { formatCount, formatNumber } from '@/utils/text';
+
+const NAME_LINE_LENGTH = 16;
 
 export function LeaderboardRow({ entry, onPress }: { entry: LeaderboardEntry; onPress(): void }): ReactNode {
   return (
@@ -54,7 +57,7 @@ function RowContent({
       </AppText>
       <Avatar member={entry} size={40} />
       <Column fill>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={getNameLineCount(title, NAME_LINE_LENGTH)}>
           {title}
         </AppText>
         <AppText variant="caption" color="textTertiary">

@@ -9,11 +9,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { LeaderboardEntry } from '@/types/api';
+import { getNameLineCount } from '@/utils/lineBreaks';
 import { describeLeaderboardEntry } from '@/utils/score';
 import { formatNumber } from '@/utils/text';
 
 export const PODIUM_SIZE = 3;
 const FIRST_AVATAR_SIZE = 72;
+const NAME_LINE_LENGTH = 12;
 const AVATAR_SIZE = 54;
 
 interface PodiumProps {
@@ -55,7 +57,7 @@ function PodiumEntry({ entry, onPress }: { entry: LeaderboardEntry; onPress(): v
         variant="captionStrong"
         color="onHero"
         align="center"
-        numberOfLines={2}
+        numberOfLines={getNameLineCount(entry.fullName, NAME_LINE_LENGTH)}
         style={[styles.line, styles.name]}
       >
         {entry.fullName}
@@ -78,7 +80,7 @@ function EmptyPodium(): ReactNode {
         The podium is open
       </AppText>
       <AppText variant="caption" color="onHeroSecondary" align="center">
-        No one has scored yet. The first referral or 1-to-1 takes the lead.
+        No one has scored yet. Give a referral to take the lead.
       </AppText>
     </HeroCard>
   );

@@ -16,7 +16,7 @@ export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>;
         icon="cloud-offline"
         tone="warning"
         title="You’re offline"
-        message="This isn’t saved on your phone yet. It will load when you’re back online."
+        message="Nothing is saved for this screen yet. It will load when you’re back online."
       />
     );
   }

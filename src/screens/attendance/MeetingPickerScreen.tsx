@@ -33,7 +33,7 @@ export function MeetingPickerScreen({ navigation }: ScreenProps<'MeetingPicker'>
     return (
       <MeetingRow
         meeting={meeting}
-        subtitle={joinDetails(year, meeting.hasAttendance ? 'Marked' : 'Not marked')}
+        subtitle={joinDetails(year, meeting.hasAttendance ? 'Roll call taken' : 'No roll call')}
         trailing={meeting.hasAttendance ? null : <Icon name="alert-circle" color="warning" />}
         control={<IconButton icon="ellipsis-horizontal" label={menuLabel} onPress={() => openMenu(meeting)} />}
         onPress={() => navigation.popTo('RollCall', { meetingId: meeting.id })}

@@ -122,7 +122,7 @@ function findMailRefusal(caller: Caller, member: ManagedMember): Refusal {
 
 function findRevokedRefusal({ accessRevokedAt, fullName }: ManagedMember): Refusal {
   if (!accessRevokedAt) return undefined;
-  return createConflictError('accessRevoked', `${fullName}’s access was revoked. Restore it first.`);
+  return createConflictError('accessRevoked', `${fullName}’s access was revoked. Restore it to make changes.`);
 }
 
 function findPendingRefusal({ isPendingApproval, fullName }: ManagedMember): Refusal {

@@ -19,7 +19,7 @@ export function answerChapterLeaders(input: HandlerInput): Answer {
   );
   const [holder] = listNamedOfficeHolders(input);
   const opening = holder
-    ? `Your ${ROLE_LABELS[holder.role]} is ${holder.fullName}${holder.phone ? `, on ${formatPhone(holder.phone)}` : ''}. `
+    ? `Your ${holder.role === 'treasury' ? 'treasurer' : ROLE_LABELS[holder.role]} is ${holder.fullName}${holder.phone ? `, on ${formatPhone(holder.phone)}` : ''}. `
     : '';
   return createMemberListAnswer(`${opening}Your chapter is led by`, cards);
 }
