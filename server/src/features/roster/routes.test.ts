@@ -54,6 +54,7 @@ describe('import limits', async () => {
       () => `<table>${`<tr>${'<td>a</td>'.repeat(200)}</tr>`.repeat(2500)}</table>`,
       /too much/,
     ],
+    ['a CSV file of over 300,000 cells', () => `Name,Email\n${`${'a,'.repeat(200)}\n`.repeat(1600)}`, /too much/],
     [
       'a small workbook that repeats a long text',
       () => writeWorkbook({ Roster: Array(600).fill(Array(10).fill('a'.repeat(1000))) }),

@@ -70,7 +70,19 @@ async function readSpreadsheet(input) {
 function readCsv(bytes) {
   const headerWidths = DELIMITERS.map((delimiter) => getHeaderWidth(bytes, delimiter));
   const delimiter = DELIMITERS[headerWidths.indexOf(Math.max(...headerWidths))];
-  const grid = parse(bytes, { ...CSV_OPTIONS, delimiter, to: MAX_SHEET_ROWS + 1 });
+  let cellCount = 0;
+  /**
+   * Stops at MAX_CELLS, and keeps no cell of a blank row, so that a larger file never fills the heap.
+   *
+   * @type {(cells: string[]) => string[]}
+   */
+  const limitCells = (cells) => {
+    if (!cells.some(isFilled)) return [];
+    cellCount += Math.min(cells.length, MAX_COLUMNS);
+    if (cellCount > MAX_CELLS) throw createGridSizeError();
+    return cells;
+  };
+  const grid = parse(bytes, { ...CSV_OPTIONS, delimiter, to: MAX_SHEET_ROWS + 1, on_record: limitCells });
   return { sheets: [{ name: '', rows: toRows(grid, toCell) }], isDelimited: true, isDate1904: false };
 }
 
@@ -93,11 +105,16 @@ function getHeaderWidth(bytes, delimiter) {
  */
 function toRows(grid, convertCell) {
   if (grid.length > MAX_SHEET_ROWS || grid.some((row) => row.slice(MAX_COLUMNS).map(convertCell).some(isFilled))) {
-    throw Object.assign(new Error('grid exceeds MAX_SHEET_ROWS or MAX_COLUMNS'), { code: 'GRID_TOO_LARGE' });
+    throw createGridSizeError();
   }
   return grid
     .map((row, index) => ({ rowNumber: index + 1, cells: Array.from(row.slice(0, MAX_COLUMNS), convertCell) }))
     .filter(({ cells }) => cells.some(isFilled));
+}
+
+/** @type {() => Error} */
+function createGridSizeError() {
+  return Object.assign(new Error('grid exceeds MAX_SHEET_ROWS, MAX_COLUMNS or MAX_CELLS'), { code: 'GRID_TOO_LARGE' });
 }
 
 /** @type {(cell: Cell) => boolean} */
