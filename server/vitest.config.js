@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,6 +9,8 @@ export default defineConfig({
     setupFiles: 'test/fileSetup.ts',
     // Importing the app again for each file would take longer than the tests do.
     isolate: false,
+    // The default is a single worker on two cores. More than three could exceed PostgreSQL's 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     env: { TZ: 'UTC' },
     testTimeout: 60_000,
     hookTimeout: 60_000,
