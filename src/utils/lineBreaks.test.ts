@@ -1,4 +1,4 @@
-import { insertNoBreakSpaces } from './lineBreaks';
+import { getNameLineCount, insertNoBreakSpaces } from './lineBreaks';
 
 it.each([
   ['Deleted by 8 Feb 2027.', 'Deleted by 8~Feb~2027.'],
@@ -17,4 +17,11 @@ it.each([
 
 it.each(['Meera Kulkarni', '₹10,00,00,000 closed', '12 Market Road'])('lets "%s" wrap at any space', (text) => {
   expect(insertNoBreakSpaces(text)).toBe(text);
+});
+
+it.each([
+  ['Meera Kulkarni', 2],
+  ['Meera Deshpande', 1],
+])('gives "%s" a line count of %i when a line holds 8 characters', (name, expected) => {
+  expect(getNameLineCount(name, 8)).toBe(expected);
 });

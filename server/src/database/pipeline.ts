@@ -12,12 +12,12 @@ export async function runPipelined<Operations extends readonly unknown[] | []>(
   operations: Operations,
 ): Promise<{ -readonly [Index in keyof Operations]: Awaited<Operations[Index]> }> {
   for (const outcome of await Promise.allSettled(operations)) {
-    if (outcome.status === 'rejected' && !followsEarlierError(outcome.reason)) throw outcome.reason;
+    if (outcome.status === 'rejected' && !isFailedTransactionError(outcome.reason)) throw outcome.reason;
   }
   return Promise.all(operations);
 }
 
 /** After one statement fails, PostgreSQL refuses all the others of the transaction. */
-function followsEarlierError(error: unknown): boolean {
+function isFailedTransactionError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION;
 }

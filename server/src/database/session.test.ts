@@ -57,23 +57,23 @@ describe('runPipelined', () => {
   });
 
   it('rolls back the earlier statements when a later one fails', async () => {
-    await runInTransaction((system) =>
-      runPipelined([insertChapter(system, { name: 'Undone' }), divideByZero(system)]),
-    ).catch(() => undefined);
+    await expect(
+      runInTransaction((system) => runPipelined([insertChapter(system, { name: 'Undone' }), divideByZero(system)])),
+    ).rejects.toThrow('division by zero');
 
     expect(await database.selectFrom('chapters').select('id').where('name', '=', 'Undone').execute()).toEqual([]);
   });
 
   it('throws the error of the failed operation, although the ones that it aborted reject sooner', async () => {
-    const failLate = (system) =>
+    const throwDelayedError = (system) =>
       divideByZero(system).catch(async () => {
         await setImmediate();
         throw new Error('mapped error');
       });
-    const selectTwice = (system) => selectValue(system, 'first').then(() => selectValue(system, 'second'));
+    const selectTwoValues = (system) => selectValue(system, 'first').then(() => selectValue(system, 'second'));
 
     const transaction = runInTransaction((system) =>
-      runPipelined([selectTwice(system), failLate(system), selectValue(system, 'third')]),
+      runPipelined([selectTwoValues(system), throwDelayedError(system), selectValue(system, 'third')]),
     );
 
     await expect(transaction).rejects.toThrow('mapped error');
@@ -81,9 +81,9 @@ describe('runPipelined', () => {
 
   it('prepares a statement again when its first use was aborted', async () => {
     const selectLength = (system) => sql`select char_length(${'abc'}) as length`.execute(system);
-    await runInTransaction((system) => runPipelined([divideByZero(system), selectLength(system)])).catch(
-      () => undefined,
-    );
+    await expect(
+      runInTransaction((system) => runPipelined([divideByZero(system), selectLength(system)])),
+    ).rejects.toThrow('division by zero');
 
     const { rows } = await runInTransaction(selectLength);
 
