@@ -63,7 +63,7 @@ async function trainModel(intents: Intent[]): Promise<Model> {
   // A word that occurs once is trained as unknown, which teaches the model where unknown words appear.
   const trainingLexicon = { concepts, isKnownWord: (word: string) => spelling.getWordCount(word) > 1 };
   const classifier = await trainClassifier(
-    await mapInBatches(examples, ({ label, words }) => ({ label, features: listFeatures(words, trainingLexicon) })),
+    examples.map(({ label, words }) => ({ label, listFeatures: () => listFeatures(words, trainingLexicon) })),
   );
 
   const intentsByName = new Map(intents.map((intent) => [intent.name, intent]));

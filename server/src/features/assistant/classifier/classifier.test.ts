@@ -15,7 +15,7 @@ const toFeatures = (text) => listFeatures(text.split(' '), lexicon);
 
 async function trainOnExamples() {
   const examples = Object.entries(EXAMPLES).flatMap(([label, texts]) =>
-    texts.map((text) => ({ label, features: toFeatures(text) })),
+    texts.map((text) => ({ label, listFeatures: () => toFeatures(text) })),
   );
   const classifier = await trainClassifier(examples);
   return (text) => classifier(toFeatures(text));

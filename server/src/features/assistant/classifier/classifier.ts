@@ -5,7 +5,8 @@ import { createVectorizer } from './vectorizer.js';
 
 interface LabelledExample {
   label: string;
-  features: FeatureGroup[];
+  /** A function, because keeping every example's features during training would double the heap. */
+  listFeatures(): FeatureGroup[];
 }
 
 export interface Prediction {
@@ -19,10 +20,10 @@ type Classifier = (features: FeatureGroup[]) => Prediction[];
 export async function trainClassifier(examples: LabelledExample[]): Promise<Classifier> {
   const labels = [...new Set(examples.map(({ label }) => label))];
   const vectorizer = createVectorizer();
-  await mapInBatches(examples, ({ features }) => vectorizer.addDocument(features));
-  const rows = await mapInBatches(examples, ({ label, features }) => ({
+  await mapInBatches(examples, ({ listFeatures }) => vectorizer.addDocument(listFeatures()));
+  const rows = await mapInBatches(examples, ({ label, listFeatures }) => ({
     labelIndex: labels.indexOf(label),
-    vector: vectorizer.toVector(features),
+    vector: vectorizer.toVector(listFeatures()),
   }));
   const weights = await fitWeights(rows, vectorizer.getFeatureCount(), labels.length);
 

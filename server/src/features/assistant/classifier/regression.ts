@@ -29,12 +29,13 @@ interface WeightMatrix {
 
 function computeScores({ values, labelCount }: WeightMatrix, vector: SparseVector): Float64Array {
   const scores = new Float64Array(labelCount);
-  for (const { index, value } of vector) {
+  vector.indexes.forEach((index, position) => {
+    const value = vector.values[position] ?? 0;
     const rowStart = index * labelCount;
     for (let label = 0; label < labelCount; label += 1) {
       scores[label] = (scores[label] ?? 0) + value * (values[rowStart + label] ?? 0);
     }
-  }
+  });
   return scores;
 }
 
@@ -50,10 +51,12 @@ export function computeProbabilities(weights: WeightMatrix, vector: SparseVector
   return computeSoftmax(computeScores(weights, vector));
 }
 
-function applyDropout(vector: SparseVector, getRandom: RandomGenerator): SparseVector {
-  return vector
-    .filter(() => getRandom() > DROPOUT_RATE)
-    .map(({ index, value }) => ({ index, value: value / (1 - DROPOUT_RATE) }));
+function applyDropout({ indexes, values }: SparseVector, getRandom: RandomGenerator): SparseVector {
+  const isKept = indexes.map(() => getRandom() > DROPOUT_RATE);
+  return {
+    indexes: indexes.filter((_, position) => isKept[position]),
+    values: values.filter((_, position) => isKept[position]).map((value) => value / (1 - DROPOUT_RATE)),
+  };
 }
 
 function computeGradients(weights: WeightMatrix, { labelIndex, vector }: TrainingRow): LabelGradient[] {
@@ -70,12 +73,13 @@ function computeGradients(weights: WeightMatrix, { labelIndex, vector }: Trainin
 function updateWeights(weights: WeightMatrix, row: TrainingRow, learningRate: number): void {
   const { values, labelCount } = weights;
   const gradients = computeGradients(weights, row);
-  for (const { index, value } of row.vector) {
+  row.vector.indexes.forEach((index, position) => {
+    const value = row.vector.values[position] ?? 0;
     for (const { label, gradient } of gradients) {
       const cell = index * labelCount + label;
       values[cell] = (values[cell] ?? 0) - learningRate * gradient * value;
     }
-  }
+  });
 }
 
 /** Fits multinomial logistic regression by stochastic gradient descent, without blocking the event loop. */

@@ -1,7 +1,13 @@
 import type { FeatureGroup } from './features.js';
 
-/** The non-zero TF-IDF values of a document, each with its feature's index. */
-export type SparseVector = { index: number; value: number }[];
+/**
+ * The non-zero TF-IDF `values` of a document, and the feature `indexes` that they belong to. One object for each
+ * pair would take four times the memory in training.
+ */
+export interface SparseVector {
+  indexes: number[];
+  values: number[];
+}
 
 interface Vectorizer {
   addDocument(groups: FeatureGroup[]): void;
@@ -21,17 +27,20 @@ export function createVectorizer(): Vectorizer {
   }
 
   function vectorizeGroup({ grams, weight }: FeatureGroup): SparseVector {
-    const vector: SparseVector = [];
+    const indexes: number[] = [];
+    const values: number[] = [];
     let squaredNorm = 0;
     for (const gram of grams) {
       const feature = features.get(gram);
       const value = 1 + Math.log((1 + documentCount) / (1 + (feature?.documentCount ?? 1)));
       // Unseen grams count towards the norm, so unfamiliar text gets a short vector and a low confidence.
       squaredNorm += value * value;
-      if (feature) vector.push({ index: feature.index, value });
+      if (!feature) continue;
+      indexes.push(feature.index);
+      values.push(value);
     }
-    for (const entry of vector) entry.value *= weight / Math.sqrt(squaredNorm);
-    return vector;
+    const scale = weight / Math.sqrt(squaredNorm);
+    return { indexes, values: values.map((value) => value * scale) };
   }
 
   return {
@@ -41,9 +50,8 @@ export function createVectorizer(): Vectorizer {
     },
     getFeatureCount: () => features.size,
     toVector(groups) {
-      const vector: SparseVector = [];
-      for (const group of groups) vector.push(...vectorizeGroup(group));
-      return vector;
+      const parts = groups.map(vectorizeGroup);
+      return { indexes: parts.flatMap(({ indexes }) => indexes), values: parts.flatMap(({ values }) => values) };
     },
   };
 }
