@@ -20,6 +20,7 @@ const NULLABLE_VIEW_COLUMNS: Record<string, string[]> = {
     'anonymised_at',
   ],
   activity_entries: ['amount_inr', 'deleted_at', 'voided_by', 'void_reason'],
+  chapter_entries: ['amount_inr', 'voided_by', 'void_reason'],
 };
 
 const databaseUrl = createTemporaryDatabaseUrl('codegen');
@@ -34,8 +35,9 @@ try {
     outFile: OUTPUT_PATH,
     camelCase: true,
     includePattern: 'public.*',
-    excludePattern: 'public.pgmigrations',
-    // These match the type parsers in src/database/connection.ts.
+    // No query in src/ reads these.
+    excludePattern: 'public.(pgmigrations|all_activity_entries|all_chapter_entries|chapter_entry_sources)',
+    // These match the type parsers in src/database/pool.ts.
     typeMapping: { timestamptz: 'string', numeric: 'string', int8: 'number' },
     postprocess: async ({ metadata }) => {
       for (const table of metadata.tables) {

@@ -28,3 +28,7 @@ export async function createOneToOneFixture(overrides = {}) {
   const { body: oneToOne } = await postOneToOne(author, partner, overrides).expect(201);
   return { author, partner, oneToOne };
 }
+
+export function postVoid(leader, record, reason = 'Logged twice') {
+  return leader.api.post(`/activity-records/${record.id}/void`).send({ reason });
+}

@@ -1,18 +1,19 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
+import type { EntryKind } from '../../database/schema.generated.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
 import { getPeriodStart } from './rules.js';
 import type { ActivityListQuery } from './schemas.js';
 
 export const editDeadline = sql<string>`get_edit_deadline(created_at)`;
 
-/** An aggregate over `activity_entries`. */
-export function countEntries(kind: string): RawBuilder<number> {
+/** An aggregate over `activity_entries` or `chapter_entries`. */
+export function countEntries(kind: EntryKind): RawBuilder<number> {
   return sql<number>`count(*) filter (where kind = ${sql.lit(kind)})`;
 }
 
-/** An aggregate over `activity_entries`. */
-export function sumAmounts(kind: string): RawBuilder<string> {
+/** An aggregate over `activity_entries` or `chapter_entries`. */
+export function sumAmounts(kind: EntryKind): RawBuilder<string> {
   return sql<string>`coalesce(sum(amount_inr) filter (where kind = ${sql.lit(kind)}), 0.00)`;
 }
 

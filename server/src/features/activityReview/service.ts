@@ -2,7 +2,7 @@ import { runPipelined } from '../../database/pipeline.js';
 import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess, isSuperAdmin } from '../../http/access.js';
 import { createForbiddenError, createNotFoundError } from '../../http/errors.js';
-import { PAGE_QUERY_LIMIT, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
 import { formatDate } from '../../utils/dates.js';
 import { toActivityPage } from '../activity/pagination.js';
 import { voidInduction } from '../inductions/reversalService.js';
@@ -12,9 +12,6 @@ import { voidReferral } from '../referrals/service.js';
 import { voidThankYouNote } from '../thankYouNotes/service.js';
 import * as repository from './repository.js';
 import type { ActivityRecord, ActivityRecordListQuery } from './schemas.js';
-
-/** The first is 50 days of a chapter of 30, or 15 days of a chapter of 100. */
-const SEARCH_WINDOW_MEMBER_DAYS = [1500, 15_000];
 
 const RECORD_KINDS = {
   referral: { label: 'referral', markVoided: voidReferral },
@@ -28,7 +25,7 @@ export async function listActivityRecords(
   query: ActivityRecordListQuery,
 ): Promise<Page<ActivityRecord>> {
   assertChapterAccess(context.caller, query.chapterId);
-  return toActivityPage(await listPageRecords(context, query));
+  return toActivityPage(await repository.listRecords(context.transaction, query));
 }
 
 /** Voiding a voided record changes nothing and keeps the first reason. */
@@ -64,16 +61,4 @@ async function getActivityRecord({ transaction }: RequestContext, id: string): P
   const record = await repository.findRecord(transaction, id);
   if (!record) throw createNotFoundError('record');
   return record;
-}
-
-/**
- * Activity is indexed by member, so a chapter's records have to be sorted. A busy chapter fills its page
- * from a few days of them, and only a quiet one reads its whole history.
- */
-async function listPageRecords(context: RequestContext, query: ActivityRecordListQuery): Promise<ActivityRecord[]> {
-  for (const memberDayCount of SEARCH_WINDOW_MEMBER_DAYS) {
-    const records = await repository.listRecords(context, query, memberDayCount);
-    if (records.length === PAGE_QUERY_LIMIT) return records;
-  }
-  return repository.listRecords(context, query);
 }

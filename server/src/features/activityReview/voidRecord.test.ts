@@ -1,14 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { listLeaderAccessCases } from '../../../test/accessCases.js';
-import { createOneToOneFixture, postLinkedNote } from '../../../test/activityFixtures.js';
+import { createOneToOneFixture, postLinkedNote, postVoid } from '../../../test/activityFixtures.js';
 import { createMember, expireMember, getPoints, listNotifications, updateMember } from '../../../test/fixtures.js';
 import { postInduction } from '../../../test/inductionFixtures.js';
 import { createReferralFixture } from '../../../test/referralFixtures.js';
 
 const createLeader = ({ chapterId }) => createMember({ chapterId, role: 'president', fullName: 'Meera Leader' });
-const postVoid = (member, record, reason = 'Logged twice') =>
-  member.api.post(`/activity-records/${record.id}/void`).send({ reason });
 
 async function listVoidNotifications(member) {
   return (await listNotifications(member)).filter(({ kind }) => kind === 'recordVoided');

@@ -7,7 +7,7 @@ export async function getLastOneToOneDates({ transaction, caller }: RequestConte
   const rows = await transaction
     .selectFrom('activityEntries')
     .select([sql<string>`counterpart_id`.as('memberId'), sql<string>`max(occurred_on)`.as('date')])
-    .where((where) => where.and({ memberId: caller.id, kind: 'oneToOne' }))
+    .where((where) => where.and({ memberId: caller.id, recordKind: 'oneToOne' }))
     .where('deletedAt', 'is', null)
     .groupBy('counterpartId')
     .execute();

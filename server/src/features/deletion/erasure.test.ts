@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { postOneToOne, postThankYouNote } from '../../../test/activityFixtures.js';
+import { postOneToOne, postThankYouNote, postVoid } from '../../../test/activityFixtures.js';
 import { postCodeRequest } from '../../../test/authFixtures.js';
 import { findTablesContaining } from '../../../test/databaseScan.js';
 import { postCompletion, postDeletionRequest } from '../../../test/deletionFixtures.js';
@@ -43,6 +43,8 @@ async function createMentions({ member, partner, president, stranger }) {
   await postReferral(partner, president, { ...contact, contactInfo: 'office@example.com' }).expect(201);
   await postTestimonial(partner, member).expect(201);
   await postThankYouNote(partner, member, { note: MENTION }).expect(201);
+  await postVoid(president, (await postReferral(partner, member)).body, MENTION).expect(200);
+  await postVoid(member, (await postReferral(partner, president)).body, 'Authored reason').expect(200);
   await postThankYouNote(president, stranger, { note: MENTION }).expect(201);
   await postOneToOne(partner, stranger, { topics: MENTION }).expect(201);
   await postTestimonial(president, stranger, { text: `Ask ${DETAILS.fullName}` }).expect(201);

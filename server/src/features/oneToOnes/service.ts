@@ -84,8 +84,10 @@ export async function deleteOneToOne(context: RequestContext, id: string): Promi
 }
 
 export async function voidOneToOne(system: SystemTransaction, id: string, details: VoidDetails): Promise<void> {
-  const isNewlyVoided = await markRecordVoided(system, 'oneToOnes', id, details);
-  if (isNewlyVoided) await reversePoints(system, { kind: 'meeting', sourceId: id });
+  await runPipelined([
+    markRecordVoided(system, 'oneToOnes', id, details),
+    reversePoints(system, { kind: 'meeting', sourceId: id }),
+  ]);
 }
 
 async function validateOneToOne(context: RequestContext, { withMemberId, date }: CreateOneToOne): Promise<void> {

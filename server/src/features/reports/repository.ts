@@ -7,20 +7,28 @@ import type { ReportQuery } from '../attendance/schemas.js';
 import { isListedMember, selectChapterMemberIds } from '../members/expressions.js';
 import type { ActivityFigures } from './schemas.js';
 
-export interface MemberActivity extends ActivityFigures {
+export interface MemberFigures extends ActivityFigures {
   memberId: string;
-  fullName: string;
-  photoUrl: string | null;
   /** What this member adds to the chapter's count of 1-to-1s. */
   chapterOneToOneCount: number;
 }
 
+interface ReportMember {
+  id: string;
+  fullName: string;
+  photoUrl: string | null;
+  isOnRoster: boolean;
+}
+
 export type HeadlineFigures = Pick<ActivityFigures, 'referralsGivenCount' | 'businessClosedInr' | 'oneToOneCount'>;
 
-function selectEntries(transaction: Database, { from, to }: ReportQuery) {
+/** With BETWEEN, a generic plan expects so few rows that it sorts them, which takes twice as long as hashing. */
+function selectEntries(transaction: Database, { chapterId, from, to }: ReportQuery) {
   return transaction
-    .selectFrom('activityEntries')
-    .where(sql<boolean>`occurred_on between ${from} and ${to} and deleted_at is null`);
+    .selectFrom('chapterEntries')
+    .where('chapterId', '=', chapterId)
+    .where(sql<boolean>`occurred_on >= ${from} and (occurred_on, created_at) <= (${to}, 'infinity')`)
+    .where('voidedBy', 'is', null);
 }
 
 /** A 1-to-1 between two members of the chapter has two entries, and only its author's counts. */
@@ -29,10 +37,11 @@ function countChapterOneToOnes(chapterId: string) {
     where kind = 'oneToOne' and (is_author or counterpart_id not in (${selectChapterMemberIds(chapterId)})))`;
 }
 
-/** In name order. A member who is no longer on the roster has a row only if they have activity in the range. */
-export function listMemberActivity(transaction: Database, query: ReportQuery): Promise<MemberActivity[]> {
-  const figures = selectEntries(transaction, query)
+/** Has a row only for a member who has activity in the range. */
+export function listActivityByMember(transaction: Database, query: ReportQuery): Promise<MemberFigures[]> {
+  return selectEntries(transaction, query)
     .select([
+      'memberId',
       countEntries('referralGiven').as('referralsGivenCount'),
       sql<number>`count(*) filter (where is_won and is_author)`.as('referralsWonCount'),
       countEntries('referralReceived').as('referralsReceivedCount'),
@@ -42,20 +51,21 @@ export function listMemberActivity(transaction: Database, query: ReportQuery): P
       sumAmounts('thankYouWritten').as('businessClosedInr'),
       countEntries('induction').as('inductionCount'),
     ])
-    .where(sql<boolean>`member_id = members.id`)
-    .having(sql<boolean>`count(*) > 0 or (${isListedMember} and membership_expiry >= ${query.from})`);
+    .groupBy('memberId')
+    .execute();
+}
 
+/** Every member of the chapter in name order, former members included. */
+export function listReportMembers(transaction: Database, { chapterId, from }: ReportQuery): Promise<ReportMember[]> {
   return transaction
     .selectFrom('members')
-    .crossJoinLateral(figures.as('figures'))
-    .select(['id as memberId', 'fullName', 'photoUrl'])
-    .selectAll('figures')
-    .where('chapterId', '=', query.chapterId)
+    .select(['id', 'fullName', 'photoUrl'])
+    .select(sql<boolean>`${isListedMember} and membership_expiry >= ${from}`.as('isOnRoster'))
+    .where('chapterId', '=', chapterId)
     .orderBy(sql`lower(full_name), id`)
     .execute();
 }
 
-/** Reads four of the seven indexes behind `activity_entries`. */
 export function getHeadlineFigures(transaction: Database, query: ReportQuery): Promise<HeadlineFigures> {
   return selectEntries(transaction, query)
     .select([
@@ -63,8 +73,6 @@ export function getHeadlineFigures(transaction: Database, query: ReportQuery): P
       sumAmounts('thankYouWritten').as('businessClosedInr'),
       countChapterOneToOnes(query.chapterId).as('oneToOneCount'),
     ])
-    .where(sql<boolean>`member_id = any(array(${selectChapterMemberIds(query.chapterId)}))`)
-    .where(sql<boolean>`(record_kind = 'oneToOne' or (is_author and record_kind <> 'induction'))`)
     .executeTakeFirstOrThrow();
 }
 

@@ -14,8 +14,19 @@ import type { ActivityFigures, ChapterReport, ChapterReportQuery } from './schem
 
 interface ChapterActivity {
   totals: ActivityFigures;
-  rows: repository.MemberActivity[];
+  rows: (repository.MemberFigures & { fullName: string; photoUrl: string | null })[];
 }
+
+const NO_ACTIVITY = {
+  referralsGivenCount: 0,
+  referralsWonCount: 0,
+  referralsReceivedCount: 0,
+  oneToOneCount: 0,
+  chapterOneToOneCount: 0,
+  businessGeneratedInr: '0.00',
+  businessClosedInr: '0.00',
+  inductionCount: 0,
+};
 
 const CSV_COLUMNS = [
   ['Referrals given', 'referralsGivenCount'],
@@ -29,14 +40,26 @@ const CSV_COLUMNS = [
   ['Points', 'points'],
 ] as const;
 
-/** Each member's activity, by name, with the chapter's totals. */
+/** Each member's activity, by name, with the chapter's totals. A former member has a row only if they have activity. */
 export async function getChapterActivity(
   { transaction, caller }: RequestContext,
   query: ReportQuery,
 ): Promise<ChapterActivity> {
   assertAccess(caller, 'leader');
   assertChapterAccess(caller, query.chapterId);
-  const rows = await repository.listMemberActivity(transaction, query);
+  const [members, activity] = await runPipelined([
+    repository.listReportMembers(transaction, query),
+    repository.listActivityByMember(transaction, query),
+  ]);
+  const activityByMember = new Map(activity.map((figures) => [figures.memberId, figures]));
+  const rows = members
+    .filter(({ id, isOnRoster }) => isOnRoster || activityByMember.has(id))
+    .map(({ id, fullName, photoUrl }) => ({
+      memberId: id,
+      fullName,
+      photoUrl,
+      ...(activityByMember.get(id) ?? NO_ACTIVITY),
+    }));
   const totals = {
     referralsGivenCount: sumCounts(rows, 'referralsGivenCount'),
     referralsWonCount: sumCounts(rows, 'referralsWonCount'),
