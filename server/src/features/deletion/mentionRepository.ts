@@ -27,7 +27,7 @@ export async function eraseMentions(system: SystemTransaction, member: ErasedMem
     ['highlights', ['title', 'caption'], sql`chapter_id = ${chapterId}`],
     ['chapterMeetings', ['reason'], sql`chapter_id = ${chapterId}`],
     ['chapters', ['venue'], sql`id = ${chapterId}`],
-    ['notifications', ['body'], sql`member_id = any(${relatedIds}) and body <> ''`],
+    ['notifications', ['body'], sql`member_id = any(${relatedIds}) and char_length(body) > 0`],
   ]);
 
   // In a record between two other members, a one-word name is as likely to mean someone else.
@@ -74,15 +74,16 @@ async function eraseContactFields(
 
 /** A match becomes one character, because a longer replacement could take the text past its maximum length. */
 async function replaceMatches(system: SystemTransaction, pattern: string, sources: TextSource[]): Promise<void> {
-  const updates = sources.flatMap(([table, columnNames, scope]) =>
-    columnNames.map((columnName) => {
-      const column = sql.ref(columnName);
-      const minLength = table === 'testimonials' ? MIN_TESTIMONIAL_LENGTH : 0;
+  const updates = sources.map(([table, columnNames, scope]) => {
+    const columns = columnNames.map((columnName) => sql.ref(columnName));
+    const minLength = table === 'testimonials' ? MIN_TESTIMONIAL_LENGTH : 0;
+    const assignments = columns.map((column) => {
       const text = sql`regexp_replace(${column}, ${pattern}, '…', 'gi')`;
-      return sql`
-        update ${sql.table(table)} set ${column} = rpad(${text}, greatest(${minLength}, char_length(${text})))
-        where (${scope}) and ${column} ~* ${pattern}`;
-    }),
-  );
+      return sql`${column} = rpad(${text}, greatest(${minLength}, char_length(${text})))`;
+    });
+    return sql`
+      update ${sql.table(table)} set ${sql.join(assignments)}
+      where (${scope}) and concat_ws('|', ${sql.join(columns)}) ~* ${pattern}`;
+  });
   await runPipelined(updates.map((update) => update.execute(system)));
 }
