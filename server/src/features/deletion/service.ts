@@ -15,7 +15,7 @@ import { revokeCredentials } from '../auth/sessionService.js';
 import { deleteUnusedUploads } from '../images/service.js';
 import { guardLastSuperAdmin } from '../memberAdmin/changeService.js';
 import { listLeaderIds } from '../members/service.js';
-import { notifyMembers } from '../notifications/service.js';
+import { markAsRead, notifyMembers } from '../notifications/service.js';
 import * as erasure from './erasureRepository.js';
 import { eraseMentions } from './mentionRepository.js';
 import * as repository from './repository.js';
@@ -84,7 +84,7 @@ export async function completeDeletionRequest(context: RequestContext, id: strin
   const blockedReason = getCompletionBlockedReason(caller, row);
   if (blockedReason) throw createForbiddenError(blockedReason);
 
-  await eraseRequester(system, row);
+  await runPipelined([markAsRead(context, { targetId: id }), eraseRequester(system, row)]);
   return toDeletionRequest(caller, await getUncancelledRequest(system, id));
 }
 

@@ -5,7 +5,7 @@ import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { sendInvitations } from '../memberAdmin/inviteService.js';
 import { listLeaderIds } from '../members/service.js';
-import { notifyMembers } from '../notifications/service.js';
+import { markAsRead, notifyMembers } from '../notifications/service.js';
 import { approvePendingInvite, revokePendingInvite } from './inviteRepository.js';
 import * as repository from './repository.js';
 import { reverseInductionOf } from './reversalService.js';
@@ -37,7 +37,10 @@ export async function approveInduction(context: RequestContext, id: string): Pro
   }
   if (induction.status !== 'pendingApproval') return induction;
 
-  await approveInvite(getSystemTransaction(context), context.caller.id, induction);
+  await runPipelined([
+    markAsRead(context, { targetId: id }),
+    approveInvite(getSystemTransaction(context), context.caller.id, induction),
+  ]);
   return { ...induction, status: 'invited' };
 }
 
@@ -51,6 +54,7 @@ export async function rejectInduction(context: RequestContext, id: string): Prom
   const memberId = induction.newMemberId;
   const system = getSystemTransaction(context);
   await runPipelined([
+    markAsRead(context, { targetId: id }),
     revokePendingInvite(system, memberId),
     recordAuditEvents(system, [{ memberId, actorId: context.caller.id, action: 'inductionRejected' }]),
     reverseInductionOf(context, memberId),

@@ -1,23 +1,19 @@
 import { runSystemTransaction } from '../../database/transactions.js';
 import { defineJob } from '../../jobs/defineJob.js';
-import { listPushDevices } from './pushTokenRepository.js';
-import { findNotification } from './repository.js';
+import { listPushes } from './repository.js';
 
-export const sendPushJob = defineJob<{ notificationId: string }>({
+/** A job that release 1.0.0 queued has one `notificationId`. */
+type PushPayload = { notificationIds: string[] } | { notificationId: string };
+
+export const sendPushJob = defineJob<PushPayload>({
   name: 'sendPush',
   // Eight attempts span about half an hour. After that the inbox alone carries the notification.
   maxAttempts: 8,
-  async run({ pool, pushSender }, { notificationId }) {
+  async run({ pool, pushSender }, payload) {
     if (!pushSender) return;
-    const push = await runSystemTransaction(pool, async (system) => {
-      const notification = await findNotification(system, notificationId);
-      return notification && { ...notification, devices: await listPushDevices(system, notification.memberId) };
-    });
-    if (!push || push.devices.length === 0) return;
-    await pushSender.send(push.devices, {
-      text: push.title,
-      data: { notificationId, kind: push.kind, targetId: push.targetId },
-    });
+    const notificationIds = 'notificationIds' in payload ? payload.notificationIds : [payload.notificationId];
+    const pushes = await runSystemTransaction(pool, (system) => listPushes(system, notificationIds));
+    if (pushes.length > 0) await pushSender.send(pushes);
   },
 });
 

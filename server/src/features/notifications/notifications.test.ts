@@ -5,17 +5,25 @@ import express from 'express';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { postThankYouNote } from '../../../test/activityFixtures.js';
-import { createChapterMembers } from '../../../test/fixtures.js';
+import { createChapterMembers, listNotifications } from '../../../test/fixtures.js';
 import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
 import {
   createClient,
+  database,
   dependencies,
   PRIVILEGE_ERROR,
   queryAsMember,
   retryFailedJobs,
   runQueuedJobs,
 } from '../../../test/testServer.js';
+import { runSystemTransaction } from '../../database/transactions.js';
 import { createPushSender } from '../../gateways/pushSender.js';
+import { enqueueJobs } from '../../jobs/defineJob.js';
+import { sendPushJob } from './jobs.js';
+import { MAX_DEVICES_PER_MEMBER } from './pushTokenRepository.js';
+import { notifyMembers } from './service.js';
+
+const GORUSH_MAX_NOTIFICATIONS = 100;
 
 const listInbox = async (member) => (await member.api.get('/notifications')).body.items;
 
@@ -69,8 +77,9 @@ describe('push through a Gorush relay', async () => {
   let relayStatus;
   const relay = express()
     .post('/api/push', express.json(), ({ body }, response) => {
-      if (relayStatus === 200) relayedNotifications.push(...body.notifications);
-      response.status(relayStatus).json({ counts: body.notifications.length, logs: [], success: 'ok' });
+      const status = body.notifications.length > GORUSH_MAX_NOTIFICATIONS ? 400 : relayStatus;
+      if (status === 200) relayedNotifications.push(...body.notifications);
+      response.status(status).json({ counts: body.notifications.length, logs: [], success: 'ok' });
     })
     .listen(0, '127.0.0.1');
   await once(relay, 'listening');
@@ -128,6 +137,32 @@ describe('push through a Gorush relay', async () => {
     await retryFailedJobs();
 
     expect(relayedNotifications).toHaveLength(1);
+  });
+
+  it('reaches every device of a large chapter once, within the relay’s limit', async () => {
+    const members = await createChapterMembers(...Array(21).fill({}));
+    const devices = members.flatMap(({ id: memberId }) =>
+      Array.from({ length: MAX_DEVICES_PER_MEMBER }, () => ({ memberId, token: randomUUID(), platform: 'android' })),
+    );
+    await database.insertInto('pushTokens').values(devices).execute();
+    const notifications = members.map(({ id }) => ({ memberId: id, kind: 'chapterMeetingChanged', title: 'Moved' }));
+
+    await runSystemTransaction(dependencies.pool, (system) => notifyMembers(system, notifications));
+    await runQueuedJobs();
+
+    const relayedTokens = relayedNotifications.flatMap(({ tokens }) => tokens);
+    expect(relayedTokens.toSorted()).toEqual(devices.map(({ token }) => token).toSorted());
+  });
+
+  it('sends a push that release 1.0.0 queued', async () => {
+    const { receiver } = await createReferralFixture();
+    await receiver.api.put('/push-tokens').send({ token: randomUUID(), platform: 'android' }).expect(204);
+    const [{ id: notificationId }] = await listNotifications(receiver);
+
+    await runSystemTransaction(dependencies.pool, (system) => enqueueJobs(system, sendPushJob, [{ notificationId }]));
+    await runQueuedJobs();
+
+    expect(relayedNotifications).toMatchObject([{ data: { body: { notificationId } } }]);
   });
 
   it('sends nothing to an unregistered token', async () => {

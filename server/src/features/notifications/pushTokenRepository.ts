@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 
 import type { SystemTransaction } from '../../database/transactions.js';
-import type { PushDevice } from '../../gateways/pushSender.js';
 import type { PushRegistration } from './schemas.js';
 
-const MAX_DEVICES_PER_MEMBER = 5;
+export const MAX_DEVICES_PER_MEMBER = 5;
 
 /** A token belongs to the member who signed in last on that phone. A member keeps their newest tokens only. */
 export async function upsertPushToken(
@@ -29,12 +28,4 @@ export async function upsertPushToken(
 
 export async function deletePushToken(system: SystemTransaction, token: string): Promise<void> {
   await system.deleteFrom('pushTokens').where('token', '=', token).execute();
-}
-
-export function listPushDevices(system: SystemTransaction, memberId: string): Promise<PushDevice[]> {
-  return system
-    .selectFrom('pushTokens')
-    .select(['token', 'platform', 'bundleId'])
-    .where('memberId', '=', memberId)
-    .execute();
 }

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection.js';
 import type { NotificationKind } from '../../database/schema.generated.js';
 import type { RequestContext, SystemTransaction } from '../../database/transactions.js';
+import { MAX_PUSHES_PER_REQUEST, type Push } from '../../gateways/pushSender.js';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
 import { createEnqueueCall, type Job } from '../../jobs/defineJob.js';
+import { MAX_DEVICES_PER_MEMBER } from './pushTokenRepository.js';
 import type { InboxNotification, NotificationListQuery } from './schemas.js';
 
 export interface NewNotification {
@@ -21,23 +22,16 @@ export interface NewNotification {
   deduplicationKey?: string;
 }
 
-function selectNotifications(transaction: Database) {
-  return transaction
-    .selectFrom('notifications')
-    .select(['id', 'kind', 'targetId', 'body', 'createdAt'])
-    .select([
-      sql<string>`replace(title, '{actor}', coalesce((select full_name from members where id = actor_id), ''))`.as(
-        'title',
-      ),
-      sql<boolean>`read_at is not null`.as('isRead'),
-    ]);
-}
+/** One request to the relay carries a whole job, so a retry repeats no push. */
+const NOTIFICATIONS_PER_PUSH_JOB = MAX_PUSHES_PER_REQUEST / MAX_DEVICES_PER_MEMBER;
 
-/** Queues `pushJob` for each new notification whose member has a push token. One statement takes any number of rows. */
+const titleWithActor = sql<string>`replace(title, '{actor}', coalesce((select full_name from members where id = actor_id), ''))`;
+
+/** Queues `pushJob` for the new notifications whose members have a push token. One statement takes any number of rows. */
 export async function insertNotifications(
   system: SystemTransaction,
   notifications: NewNotification[],
-  pushJob: Job<{ notificationId: string }>,
+  pushJob: Job<{ notificationIds: string[] }>,
 ): Promise<void> {
   await sql`
     with inserted as (
@@ -49,17 +43,24 @@ export async function insertNotifications(
       )
       on conflict do nothing
       returning id, member_id
+    ), pushable as (
+      select id, (row_number() over () - 1) / ${sql.lit(NOTIFICATIONS_PER_PUSH_JOB)} as job_index from inserted
+      where exists (select from push_tokens where push_tokens.member_id = inserted.member_id)
+    ), payloads as (
+      select json_build_object('notificationIds', array_agg(id)) as payload from pushable group by job_index
     )
-    select ${createEnqueueCall(pushJob, sql`json_agg(json_build_object('notificationId', id))`)} from inserted
-    where exists (select from push_tokens where push_tokens.member_id = inserted.member_id)
-    having count(*) > 0`.execute(system);
+    select ${createEnqueueCall(pushJob, sql`json_agg(payload)`)} from payloads having count(*) > 0`.execute(system);
 }
 
 export function listNotifications(
   { transaction, caller }: RequestContext,
   { cursor }: NotificationListQuery,
 ): Promise<InboxNotification[]> {
-  let query = selectNotifications(transaction).where('memberId', '=', caller.id);
+  let query = transaction
+    .selectFrom('notifications')
+    .select(['id', 'kind', 'targetId', 'body', 'createdAt'])
+    .select([titleWithActor.as('title'), sql<boolean>`read_at is not null`.as('isRead')])
+    .where('memberId', '=', caller.id);
   if (cursor) query = query.where(sql<boolean>`(created_at, id) < (${cursor.createdAt}, ${cursor.id})`);
   return query
     .orderBy(sql`created_at desc, id desc`)
@@ -67,20 +68,24 @@ export function listNotifications(
     .execute();
 }
 
-export function findNotification(
-  system: SystemTransaction,
-  id: string,
-): Promise<(InboxNotification & { memberId: string }) | undefined> {
-  return selectNotifications(system).select('memberId').where('id', '=', id).executeTakeFirst();
+export function listPushes(system: SystemTransaction, notificationIds: string[]): Promise<Push[]> {
+  return system
+    .selectFrom('notifications')
+    .innerJoin('pushTokens', 'pushTokens.memberId', 'notifications.memberId')
+    .select(['token', 'platform', 'bundleId', titleWithActor.as('text'), 'id as notificationId', 'kind', 'targetId'])
+    .where('id', '=', sql<string>`any(${notificationIds})`)
+    .execute();
 }
 
-/** Marks the caller's notification `id` as read, or all of them without an id. */
-export async function markAsRead({ transaction, caller }: RequestContext, id?: string): Promise<void> {
-  let query = transaction
+/** Marks as read the caller's notifications that match `filter`. An empty filter matches all of them. */
+export async function markAsRead(
+  { transaction, caller }: RequestContext,
+  filter: { id?: string; targetId?: string; kind?: NotificationKind; actorId?: string },
+): Promise<void> {
+  await transaction
     .updateTable('notifications')
     .set({ readAt: sql`now()` })
-    .where('memberId', '=', caller.id)
-    .where('readAt', 'is', null);
-  if (id) query = query.where('id', '=', id);
-  await query.execute();
+    .where((where) => where.and({ memberId: caller.id, ...filter }))
+    .where('readAt', 'is', null)
+    .execute();
 }

@@ -26,7 +26,7 @@ export const notificationRoutes = [
     method: 'post',
     path: '/notifications/read',
     access: 'member',
-    handler: ({ context }) => service.markAsRead(context),
+    handler: ({ context }) => service.markAsRead(context, {}),
   }),
   defineRoute({
     operationId: 'markNotificationAsRead',
@@ -35,7 +35,7 @@ export const notificationRoutes = [
     path: '/notifications/{id}/read',
     access: 'member',
     params: idParamsSchema,
-    handler: ({ context, params }) => service.markAsRead(context, params.id),
+    handler: ({ context, params }) => service.markAsRead(context, { id: params.id }),
   }),
   defineRoute({
     operationId: 'registerPushToken',

@@ -15,7 +15,7 @@ import {
 } from '../activity/records.js';
 import { assertEditable, clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember, hasMemberWithContact } from '../members/service.js';
-import { notifyMembers } from '../notifications/service.js';
+import { markAsRead, notifyMembers } from '../notifications/service.js';
 import { awardPoints, getScoringRule, reversePoints } from '../scoring/service.js';
 import * as repository from './repository.js';
 import {
@@ -110,13 +110,17 @@ export async function updateReferralStatus(
     notifyMembers(getSystemTransaction(context), [
       { memberId: referral.giverId, kind: 'referralStatusChanged', actorId: caller.id, targetId: id, title },
     ]),
+    markAsRead(context, { targetId: id }),
   ]);
   return { ...referral, status, statusLog };
 }
 
 /** Closes an open referral for the note that links it. The note's own notification tells the giver. */
-export async function closeReferralAsWon({ transaction }: RequestContext, id: string): Promise<void> {
-  await repository.appendStatus(transaction, id, 'closedWon');
+export async function closeReferralAsWon(context: RequestContext, id: string): Promise<void> {
+  await runPipelined([
+    repository.appendStatus(context.transaction, id, 'closedWon'),
+    markAsRead(context, { targetId: id }),
+  ]);
 }
 
 /** Undoes `closeReferralAsWon`. */

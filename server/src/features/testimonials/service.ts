@@ -8,7 +8,7 @@ import { toPage, type Page } from '../../http/pagination.js';
 import { readWithLock } from '../activity/records.js';
 import { clampOccurredOn } from '../activity/rules.js';
 import { getSelectableMember } from '../members/service.js';
-import { notifyMembers, type NewNotification } from '../notifications/service.js';
+import { markAsRead, notifyMembers, type NewNotification } from '../notifications/service.js';
 import { awardPoints, getScoringRule } from '../scoring/service.js';
 import * as repository from './repository.js';
 import type {
@@ -83,7 +83,10 @@ export async function closeTestimonialRequest(context: RequestContext, id: strin
   const { transaction, caller } = context;
   const request = await repository.findRequest(transaction, id);
   if (!request) throw createNotFoundError('request');
-  const wasOpen = await repository.closeRequest(transaction, { id });
+  const [wasOpen] = await runPipelined([
+    repository.closeRequest(transaction, { id }),
+    markAsRead(context, { targetId: id }),
+  ]);
   if (wasOpen) await notifyOtherParty(context, request, request.authorId === caller.id ? 'declined' : 'withdrawn');
 }
 
@@ -103,6 +106,7 @@ export function writeTestimonial(context: RequestContext, input: CreateTestimoni
       await runPipelined([
         repository.insertTestimonial(transaction, { ...parties, id, text, status: 'written' }),
         repository.closeRequest(transaction, parties),
+        markAsRead(context, { kind: 'testimonialRequested', actorId: aboutMemberId }),
         // score_events_one_per_testimonial_pair skips an author who has already scored for this subject.
         awardPoints(getSystemTransaction(context), rule, {
           sourceId: id,
@@ -148,6 +152,7 @@ export async function updateTestimonialStatus(
   await runPipelined([
     repository.updateTestimonial(context.transaction, id, { status }),
     notifyOtherParty(context, testimonial, status),
+    markAsRead(context, { targetId: id }),
   ]);
   return { ...testimonial, status };
 }
