@@ -20,6 +20,7 @@ const CURSOR_PROPERTIES = {
   id: { ...TEXT, format: 'uuid' },
   allowsTypo: { types: ['boolean'] },
   memberId: { ...TEXT, format: 'uuid' },
+  membershipExpiry: { ...TEXT, format: 'date' },
   name: TEXT,
   points: { types: ['integer'] },
   requestedAt: { ...TEXT, format: 'date-time' },

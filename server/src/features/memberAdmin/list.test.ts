@@ -32,7 +32,7 @@ describe('GET /admin/members', () => {
   it.each([
     ['all', ['Asha', 'Bala', 'Chitra', 'Dev', 'Esha', 'Farhan']],
     ['active', ['Asha', 'Bala', 'Chitra']],
-    ['expiring', ['Bala', 'Chitra']],
+    ['expiring', ['Chitra', 'Bala']],
     ['expired', ['Dev']],
     ['invited', ['Esha', 'Farhan']],
     ['pendingApproval', ['Farhan']],
@@ -66,6 +66,17 @@ describe('GET /admin/members', () => {
 
     expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(35);
     expect(secondPage.nextCursor).toBeNull();
+  });
+
+  it('pages through expiring members with the soonest first', async () => {
+    const expiries = Array.from({ length: 31 }, (_, days) => getDateFromToday({ days }));
+    const members = expiries.map((membershipExpiry) => ({ membershipExpiry }));
+    const [president] = await createChapterMembers({ role: 'president' }, ...members);
+
+    const firstPage = await listMembers(president, { filter: 'expiring' });
+    const secondPage = await listMembers(president, { filter: 'expiring', cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...secondPage.items]).toMatchObject(members);
   });
 });
 

@@ -7,6 +7,9 @@ import { memberFilterSchema, type AdminMemberListQuery, type MemberFilter } from
 
 export type MemberCounts = Record<MemberFilter, number>;
 
+const NAME_ORDER = ['fullName', 'id'] as const;
+const EXPIRY_ORDER = ['membershipExpiry', ...NAME_ORDER] as const;
+
 /** Every word must occur somewhere. It runs on one chapter's rows, so it needs no index. */
 function matchSearch(search = ''): RawBuilder<boolean> {
   return sql`not exists (
@@ -14,6 +17,7 @@ function matchSearch(search = ''): RawBuilder<boolean> {
     where strpos(lower(concat_ws(' ', full_name, business_name, speciality, email, phone)), lower(word)) = 0)`;
 }
 
+/** In name order, except that expiring members are listed with the soonest expiry first. */
 export function listMembers(
   transaction: Database,
   { chapterId, filter, search, cursor }: AdminMemberListQuery,
@@ -22,8 +26,11 @@ export function listMembers(
     .where('chapterId', '=', chapterId)
     .where(FILTER_CONDITIONS[filter])
     .where(matchSearch(search));
-  if (cursor) query = query.where(sql<boolean>`(full_name, id) > (${cursor.fullName}, ${cursor.id})`);
-  return query.orderBy('fullName').orderBy('id').limit(PAGE_QUERY_LIMIT).execute();
+  const sortColumns = filter === 'expiring' ? EXPIRY_ORDER : NAME_ORDER;
+  const sortKey = sql.join(sortColumns.map((column) => sql.ref(column)));
+  if (cursor)
+    query = query.where(sql<boolean>`(${sortKey}) > (${sql.join(sortColumns.map((column) => cursor[column]))})`);
+  return query.orderBy(sortKey).limit(PAGE_QUERY_LIMIT).execute();
 }
 
 export function countMembers(transaction: Database, chapterId: string, search?: string): Promise<MemberCounts> {

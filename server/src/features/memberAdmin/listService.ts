@@ -36,7 +36,7 @@ export async function listAdminMembers(context: RequestContext, query: AdminMemb
     listRepository.listMembers(context.transaction, query),
   ]);
   const items = members.map((member) => toAdminMember(context.caller, member));
-  return { ...toPage(items, ({ fullName, id }) => ({ fullName, id })), counts };
+  return { ...toPage(items, ({ membershipExpiry, fullName, id }) => ({ membershipExpiry, fullName, id })), counts };
 }
 
 export async function getAdminMember(context: RequestContext, id: string): Promise<AdminMemberDetail> {

@@ -63,7 +63,7 @@ export const adminMemberListQuerySchema = z.object({
   chapterId: idSchema,
   filter: memberFilterSchema.default('all'),
   search: createTextSchema(100).optional(),
-  cursor: createCursorSchema(z.object({ fullName: createTextSchema(100), id: idSchema })),
+  cursor: createCursorSchema(z.object({ membershipExpiry: dateSchema, fullName: createTextSchema(100), id: idSchema })),
 });
 
 export const historyQuerySchema = z.object({ cursor: createCursorSchema(z.object({ eventId: z.int() })) });
