@@ -44,6 +44,9 @@ export class DatabaseSession {
     if (role === this.#role) return this.#client.query(statement);
     const roleChange = this.#role ? `set local role ${role}` : `begin; set local role ${role}`;
     this.#role = role;
+    // A text of several statements takes no parameters.
+    if (!statement.values?.length)
+      return this.#client.query({ ...statement, text: `${roleChange}; ${statement.text}` });
     const [, result] = await runPipelined([this.#client.query(roleChange), this.#client.query(statement)]);
     return result;
   }

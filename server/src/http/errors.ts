@@ -6,11 +6,7 @@ export class HttpError extends Error {
     message: string,
     readonly fields?: Record<string, string>,
   ) {
-    // A member list creates over a hundred refusals to find the allowed actions, and no log shows their stacks.
-    const { stackTraceLimit } = Error;
-    Error.stackTraceLimit = 0;
     super(message);
-    Error.stackTraceLimit = stackTraceLimit;
   }
 }
 

@@ -33,13 +33,22 @@ export const emailSchema = z
   .regex(z.regexes.email, 'Enter a valid email address');
 
 /** Takes a phone number as people type it, and outputs E.164. */
-export const phoneSchema = z
-  .string()
-  .refine((phone) => normalizePhone(phone) !== undefined, 'Enter a full phone number')
-  .overwrite((phone) => normalizePhone(phone) ?? phone);
+export const phoneSchema = createNormalizedSchema(normalizePhone, 'Enter a full phone number');
 
 export const uploadedFileSchema = z.custom<UploadedFile>();
 export const fileResponseSchema = z.custom<FileResponse>();
+
+/** Text that `normalize` rewrites, or refuses with `message` by returning undefined. */
+export function createNormalizedSchema(
+  normalize: (text: string) => string | undefined,
+  message: string,
+): z.ZodType<string, string> {
+  return z.string().transform((text, context) => {
+    const normalizedText = normalize(text);
+    if (normalizedText === undefined) context.addIssue(message);
+    return normalizedText ?? z.NEVER;
+  });
+}
 
 /** False for text that holds only white space and invisible characters. */
 export function hasVisibleText(text: string): boolean {

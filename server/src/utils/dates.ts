@@ -8,7 +8,7 @@ export function toDateString(date: Date): string {
 
 /** Adds calendar units to `date`; negative values subtract. 31 March minus one month is the last day of February. */
 export function addToDate(date: string, duration: Duration): string {
-  return toDateString(add(`${date}T00:00`, duration));
+  return toDateString(add(new Date(`${date}T00:00`), duration));
 }
 
 /** Formats `date` for members, such as "14 Jan 2027". */

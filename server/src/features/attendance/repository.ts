@@ -31,6 +31,20 @@ export function listAttendees(
     .execute();
 }
 
+/** The chapter's approved members, or only those in `memberIds`, each with their mark at the meeting. */
+export function listMeetingAttendees(
+  transaction: Database,
+  { id, chapterId }: { id: string; chapterId: string },
+  memberIds?: string[],
+): Promise<(Attendee & { mark: AttendanceMark | null })[]> {
+  const mark = sql<AttendanceMark | null>`(select mark from attendance where meeting_id = ${id} and member_id = members.id)`;
+  let query = selectAttendees(transaction, chapterId)
+    .select(mark.as('mark'))
+    .where(sql<boolean>`chapter_id = ${chapterId} and not is_pending_approval`);
+  if (memberIds) query = query.where('id', '=', sql<string>`any(${memberIds})`);
+  return query.execute();
+}
+
 export function getAttendee(transaction: Database, chapterId: string, memberId: string): Promise<Attendee> {
   return selectAttendees(transaction, chapterId).where('id', '=', memberId).executeTakeFirstOrThrow();
 }
@@ -41,15 +55,16 @@ export async function getMarksByMember(
   meetings: { id: string }[],
   onlyMemberId?: string,
 ): Promise<MarksByMember> {
-  // Ten years of a chapter are 50,000 marks, so they travel as a few hundred arrays of indexes.
-  const { rows } = await sql<MemberMark & { meetingIndexes: number[] }>`
-    select member_id, mark, to_json(array_agg(ordinality - 1)) as meeting_indexes
+  // Ten years of a chapter are 50,000 marks, so they travel as a few hundred arrays of indexes in one JSON value.
+  const markGroups = sql<[memberId: string, mark: AttendanceMark, meetingIndexes: number[]][]>`to_json(array(
+    select json_build_array(member_id, mark, array_agg(ordinality - 1))
     from unnest(${meetings.map(({ id }) => id)}::uuid[]) with ordinality as meeting (id)
     join attendance on meeting_id = meeting.id ${onlyMemberId ? sql`and member_id = ${onlyMemberId}` : sql``}
-    group by member_id, mark`.execute(transaction);
+    group by member_id, mark))`;
+  const { groups } = await transaction.selectNoFrom(markGroups.as('groups')).executeTakeFirstOrThrow();
 
   const marksByMember: MarksByMember = new Map();
-  for (const { memberId, mark, meetingIndexes } of rows) {
+  for (const [memberId, mark, meetingIndexes] of groups) {
     const marks = marksByMember.get(memberId) ?? new Array<AttendanceMark | undefined>(meetings.length);
     for (const index of meetingIndexes) marks[index] = mark;
     marksByMember.set(memberId, marks);

@@ -78,10 +78,10 @@ async function listMarkChanges(
   meeting: ChapterMeeting,
   input: MarkAttendance,
 ): Promise<MarkChange[]> {
-  const [marks, attendees, marksByMember] = await runPipelined([
+  const affectedIds = input.markRestPresent ? undefined : input.marks.map(({ memberId }) => memberId);
+  const [marks, attendees] = await runPipelined([
     omitReplayedMarks(context, meeting.id, input.marks),
-    repository.listAttendees(context.transaction, meeting.chapterId),
-    repository.getMarksByMember(context.transaction, [meeting]),
+    repository.listMeetingAttendees(context.transaction, meeting, affectedIds),
   ]);
   const attendeeIds = new Set(attendees.map(({ id }) => id));
   if (marks.some(({ memberId }) => !attendeeIds.has(memberId))) {
@@ -90,11 +90,10 @@ async function listMarkChanges(
 
   const requestedMarks = new Map(marks.map(({ memberId, mark }) => [memberId, mark]));
   return attendees.flatMap((attendee) => {
-    const storedMark = marksByMember.get(attendee.id)?.[0] ?? null;
-    const chosenMark = requestedMarks.has(attendee.id) ? requestedMarks.get(attendee.id) : storedMark;
+    const chosenMark = requestedMarks.has(attendee.id) ? requestedMarks.get(attendee.id) : attendee.mark;
     const defaultMark = input.markRestPresent && isExpectedOn(attendee, meeting.date) ? 'present' : null;
     const mark = chosenMark ?? defaultMark;
-    return mark === storedMark ? [] : { memberId: attendee.id, mark };
+    return mark === attendee.mark ? [] : { memberId: attendee.id, mark };
   });
 }
 

@@ -84,10 +84,7 @@ export async function findUnmarkedMeeting(
   if (!meeting) return undefined;
 
   const { id, date, hasAttendance } = meeting;
-  const [marksByMember, attendees] = await runPipelined([
-    repository.getMarksByMember(transaction, [meeting]),
-    repository.listAttendees(transaction, chapterId),
-  ]);
-  const unmarked = attendees.filter((attendee) => isExpectedOn(attendee, date) && !marksByMember.has(attendee.id));
+  const attendees = await repository.listMeetingAttendees(transaction, meeting);
+  const unmarked = attendees.filter((attendee) => isExpectedOn(attendee, date) && attendee.mark === null);
   return unmarked.length > 0 ? { id, date, hasAttendance, unmarkedCount: unmarked.length } : undefined;
 }

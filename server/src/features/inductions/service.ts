@@ -1,6 +1,11 @@
 import { createOnce } from '../../database/createOnce.js';
 import { runPipelined } from '../../database/pipeline.js';
-import { getSystemTransaction, type Caller, type RequestContext } from '../../database/transactions.js';
+import {
+  getSystemTransaction,
+  type Caller,
+  type RequestContext,
+  type SystemTransaction,
+} from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
@@ -10,13 +15,15 @@ import { assertEditable, assertNotFuture } from '../activity/rules.js';
 import type { ActivityListQuery } from '../activity/schemas.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { findManagedMembersByEmail, type ManagedMember } from '../memberAdmin/changeService.js';
-import { getInviteDefaults, reopenInvite } from '../memberAdmin/inviteService.js';
+import { getInviteDefaults, reopenInvite, type InviteDefaults } from '../memberAdmin/inviteService.js';
 import { getSelectableMember } from '../members/service.js';
 import { awardPoints, getScoringRule, movePointsToDate, reversePoints } from '../scoring/service.js';
 import { approveInvite, findInductionForUpdate, requestApproval } from './approvalService.js';
 import { insertPendingInvite, renamePendingInvite, revokePendingInvite } from './inviteRepository.js';
 import * as repository from './repository.js';
 import type { CreateInduction, Induction, UpdateInduction } from './schemas.js';
+
+type InductionInvite = InviteDefaults & { chapterId: string; fullName: string; email: string };
 
 export async function getInduction({ transaction }: RequestContext, id: string): Promise<Induction> {
   const induction = await repository.findInduction(transaction, id);
@@ -34,14 +41,13 @@ export function createInduction(context: RequestContext, input: CreateInduction)
   return createOnce(context, {
     id,
     findOwn: () => repository.findOwnInduction(context, id),
-    prepare: () =>
-      runPipelined([getScoringRule(transaction, 'induction'), getInductingChapterId(context, inductedByMemberId)]),
-    create: async ([rule, chapterId]) => {
+    prepare: () => runPipelined([getScoringRule(transaction, 'induction'), buildInvite(context, input)]),
+    create: async ([rule, invite]) => {
       assertNotFuture(caller, date);
 
-      const newMemberId = await createPendingInvite(context, chapterId, input);
-      const induction = { id, chapterId, inductedByMemberId, newMemberId };
       const system = getSystemTransaction(context);
+      const newMemberId = await createPendingInvite(system, invite);
+      const induction = { id, chapterId: invite.chapterId, inductedByMemberId, newMemberId };
       const recipients = [{ memberId: inductedByMemberId, counterpartId: newMemberId }];
       await runPipelined([
         repository.insertInduction(transaction, { ...induction, date, createdBy: caller.id }),
@@ -98,7 +104,8 @@ export async function deleteInduction(context: RequestContext, id: string): Prom
 /** The chapter of `memberId`, if the caller may log an induction for them. */
 async function getInductingChapterId(context: RequestContext, memberId: string): Promise<string> {
   const { caller } = context;
-  if (memberId !== caller.id && !isLeader(caller)) {
+  if (memberId === caller.id) return caller.chapterId;
+  if (!isLeader(caller)) {
     throw createForbiddenError('Only chapter leaders can log an induction for another member');
   }
   const member = await getSelectableMember(context, memberId, 'inductedByMemberId');
@@ -108,18 +115,20 @@ async function getInductingChapterId(context: RequestContext, memberId: string):
   return member.chapterId;
 }
 
-/** Returns the id of the invited member. */
-async function createPendingInvite(
+async function buildInvite(
   context: RequestContext,
-  chapterId: string,
-  { fullName, email }: CreateInduction,
-): Promise<string> {
-  const system = getSystemTransaction(context);
-  const invite = { ...(await getInviteDefaults(system, chapterId)), chapterId, fullName, email };
+  { inductedByMemberId, fullName, email }: CreateInduction,
+): Promise<InductionInvite> {
+  const chapterId = await getInductingChapterId(context, inductedByMemberId);
+  return { chapterId, fullName, email, ...(await getInviteDefaults(context.transaction, chapterId)) };
+}
+
+/** Returns the id of the invited member. */
+async function createPendingInvite(system: SystemTransaction, invite: InductionInvite): Promise<string> {
   const memberId = await insertPendingInvite(system, invite);
   if (memberId) return memberId;
 
-  const [owner] = await findManagedMembersByEmail(system, [email]);
+  const [owner] = await findManagedMembersByEmail(system, [invite.email]);
   if (owner && (await reopenInvite(system, owner.id, { ...invite, isPendingApproval: true }))) return owner.id;
   throw createConflictError('emailInUse', describeEmailOwner(owner), 'email');
 }

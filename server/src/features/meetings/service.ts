@@ -80,15 +80,15 @@ export async function updateMeetingDefaults(
 ): Promise<void> {
   const { today, ...currentDefaults } = await getScheduleForUpdate(context, chapterId);
   const system = getSystemTransaction(context);
+  const hasChanged = !isDeepStrictEqual(currentDefaults, defaults);
   const hasNewWeekday = defaults.defaultWeekday !== currentDefaults.defaultWeekday;
   await runPipelined([
     scheduleRepository.updateDefaults(context.transaction, chapterId, defaults),
     hasNewWeekday && scheduleRepository.deleteSupersededMeeting(system, chapterId),
     scheduleRepository.moveMeetingsToDefaults(system, chapterId),
     scheduleRepository.generateRegularMeetings(system, chapterId),
+    hasChanged && announceChange(context, { chapterId }, describeDefaults(defaults)),
   ]);
-  if (isDeepStrictEqual(currentDefaults, defaults)) return;
-  await announceChange(context, { chapterId }, describeDefaults(defaults));
 }
 
 export async function createMeeting(context: RequestContext, input: CreateMeeting): Promise<ChapterMeeting> {
@@ -122,13 +122,13 @@ export async function updateMeeting(
   if (changes.kind !== 'cancelled') await assertStartAvailable(transaction, changedMeeting);
 
   const system = getSystemTransaction(context);
-  await runPipelined([
+  const [, , savedMeeting] = await runPipelined([
     repository.updateMeeting(transaction, id, { ...changes, changedBy: caller.id }),
     // The defaults may have changed while the meeting was moved or cancelled.
     changes.kind === 'regular' && scheduleRepository.moveMeetingsToDefaults(system, meeting.chapterId),
+    getMeeting(transaction, id),
     meeting.hasAttendance && updateAttendancePoints(system, changedMeeting),
   ]);
-  const savedMeeting = await getMeeting(transaction, id);
   if (meeting.date >= today || changes.date >= today) await announceMeeting(context, savedMeeting);
   return savedMeeting;
 }

@@ -1,17 +1,13 @@
 // Every function here is pure, so a single edit, a bulk action and an import row pass the same checks.
 import type { Caller } from '../../database/transactions.js';
 import { isLeader, isSuperAdmin } from '../../http/access.js';
-import {
-  createConflictError,
-  createForbiddenError,
-  createMembershipExpiredError,
-  HttpError,
-} from '../../http/errors.js';
+import { createMembershipExpiredError, HttpError } from '../../http/errors.js';
 import type { ManagedMember } from './expressions.js';
 import type { MemberAction, UpdateMember } from './schemas.js';
 
 type Field = keyof UpdateMember;
-type Refusal = HttpError | undefined;
+/** Plain data, because a member list evaluates over a hundred refusals, and an Error is slow to create. */
+type Refusal = Pick<HttpError, 'status' | 'code' | 'message' | 'fields'> | undefined;
 
 const PROFILE_FIELDS: Field[] = [
   'fullName',
@@ -32,14 +28,13 @@ export function pickChangedFields(member: ManagedMember, input: UpdateMember): U
   return Object.fromEntries(entries);
 }
 
-/** Returns the error that refuses `changes`, which must hold changed fields only, or undefined if they are allowed. */
+/** Returns the refusal of `changes`, which must hold changed fields only, or undefined if they are allowed. */
 export function findChangeRefusal(caller: Caller, member: ManagedMember, changes: UpdateMember): Refusal {
   return findFieldRefusal(caller, member, Object.keys(changes) as Field[]) ?? findRoleRefusal(caller, member, changes);
 }
 
 export function assertChangeAllowed(caller: Caller, member: ManagedMember, changes: UpdateMember): void {
-  const refusal = findChangeRefusal(caller, member, changes);
-  if (refusal) throw refusal;
+  assertNoRefusal(findChangeRefusal(caller, member, changes));
 }
 
 export function findActionRefusal(caller: Caller, member: ManagedMember, action: MemberAction): Refusal {
@@ -62,7 +57,7 @@ export function findActionRefusal(caller: Caller, member: ManagedMember, action:
     case 'sendInvitation':
       return findMailRefusal(caller, member) ?? findInvitationRefusal(member);
     case 'revoke':
-      if (member.id === caller.id) return createForbiddenError('You can’t revoke your own access');
+      if (member.id === caller.id) return createForbiddenRefusal('You can’t revoke your own access');
       return findAuthorityRefusal(caller, member);
     case 'restore':
       return findAuthorityRefusal(caller, member);
@@ -70,8 +65,7 @@ export function findActionRefusal(caller: Caller, member: ManagedMember, action:
 }
 
 export function assertActionAllowed(caller: Caller, member: ManagedMember, action: MemberAction): void {
-  const refusal = findActionRefusal(caller, member, action);
-  if (refusal) throw refusal;
+  assertNoRefusal(findActionRefusal(caller, member, action));
 }
 
 function findFieldRefusal(caller: Caller, member: ManagedMember, fields: Field[]): Refusal {
@@ -80,19 +74,19 @@ function findFieldRefusal(caller: Caller, member: ManagedMember, fields: Field[]
 
   const refusal = findAuthorityRefusal(caller, member) ?? findRevokedRefusal(member);
   if (refusal) return refusal;
-  if (fields.includes('points')) return createForbiddenError('Points come from activity, so they can’t be edited');
-  if (fields.includes('status')) return createForbiddenError('To change a member’s status, change their expiry date');
+  if (fields.includes('points')) return createForbiddenRefusal('Points come from activity, so they can’t be edited');
+  if (fields.includes('status')) return createForbiddenRefusal('To change a member’s status, change their expiry date');
   if (isSuperAdmin(caller)) return fields.includes('chapterId') ? findPendingRefusal(member) : undefined;
 
   if (fields.includes('chapterId')) {
-    return createForbiddenError('Only a Super Admin can move a member to another chapter');
+    return createForbiddenRefusal('Only a Super Admin can move a member to another chapter');
   }
   if (isOwnRecord && (fields.includes('membershipExpiry') || fields.includes('joinedOn'))) {
-    return createForbiddenError('Only another leader can renew your membership or change its dates');
+    return createForbiddenRefusal('Only another leader can renew your membership or change its dates');
   }
   if (fields.includes('email') && member.isEmailLocked) {
     const message = 'Once a member has signed in or has activity, only a Super Admin can change their email';
-    return new HttpError(403, 'forbidden', message, { email: message });
+    return createForbiddenRefusal(message, { email: message });
   }
   return undefined;
 }
@@ -100,8 +94,8 @@ function findFieldRefusal(caller: Caller, member: ManagedMember, fields: Field[]
 function findRoleRefusal(caller: Caller, member: ManagedMember, { role }: UpdateMember): Refusal {
   if (role === undefined || role === 'member') return undefined;
   if (!isSuperAdmin(caller)) {
-    if (role === 'superAdmin') return createForbiddenError('Only a Super Admin can appoint another Super Admin');
-    if (member.id === caller.id) return createForbiddenError('Only another leader can give you an office');
+    if (role === 'superAdmin') return createForbiddenRefusal('Only a Super Admin can appoint another Super Admin');
+    if (member.id === caller.id) return createForbiddenRefusal('Only another leader can give you an office');
   }
   return findPendingRefusal(member);
 }
@@ -109,10 +103,10 @@ function findRoleRefusal(caller: Caller, member: ManagedMember, { role }: Update
 /** Refuses a caller who has no admin rights over `member`. */
 function findAuthorityRefusal(caller: Caller, member: ManagedMember): Refusal {
   if (isSuperAdmin(caller)) return undefined;
-  if (!isLeader(caller)) return createForbiddenError('Only chapter leaders can do this');
+  if (!isLeader(caller)) return createForbiddenRefusal('Only chapter leaders can do this');
   if (caller.status === 'expired') return createMembershipExpiredError();
-  if (member.chapterId !== caller.chapterId) return createForbiddenError('This member belongs to another chapter');
-  if (isSuperAdmin(member)) return createForbiddenError('Only a Super Admin can change a Super Admin’s record');
+  if (member.chapterId !== caller.chapterId) return createForbiddenRefusal('This member belongs to another chapter');
+  if (isSuperAdmin(member)) return createForbiddenRefusal('Only a Super Admin can change a Super Admin’s record');
   return undefined;
 }
 
@@ -122,21 +116,33 @@ function findMailRefusal(caller: Caller, member: ManagedMember): Refusal {
 
 function findRevokedRefusal({ accessRevokedAt, fullName }: ManagedMember): Refusal {
   if (!accessRevokedAt) return undefined;
-  return createConflictError('accessRevoked', `${fullName}’s access was revoked. Restore it to make changes.`);
+  return createConflictRefusal('accessRevoked', `${fullName}’s access was revoked. Restore it to make changes.`);
 }
 
 function findPendingRefusal({ isPendingApproval, fullName }: ManagedMember): Refusal {
   return isPendingApproval
-    ? createConflictError('pendingApproval', `Approve ${fullName}’s induction first`)
+    ? createConflictRefusal('pendingApproval', `Approve ${fullName}’s induction first`)
     : undefined;
 }
 
 function findInvitationRefusal({ hasSignedIn, fullName }: ManagedMember): Refusal {
-  return hasSignedIn ? createConflictError('alreadySignedIn', `${fullName} has already signed in`) : undefined;
+  return hasSignedIn ? createConflictRefusal('alreadySignedIn', `${fullName} has already signed in`) : undefined;
 }
 
 function findReminderRefusal(caller: Caller, member: ManagedMember): Refusal {
-  if (member.id === caller.id) return createForbiddenError('You can’t send a reminder to yourself');
+  if (member.id === caller.id) return createForbiddenRefusal('You can’t send a reminder to yourself');
   if (member.isExpiring || member.status === 'expired') return undefined;
-  return createConflictError('renewalNotDue', `${member.fullName}’s membership isn’t due for renewal yet`);
+  return createConflictRefusal('renewalNotDue', `${member.fullName}’s membership isn’t due for renewal yet`);
+}
+
+function createForbiddenRefusal(message: string, fields?: HttpError['fields']): Refusal {
+  return { status: 403, code: 'forbidden', message, fields };
+}
+
+function createConflictRefusal(code: string, message: string): Refusal {
+  return { status: 409, code, message };
+}
+
+function assertNoRefusal(refusal: Refusal): void {
+  if (refusal) throw new HttpError(refusal.status, refusal.code, refusal.message, refusal.fields);
 }

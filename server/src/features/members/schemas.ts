@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createNormalizedSchema,
   createTextSchema,
   dateSchema,
   emailSchema,
@@ -18,12 +19,12 @@ export const memberRoleSchema = z
   .meta({ id: 'MemberRole' });
 export const memberStatusSchema = z.enum(['invited', 'active', 'expired']).meta({ id: 'MemberStatus' });
 
-const websiteSchema = createTextSchema(200)
-  .refine((text) => normalizeWebsite(text) !== undefined, 'Enter a web address, such as example.com')
-  .overwrite((text) => normalizeWebsite(text) ?? text);
+const websiteSchema = createTextSchema(200).pipe(
+  createNormalizedSchema(normalizeWebsite, 'Enter a web address, such as example.com'),
+);
 
 /** Blank text, like null, clears the field. */
-function createClearableSchema(schema: z.ZodString) {
+function createClearableSchema(schema: z.ZodType<string, string>) {
   return z
     .string()
     .trim()

@@ -17,9 +17,10 @@ interface OpenReferral extends Pick<Referral, 'id' | 'contactName' | 'occurredOn
 
 const statusLogColumn = sql<Referral['statusLog']>`status_log`.as('statusLog');
 
+const fromLinkedNote = sql`from thank_you_notes as note where note.referral_id = referrals.id and note.deleted_at is null`;
 const linkedNote = sql<Referral['thankYouNote']>`(
-  select json_build_object('id', note.id, 'amountInr', note.amount_inr::text)
-  from thank_you_notes as note where note.referral_id = referrals.id and note.deleted_at is null)`;
+  select json_build_object('id', note.id, 'amountInr', note.amount_inr::text) ${fromLinkedNote})`;
+const isThankable = sql<boolean>`status <> 'closedLost' and not exists (select ${fromLinkedNote})`;
 
 function selectReferrals(transaction: Database) {
   return transaction
@@ -51,7 +52,7 @@ export function listReferrals({ transaction, caller }: RequestContext, filter: R
     .where(filter.direction === 'given' ? 'giverId' : 'receiverId', '=', caller.id)
     .where('deletedAt', 'is', null);
   if (filter.status) query = query.where('status', '=', filter.status);
-  if (filter.thankable) query = query.where('status', '<>', 'closedLost').where(linkedNote, 'is', null);
+  if (filter.thankable) query = query.where(isThankable);
   return selectActivityPage(query, 'occurredOn', caller.today, filter).execute();
 }
 

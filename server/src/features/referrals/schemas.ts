@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   amountSchema,
+  createNormalizedSchema,
   createTextSchema,
   dateSchema,
   emailSchema,
@@ -18,14 +19,13 @@ export const referralStatusSchema = z
   .enum(['given', 'contacted', 'inProgress', 'closedWon', 'closedLost'])
   .meta({ id: 'ReferralStatus' });
 
-const normalizeContact = (text: string): string | undefined => emailSchema.safeParse(text).data ?? normalizePhone(text);
+function normalizeContact(text: string): string | undefined {
+  return text.includes('@') ? emailSchema.safeParse(text).data : normalizePhone(text);
+}
 
 const editableShape = {
   contactName: createTextSchema(100, 'Enter the contact’s name'),
-  contactInfo: z
-    .string()
-    .refine((text) => normalizeContact(text) !== undefined, 'Enter a full phone number or an email')
-    .overwrite((text) => normalizeContact(text) ?? text),
+  contactInfo: createNormalizedSchema(normalizeContact, 'Enter a full phone number or an email'),
   need: createTextSchema(1000, 'Say what they need'),
   heat: referralHeatSchema,
 };
