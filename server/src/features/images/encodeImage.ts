@@ -1,9 +1,11 @@
-import sharp, { type ResizeOptions } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 
 import { createFieldError, createTooLargeError } from '../../http/errors.js';
 import type { ImageSize } from './schemas.js';
 
 const MAX_MEGAPIXELS = 50;
+/** For a file that libvips cannot decode in strips, which takes up to 8 bytes of memory a pixel. */
+const MAX_UNSTREAMED_MEGAPIXELS = 13;
 const JPEG_QUALITY = 82;
 const ENCODE_TIMEOUT_SECONDS = 20;
 
@@ -26,13 +28,22 @@ export async function encodeImage(content: Buffer): Promise<Record<ImageSize, Bu
   }
 
   // Only the header is read here, so an oversized image is refused without being decoded.
-  const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(throwDecodeError);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw createTooLargeError(`This photo is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
-  }
+  assertPixelCountAllowed(await sharp(content, { limitInputPixels: false }).metadata().catch(throwDecodeError));
 
   const slide = await resizeToJpeg(content, 'slide').catch(throwDecodeError);
   return { slide, thumbnail: await resizeToJpeg(slide, 'thumbnail') };
+}
+
+function assertPixelCountAllowed({ width, height, format, isProgressive }: Metadata): void {
+  const megapixels = (width * height) / 1_000_000;
+  if (megapixels > MAX_MEGAPIXELS) {
+    throw createTooLargeError(`This photo is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
+  }
+  if (megapixels > MAX_UNSTREAMED_MEGAPIXELS && (isProgressive || format === 'webp')) {
+    throw createTooLargeError(
+      `A WebP, progressive or interlaced photo can have up to ${MAX_UNSTREAMED_MEGAPIXELS} megapixels. Choose a smaller one, or save it as an ordinary JPEG.`,
+    );
+  }
 }
 
 function resizeToJpeg(content: Buffer, size: ImageSize): Promise<Buffer> {

@@ -111,6 +111,24 @@ describe('an upload', () => {
     expect(response).toMatchObject({ status: 413, body: { message: expect.stringContaining('over 50 megapixels') } });
   });
 
+  it.each([
+    ['a progressive JPEG', 'jpeg', { progressive: true }],
+    ['an interlaced PNG', 'png', { progressive: true }],
+    ['a WebP file', 'webp', { effort: 0 }],
+  ])('is refused over 13 megapixels as %s', async (_description, format, options) => {
+    const content = await createPlainImage(5000, 2601).toFormat(format, options).toBuffer();
+
+    const response = await postImage(await createMember(), content);
+
+    expect(response).toMatchObject({ status: 413, body: { message: expect.stringContaining('13 megapixels') } });
+  });
+
+  it('is accepted over 13 megapixels as an ordinary JPEG', async () => {
+    const content = await createPlainImage(5000, 2601).jpeg().toBuffer();
+
+    await postImage(await createMember(), content).expect(201);
+  });
+
   it('is refused after the member’s 60th in an hour', async () => {
     const member = await createMember();
     const content = await createPlainImage().jpeg().toBuffer();
