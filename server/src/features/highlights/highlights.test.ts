@@ -62,6 +62,25 @@ describe('GET /highlights', () => {
 
     expect(await listTitles(president, { state, cursor: firstPage.nextCursor })).toEqual(['31', '32']);
   });
+
+  it('orders scheduled highlights by start date across pages, whatever their end dates', async () => {
+    const president = await createPresident();
+    const dayOffsets = Array.from({ length: 32 }, (_, index) => index + 1);
+    await Promise.all(
+      dayOffsets.map((days) =>
+        postHighlight(president, {
+          title: String(days),
+          startsOn: getDateFromToday({ days }),
+          endsOn: getDateFromToday({ days: 100 - days }),
+        }),
+      ),
+    );
+
+    const { body: firstPage } = await president.api.get('/highlights').query({ state: 'scheduled' });
+    const laterTitles = await listTitles(president, { state: 'scheduled', cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items.map(({ title }) => title), ...laterTitles]).toEqual(dayOffsets.map(String));
+  });
 });
 
 describe('POST /highlights', () => {

@@ -7,6 +7,13 @@ import { PAGE_QUERY_LIMIT } from '../../http/pagination.js';
 import { HIGHLIGHT_COLUMNS, isHighlightInState } from './expressions.js';
 import type { Highlight, HighlightListQuery, HighlightState } from './schemas.js';
 
+export const SORT_ORDERS = {
+  live: { dateColumn: 'endsOn', direction: 'asc' },
+  scheduled: { dateColumn: 'startsOn', direction: 'asc' },
+  ended: { dateColumn: 'endsOn', direction: 'desc' },
+  off: { dateColumn: 'endsOn', direction: 'desc' },
+} as const;
+
 function selectHighlights(transaction: Database) {
   return transaction.selectFrom('highlights').select(HIGHLIGHT_COLUMNS);
 }
@@ -21,19 +28,19 @@ export async function findChapterId(system: SystemTransaction, id: string): Prom
   return highlight?.chapterId;
 }
 
-/** Live and scheduled highlights run from the earliest end date, and the others from the latest. */
 export function listHighlights(
   transaction: Database,
   chapterId: string,
   state: HighlightState,
   cursor: HighlightListQuery['cursor'],
 ): Promise<Highlight[]> {
-  const direction = state === 'live' || state === 'scheduled' ? 'asc' : 'desc';
+  const { dateColumn, direction } = SORT_ORDERS[state];
   let query = selectHighlights(transaction).where(isHighlightInState(chapterId, state));
   if (cursor) {
-    query = query.where(sql`(ends_on, id)`, direction === 'asc' ? '>' : '<', sql`(${cursor.endsOn}, ${cursor.id})`);
+    const sortKey = sql`(${sql.ref(dateColumn)}, id)`;
+    query = query.where(sortKey, direction === 'asc' ? '>' : '<', sql`(${cursor.date}, ${cursor.id})`);
   }
-  return query.orderBy('endsOn', direction).orderBy('id', direction).limit(sql.lit(PAGE_QUERY_LIMIT)).execute();
+  return query.orderBy(dateColumn, direction).orderBy('id', direction).limit(sql.lit(PAGE_QUERY_LIMIT)).execute();
 }
 
 export async function insertHighlight(transaction: Database, highlight: Insertable<Highlights>): Promise<void> {

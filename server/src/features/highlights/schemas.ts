@@ -30,7 +30,7 @@ export const updateHighlightSchema = z
 export const highlightListQuerySchema = z.object({
   chapterId: idSchema.optional().describe('Defaults to the caller’s chapter.'),
   state: highlightStateSchema.optional(),
-  cursor: createCursorSchema(z.object({ endsOn: dateSchema, id: idSchema })),
+  cursor: createCursorSchema(z.object({ date: dateSchema, id: idSchema })),
 });
 
 export const highlightSchema = z

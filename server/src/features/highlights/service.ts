@@ -15,7 +15,8 @@ export async function listHighlights(
   assertChapterAccess(caller, chapterId);
   if (state !== 'live') assertAccess(caller, 'leader');
   const highlights = await repository.listHighlights(transaction, chapterId, state, cursor);
-  return toPage(highlights, ({ endsOn, id }) => ({ endsOn, id }));
+  const { dateColumn } = repository.SORT_ORDERS[state];
+  return toPage(highlights, (highlight) => ({ date: highlight[dateColumn], id: highlight.id }));
 }
 
 export function createHighlight(context: RequestContext, { imageUrl, ...input }: CreateHighlight): Promise<Highlight> {
