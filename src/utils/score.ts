@@ -7,7 +7,20 @@ export function formatTierGap({ nextTier, pointsToNextTier }: Pick<Standing, 'ne
   return pointsToNextTier === null ? 'Top tier' : `${formatNumber(pointsToNextTier)} to ${nextTier}`;
 }
 
+type RankedScore = Pick<Standing, 'rank' | 'points'>;
+
+/** False without points too: the API ranks such members in one tie, which is first until someone scores. */
+export function hasRank({ rank, points }: RankedScore): boolean {
+  return rank !== null && points > 0;
+}
+
+/** "Rank 7", "No rank yet" without points, or "Not ranked" for an expired member. */
+export function formatRank(score: RankedScore): string {
+  if (score.rank === null) return 'Not ranked';
+  return hasRank(score) ? `Rank ${score.rank}` : 'No rank yet';
+}
+
 /** What a screen reader says for a leaderboard entry. */
-export function describeLeaderboardEntry({ rank, fullName, points, tier }: LeaderboardEntry): string {
-  return `Rank ${rank}, ${fullName}, ${formatCount(points, 'point')}, ${tier}`;
+export function describeLeaderboardEntry(entry: LeaderboardEntry): string {
+  return `${formatRank(entry)}, ${entry.fullName}, ${formatCount(entry.points, 'point')}, ${entry.tier}`;
 }

@@ -49,6 +49,15 @@ describe('the leaderboard', () => {
     expect(await findButton('Rank 1, Newcomer, 5 points, Bronze')).toBeOnTheScreen();
   });
 
+  it('ranks no one until someone has scored', async () => {
+    const [member] = await createScoredMembers({ 'Asha Rao': 0, 'Bala Nair': 0 });
+
+    await openScore(member);
+
+    expect(await findButton('No rank yet, Bala Nair, 0 points, Bronze')).toHaveTextContent(/^–/);
+    expect(await findButton(/^You, No rank yet/)).toHaveTextContent(/^–/);
+  });
+
   it('shows an expired member their points and "Not ranked"', async () => {
     const member = await createMember({ membershipExpiry: getDateFromToday(-1) });
     await grantPoints(member, 1200);
@@ -57,6 +66,12 @@ describe('the leaderboard', () => {
 
     expect(await findButton(/^You, /)).toHaveTextContent(/Not ranked.*Top tier.*1,200/);
   });
+});
+
+it('shows no rank on Home before the member’s first points', async () => {
+  await renderApp(await createMember());
+
+  expect(await screen.findByText('No rank yet')).toBeOnTheScreen();
 });
 
 it('opens the list behind a figure in Metrics', async () => {

@@ -8,7 +8,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { LeaderboardEntry, Standing } from '@/types/api';
 import { getNameLineCount } from '@/utils/lineBreaks';
-import { describeLeaderboardEntry, formatTierGap } from '@/utils/score';
+import { describeLeaderboardEntry, formatRank, formatTierGap, hasRank } from '@/utils/score';
 import { formatCount, formatNumber } from '@/utils/text';
 
 const NAME_LINE_LENGTH = 16;
@@ -25,16 +25,16 @@ export function LeaderboardRow({ entry, onPress }: { entry: LeaderboardEntry; on
 
 export function OwnStandingRow({ standing, onPress }: { standing: Standing; onPress(): void }): ReactNode {
   const styles = useStyles();
-  const { rank, points, tier } = standing;
+  const { points, tier } = standing;
   const tierGap = formatTierGap(standing);
-  const rankText = rank === null ? 'Not ranked' : `Rank ${rank}`;
+  const rankText = formatRank(standing);
   return (
     <Touchable
       aria-label={`You, ${rankText}, ${formatCount(points, 'point')}, ${tier}, ${tierGap}`}
       onPress={onPress}
       style={[styles.row, styles.ownRow]}
     >
-      <RowContent entry={standing} title={rank === null ? `You · ${rankText}` : 'You'}>
+      <RowContent entry={standing} title={hasRank(standing) ? 'You' : `You · ${rankText}`}>
         {tier} ·{' '}
         <AppText variant="captionStrong" color="primary">
           {tierGap}
@@ -53,7 +53,7 @@ function RowContent({
   return (
     <>
       <AppText variant="bodyStrong" color="textTertiary" align="center" isTabular style={styles.rank}>
-        {entry.rank ?? '–'}
+        {hasRank(entry) ? entry.rank : '–'}
       </AppText>
       <Avatar member={entry} size={40} />
       <Column fill>

@@ -8,14 +8,15 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
 import type { Standing } from '@/types/api';
-import { formatTierGap } from '@/utils/score';
+import { formatRank, formatTierGap, hasRank } from '@/utils/score';
 import { formatNumber } from '@/utils/text';
 
 import { TierBadge } from './TierBadge';
 
 export function ScoreCard({ standing }: { standing: Standing }): ReactNode {
-  const { lifetimePoints, monthPoints, rank, rankedMemberCount, pointsToNextTier } = standing;
+  const { lifetimePoints, monthPoints, rankedMemberCount, pointsToNextTier } = standing;
   const progress = pointsToNextTier === null ? 1 : lifetimePoints / (lifetimePoints + pointsToNextTier);
+  const rankText = formatRank(standing);
   return (
     <HeroCard style={styles.card}>
       <Row align="flex-end" justify="space-between">
@@ -28,7 +29,7 @@ export function ScoreCard({ standing }: { standing: Standing }): ReactNode {
         <Column gap="sm" align="flex-end">
           <TierBadge tier={standing.tier} tierIndex={standing.tierIndex} />
           <AppText variant="bodyStrong" color="onHero">
-            {rank === null ? 'Not ranked' : `Rank ${rank} of ${rankedMemberCount}`}
+            {hasRank(standing) ? `${rankText} of ${rankedMemberCount}` : rankText}
           </AppText>
         </Column>
       </Row>
