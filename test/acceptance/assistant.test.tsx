@@ -76,6 +76,18 @@ it('opens the record from a draft that has been saved, so that it is not saved t
   expect(await screen.findByText('To Rahul Mehta')).toBeOnTheScreen();
 });
 
+it('stops saying that nothing is sent once a draft has been saved', async () => {
+  await openAssistant();
+  await sendMessage('thank rahul mehta for 2.5 lakh');
+  await screen.findByText(/Nothing is sent until you save it/);
+
+  await pressButton('Review and save');
+  await pressButton('Send thank-you');
+
+  expect(await screen.findByText('You’ve saved this draft.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Nothing is sent/)).toBeNull();
+});
+
 it('calls a member whom a starter question found', async () => {
   const { dependencies } = await openAssistant();
 

@@ -74,9 +74,11 @@ export function DraftCard({ card, draftKey }: { card: AssistantDraftCard; draftK
             {text}
           </AppText>
         ) : null}
-        <AppText variant="caption" color="onHeroSecondary">
-          {card.detail}
-        </AppText>
+        {!isSaved && (
+          <AppText variant="caption" color="onHeroSecondary">
+            {card.detail}
+          </AppText>
+        )}
       </HeroCard>
       {isSaved ? (
         <Button

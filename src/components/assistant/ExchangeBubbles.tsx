@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { useSavedDraftStore } from '@/stores/savedDraftStore';
 import type { ChatResponse } from '@/types/api';
 import type { Exchange } from '@/types/assistant';
 
@@ -30,11 +31,13 @@ function ReplyBubble({
 }: ChoiceProps & { exchangeId: number; response: ChatResponse }): ReactNode {
   const { reply, shortReply, cards, outcome, suggestions } = response;
   const choices = outcome === 'ambiguous' ? suggestions : [];
+  const getCardKey = (index: number) => `${exchangeId}.${index}`;
+  const hasSavedDraft = useSavedDraftStore((savedIds) => cards.some((_, index) => savedIds[getCardKey(index)]));
   return (
     <Bubble sender="assistant" isWide={cards.length + choices.length > 0}>
-      <ReplyText text={shortReply ?? reply} />
+      <ReplyText text={hasSavedDraft ? 'You’ve saved this draft.' : (shortReply ?? reply)} />
       {cards.map((card, index) => (
-        <ReplyCard key={index} card={card} cardKey={`${exchangeId}.${index}`} />
+        <ReplyCard key={index} card={card} cardKey={getCardKey(index)} />
       ))}
       {choices.map((choice) => (
         <Button

@@ -65,9 +65,23 @@ describe('own figures', () => {
 
   it('gives the rank and who is just ahead', async () => {
     const [asha, bala] = await createPair();
-    await grantPoints(bala, 15);
+    await grantPoints(asha, 5);
+    await grantPoints(bala, 20);
 
     expect(await getReply(asha, 'where do I stand')).toMatch(/rank 2 of 2.*Bala Nair is 15 points ahead/);
+  });
+
+  it.each([
+    ['where do I stand', 'You have no points yet. Your first ones will give you a rank.'],
+    ['what is Bala’s rank', 'Bala Nair has 0 points and is in Bronze, 200 short of Silver. You have 0 points.'],
+  ])('names no rank for "%s" when no one has scored', async (question, expected) => {
+    const [asha] = await createPair();
+
+    expect(await getReply(asha, question)).toBe(expected);
+  });
+
+  it('says "so far" for a count without a period', async () => {
+    expect(await getReply(await createMember(), 'how many referrals did I give')).toMatch(/^So far, you gave 0/);
   });
 
   it('states referrals in both directions', async () => {

@@ -126,6 +126,14 @@ describe('ambiguity', () => {
       });
     }
   });
+
+  it.each([
+    ['referrals since Diwali', '“since Diwali”'],
+    ['my points in Q3', 'Q3”'],
+    ['need a CA in Shillong', '“CA”'],
+  ])('keeps the member’s capitals when it quotes "%s"', async (message, expected) => {
+    expect((await askAssistant(asha, message)).reply).toContain(expected);
+  });
 });
 
 describe('follow-ups', () => {

@@ -28,7 +28,7 @@ interface PeriodRule {
   resolve(groups: Groups, reference: PeriodReference): Period | undefined;
 }
 
-export const LIFETIME: Period = { label: 'in total (lifetime)' };
+export const LIFETIME: Period = { label: 'so far' };
 
 const MONTH_PREFIXES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const MONTH =

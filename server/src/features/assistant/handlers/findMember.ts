@@ -14,7 +14,7 @@ import {
 } from './answer.js';
 import { getSearchCriteria, searchChapter, searchOtherChapters, type SearchCriteria } from './memberSearch.js';
 import { findNamedMembers } from './resolveMembers.js';
-import { joinDetails } from './wording.js';
+import { joinDetails, quoteAsTyped } from './wording.js';
 
 const WORLDWIDE_WORDS = createWordSet('worldwide other others chapters outside else elsewhere anywhere more another');
 const SEARCH_WORDS = createWordSet(
@@ -100,7 +100,7 @@ export async function answerFindMember(input: HandlerInput): Promise<Answer> {
   const answer = await findByCriteria(input, criteria);
   if (answer) return answer;
 
-  const failure = `I found no member${sought ? ` for “${sought}”` : ''}${city ? ` in ${city[0]}` : ' in any chapter'}`;
+  const failure = `I found no member${sought ? ` for ${quoteAsTyped(sought, input.message.texts)}` : ''}${city ? ` in ${city[0]}` : ' in any chapter'}`;
   const nearbyMatches = trade && city ? searchChapter(input, { trade, keywords }) : [];
   if (nearbyMatches.length > 0) return listMembers(input, `${failure}. Your own chapter has`, nearbyMatches);
   return {

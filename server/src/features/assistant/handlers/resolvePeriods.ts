@@ -2,6 +2,7 @@ import type { DateRange } from '../../meetings/schemas.js';
 import { LIFETIME, type Period, type PeriodReference } from '../entities/periodRules.js';
 import { resolvePeriod } from '../entities/periods.js';
 import { ClarificationError, type Answer, type HandlerInput } from './answer.js';
+import { quoteAsTyped } from './wording.js';
 
 const EARLIEST_DATE = '1900-01-01';
 const MAX_COMPARED_PERIODS = 2;
@@ -26,7 +27,7 @@ export function resolvePeriods(
     if (!period || (period.range && period.range.from < EARLIEST_DATE)) {
       const text = [phrase.boundary, phrase.start, phrase.end && `to ${phrase.end}`].filter(Boolean).join(' ');
       throw new ClarificationError(
-        `I can’t put dates to “${text}”. Which period do you mean? A month or two dates will do.`,
+        `I can’t put dates to ${quoteAsTyped(text, message.texts)}. Which period do you mean? A month or two dates will do.`,
         choices,
       );
     }

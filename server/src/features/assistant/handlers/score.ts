@@ -35,7 +35,8 @@ export async function describePublicScore({ context, message, roster }: HandlerI
   const sentences = [
     message.periods.length > 0 && 'For another member I can give only the lifetime total.',
     `${member.fullName} has ${points} and is in ${tier}${nextTier ? `, ${pointsToNextTier} short of ${nextTier}` : ''}.`,
-    rankedMembers.some(({ id }) => id === member.id) &&
+    member.points > 0 &&
+      rankedMembers.some(({ id }) => id === member.id) &&
       `That is rank ${rank} of ${rankedMembers.length} in your chapter.`,
     `You have ${formatCount(ownPoints, 'point')}.`,
   ];
@@ -93,6 +94,12 @@ export async function answerRank(input: HandlerInput): Promise<Answer> {
   const isOnFirstPage = !nextCursor || items.some((entry) => entry.points <= points);
   const ahead = isOnFirstPage ? items.findLast((entry) => entry.points > points) : undefined;
   const gap = ahead ? ` ${ahead.fullName} is ${formatCount(ahead.points - points, 'point')} ahead of you.` : '';
+  if (points === 0) {
+    return {
+      reply: `You have no points ${period === 'month' ? 'this month' : 'yet'}. Your first ones will give you a rank.${gap}`,
+      cards: [createLinkCard('leaderboard')],
+    };
+  }
   return {
     reply: `You are rank ${rank} of ${rankedMemberCount} in your chapter ${PERIOD_LABELS[period]}, with ${formatCount(points, 'point')}.${gap}`,
     cards: [

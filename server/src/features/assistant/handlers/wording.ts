@@ -1,5 +1,8 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
+import { foldText } from '../entities/words.js';
+
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 const listFormat = new Intl.ListFormat('en-IN');
 
 export function pluralize(count: number, noun: string): string {
@@ -22,6 +25,14 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Quotes `foldedPhrase`, with each of its words in the case in which `typedTexts` first has it. */
+export function quoteAsTyped(foldedPhrase: string, typedTexts: string[]): string {
+  const typedWords: string[] = typedTexts.join(' ').match(WORD_PATTERN) ?? [];
+  const findTypedWord = (foldedWord: string): string =>
+    typedWords.find((word) => foldText(word) === foldedWord) ?? foldedWord;
+  return `“${foldedPhrase.replace(WORD_PATTERN, findTypedWord)}”`;
 }
 
 export function getFirstName({ fullName }: { fullName: string }): string {
