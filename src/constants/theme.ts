@@ -140,6 +140,7 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
+  footnote: { fontFamily: FONTS.regular, fontSize: 11, lineHeight: 14 },
   tab: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 14 },
   label: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
   headline: { fontFamily: FONTS.serif, fontSize: 38, lineHeight: 46 },

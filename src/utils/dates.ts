@@ -64,3 +64,8 @@ export function formatTimestamp(timestamp: string, today: string): string {
   const date = parseISO(timestamp);
   return `${formatDay(toDateString(date), today)}, ${formatTime(toTimeString(date))}`;
 }
+
+/** "’27" */
+export function formatShortYear(date: string): string {
+  return `’${formatDate(date, 'yy')}`;
+}

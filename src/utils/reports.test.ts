@@ -20,7 +20,10 @@ describe('getAttendanceTrend', () => {
   it('has one point for each month of a long range, keeping the years apart', () => {
     const trend = getAttendanceTrend(buildMeetings(54));
 
-    expect(trend.filter(({ label }) => label === 'Jan')).toMatchObject([{ percentage: 90 }, { percentage: 100 }]);
+    expect(trend.filter(({ label }) => label === 'Jan')).toMatchObject([
+      { year: '’27', percentage: 90 },
+      { year: '’28', percentage: 100 },
+    ]);
   });
 });
 

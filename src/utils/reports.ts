@@ -1,7 +1,7 @@
 import type { AttendanceReport, ChapterReport } from '@/types/api';
 import type { DateRange, FixedRangePreset } from '@/types/reports';
 
-import { addToDate, formatDate } from './dates';
+import { addToDate, formatDate, formatShortYear } from './dates';
 import { formatRupees } from './money';
 import { formatNumber } from './text';
 
@@ -26,22 +26,27 @@ export function formatPercentage(percentage: number | null): string {
 
 export function getAttendanceTrend(
   heldMeetings: AttendanceReport['heldMeetings'],
-): { period: string; label: string; percentage: number }[] {
+): { period: string; label: string; year: string; percentage: number }[] {
   const [periodPattern, labelPattern] =
     heldMeetings.length > MAX_MEETING_POINTS ? ['MMMM yyyy', 'MMM'] : ['d MMMM yyyy', 'd MMM'];
-  const totalsByPeriod = new Map<string, { label: string; presentCount: number; expectedCount: number }>();
+  const totalsByPeriod = new Map<
+    string,
+    { label: string; year: string; presentCount: number; expectedCount: number }
+  >();
   for (const { date, presentCount, expectedCount } of heldMeetings) {
     const period = formatDate(date, periodPattern);
     const totals = totalsByPeriod.get(period);
     totalsByPeriod.set(period, {
       label: formatDate(date, labelPattern),
+      year: formatShortYear(date),
       presentCount: presentCount + (totals?.presentCount ?? 0),
       expectedCount: expectedCount + (totals?.expectedCount ?? 0),
     });
   }
-  return [...totalsByPeriod].map(([period, { label, presentCount, expectedCount }]) => ({
+  return [...totalsByPeriod].map(([period, { label, year, presentCount, expectedCount }]) => ({
     period,
     label,
+    year,
     percentage: Math.round((100 * presentCount) / expectedCount),
   }));
 }

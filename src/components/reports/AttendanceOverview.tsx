@@ -21,9 +21,10 @@ const COLLAPSED_MEETING_COUNT = 3;
 
 export function AttendanceOverview({ report }: { report: AttendanceReport }): ReactNode {
   const { averagePercentage, heldMeetings, unmarkedMeetings, rows } = report;
-  const bars = getAttendanceTrend(heldMeetings).map(({ period, label, percentage }) => ({
+  const bars = getAttendanceTrend(heldMeetings).map(({ period, label, year, percentage }) => ({
     key: period,
     label,
+    labelQualifier: year,
     value: percentage,
     valueLabel: formatPercentage(percentage),
     accessibilityLabel: `${period}: ${formatPercentage(percentage)}`,

@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { Metrics } from '@/types/api';
-import { formatDate } from '@/utils/dates';
+import { formatDate, formatShortYear } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/text';
 
 const DATE_PATTERNS = { month: { short: 'MMM', full: 'MMMM yyyy' }, year: { short: 'yyyy', full: 'yyyy' } };
@@ -22,6 +22,7 @@ export function PointsChartCard({ metrics, onOpenHistory }: { metrics: Metrics; 
     value: points,
     valueLabel: formatNumber(points),
     label: formatDate(startsOn, DATE_PATTERNS[unit].short),
+    labelQualifier: formatShortYear(startsOn),
     accessibilityLabel: `${formatDate(startsOn, DATE_PATTERNS[unit].full)}: ${formatCount(points, 'point')}`,
   }));
 

@@ -9,6 +9,10 @@ import { AppText } from './AppText';
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
 const LABEL_CHARACTER_WIDTH = 8;
+const LABEL_PROPS = { variant: 'footnote', color: 'textTertiary' } as const;
+const LAST_LABEL_PROPS = { variant: 'tab', color: 'text' } as const;
+/** Takes the height of a line of text, which keeps all bars on one baseline. */
+const BLANK_LINE = '\u00A0';
 
 export interface Bar {
   key: string;
@@ -17,6 +21,8 @@ export interface Bar {
   valueLabel: string;
   /** Shown below the bar. */
   label: string;
+  /** Shown below `label` when another bar has the same one, such as the year of a month. */
+  labelQualifier: string;
   accessibilityLabel: string;
 }
 
@@ -35,6 +41,8 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
   // Every column starts from the width of the longest label, which keeps the bars equally wide.
   const labelLength = Math.max(...bars.flatMap(({ label, valueLabel }) => [label.length, valueLabel.length]));
   const labelStyle = { minWidth: labelLength * LABEL_CHARACTER_WIDTH };
+  const isLabelRepeated = ({ label }: Bar) => bars.filter((bar) => bar.label === label).length > 1;
+  const hasQualifierRow = bars.some(isLabelRepeated);
 
   return (
     <ScrollView
@@ -45,8 +53,10 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
       contentContainerStyle={styles.content}
       onContentSizeChange={() => scrollerRef.current?.scrollToEnd({ animated: false })}
     >
-      {bars.map(({ key, value, valueLabel, label, accessibilityLabel }, index) => {
+      {bars.map((bar, index) => {
+        const { key, value, valueLabel, label, accessibilityLabel } = bar;
         const isLast = index === bars.length - 1;
+        const labelProps = isLast ? LAST_LABEL_PROPS : LABEL_PROPS;
         const height = Math.max(MIN_BAR_HEIGHT, (value / fullHeightValue) * MAX_BAR_HEIGHT);
         return (
           <View key={key} accessible aria-label={accessibilityLabel} style={styles.column}>
@@ -54,9 +64,14 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
               {valueLabel}
             </AppText>
             <View style={[styles.bar, isLast && styles.lastBar, { height }]} />
-            <AppText variant="tab" color={isLast ? 'text' : 'textTertiary'} align="center" style={labelStyle}>
+            <AppText {...labelProps} align="center" style={labelStyle}>
               {label}
             </AppText>
+            {hasQualifierRow && (
+              <AppText {...labelProps} align="center">
+                {isLabelRepeated(bar) ? bar.labelQualifier : BLANK_LINE}
+              </AppText>
+            )}
           </View>
         );
       })}
