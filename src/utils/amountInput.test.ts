@@ -37,8 +37,8 @@ it.each(['100.999', '2.5lakh', '-500', '1.2.3'])('keeps %s unchanged instead of 
   expect(parseAmountInput(`₹${text}`)).toBe(text);
 });
 
-it('deletes the digit before a deleted comma', () => {
-  expect(parseAmountInput('₹1,23456', '123456')).toBe('12456');
+it.each(['₹1,23456', '1,23456'])('deletes the digit before the deleted comma of %s', (text) => {
+  expect(parseAmountInput(text, '123456')).toBe('12456');
 });
 
 it('keeps the zeros when the first digit is deleted', () => {

@@ -1,11 +1,15 @@
-// An amount field holds ungrouped text, such as "250000.5", and shows it as "₹2,50,000.5".
+// An amount field holds ungrouped text, such as "250000.5", and shows it as "₹2,50,000.5" or "2,50,000.5".
 import { groupDigits } from './text';
 
 const DECORATION_PATTERN = /₹|\brs\.?|\binr|\/-|[,\s]/gi;
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
+export function groupAmountInput(amount: string): string {
+  return amount.replace(/^\d+/, groupDigits);
+}
+
 export function formatAmountInput(amount: string): string {
-  return `₹${amount.replace(/^\d+/, groupDigits)}`;
+  return `₹${groupAmountInput(amount)}`;
 }
 
 /**
@@ -14,7 +18,7 @@ export function formatAmountInput(amount: string): string {
  * Leading zeros stay too, so that the first digit of 5,00,000 can be replaced.
  */
 export function parseAmountInput(text: string, previousAmount = ''): string {
-  return extendCommaDeletion(text, formatAmountInput(previousAmount))
+  return extendCommaDeletion(text.replace(/^₹/, ''), groupAmountInput(previousAmount))
     .replace(DECORATION_PATTERN, '')
     .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))
     .replace(/^\./, '0.');

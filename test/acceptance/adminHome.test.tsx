@@ -119,6 +119,15 @@ describe('a Super Admin', () => {
     expect(await screen.findByText('Enter an amount from ₹1 to ₹9,99,99,999')).toBeOnTheScreen();
   });
 
+  it('sees a rule’s amount grouped the Indian way as it is typed', async () => {
+    await pressButton('Points and tiers');
+    await pressButton('Thank-you received');
+
+    await fillField('For every (₹)', '10,0000');
+
+    expect(await screen.findByDisplayValue('1,00,000')).toBeOnTheScreen();
+  });
+
   it('sees why tiers are refused', async () => {
     await pressButton('Points and tiers');
     await pressButton('Edit tiers');

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TYPOGRAPHY } from '@/constants/theme';
 import type { IconName } from '@/types/ui';
+import { groupAmountInput, parseAmountInput } from '@/utils/amountInput';
 
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { CharacterCounter } from './CharacterCounter';
@@ -19,6 +20,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
   characterLimit?: number;
   /** Gives a multiline input more initial height, for a form whose main content is this text. */
   isTall?: boolean;
+  /** Shows a number with Indian grouping as it is typed. The form's value has no commas. */
+  hasDigitGrouping?: boolean;
 }
 
 /** A labelled text input bound to a react-hook-form field. Typing re-renders only this component. */
@@ -31,6 +34,7 @@ export function TextField<Values extends FieldValues, Output>({
   icon,
   characterLimit,
   isTall,
+  hasDigitGrouping,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const {
@@ -51,8 +55,8 @@ export function TextField<Values extends FieldValues, Output>({
           {...inputProps}
           ref={ref}
           aria-label={label}
-          value={text}
-          onChangeText={onChange}
+          value={hasDigitGrouping ? groupAmountInput(text) : text}
+          onChangeText={(newText) => onChange(hasDigitGrouping ? parseAmountInput(newText, text) : newText)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

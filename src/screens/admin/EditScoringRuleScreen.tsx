@@ -47,6 +47,7 @@ export function EditScoringRuleScreen({ route }: ScreenProps<'EditScoringRule'>)
             label="For every (₹)"
             hint="Any remainder earns nothing."
             keyboardType="decimal-pad"
+            hasDigitGrouping
           />
           <TextField
             control={form.control}

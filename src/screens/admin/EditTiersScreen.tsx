@@ -55,6 +55,7 @@ export function EditTiersScreen({ route }: ScreenProps<'EditTiers'>): ReactNode 
                   !isLowest && <TextButton label="Remove" color="danger" isInline onPress={() => remove(index)} />
                 }
                 keyboardType="number-pad"
+                hasDigitGrouping
                 icon={isLowest ? 'lock-closed-outline' : undefined}
                 readOnly={isLowest}
               />
