@@ -57,6 +57,19 @@ describe('inviting', () => {
     await waitFor(async () => expect(await listSentMail(email)).toHaveLength(1));
   });
 
+  it('shows a new member whom the chosen filter would hide', async () => {
+    const [leader] = await createLeaderFixture();
+    await openMembers(leader);
+    await pressTab(/^Active/);
+
+    await pressButton('Invite');
+    await fillField('Full name', 'Gauri Sathe');
+    await fillField('Email', `invite-${leader.email}`);
+    await pressButton('Send invitation');
+
+    expect(await screen.findByRole('button', { name: 'Gauri Sathe' })).toBeOnTheScreen();
+  });
+
   it('emails the address that was corrected after a lost response', async () => {
     const [leader] = await createLeaderFixture();
     const email = `invite-${leader.email}`;

@@ -19,6 +19,8 @@ export interface ActivitySection {
   /** What the header's filter button offers. Without it there is no button. */
   filterBy?: 'status' | 'period';
   formRouteName: 'ReferralForm' | 'ThankYouNoteForm' | 'OneToOneForm' | 'TestimonialForm' | 'InductionForm';
+  /** The segment that lists what the form adds, for a section that has segments. */
+  newRecordSegment?: ActivityParams['segment'];
   Content: ComponentType<ActivitySectionProps>;
 }
 

@@ -14,6 +14,8 @@ export function ThankYouNotesSection({ segment, period, onChange, onAdd }: Activ
   const runIfActive = useRunIfActive();
   const direction = segment === 'received' ? 'received' : 'given';
   const query = useThankYouNotes({ direction, period });
+  const openReferralForm = () =>
+    navigation.navigate('ReferralForm', { listAfterSave: { section: 'referrals', segment: 'given' } });
   const emptyStates = {
     given: {
       title: 'No thank-yous given yet',
@@ -23,7 +25,7 @@ export function ThankYouNotesSection({ segment, period, onChange, onAdd }: Activ
     received: {
       title: 'No thank-yous received yet',
       message: 'They arrive when a referral of yours turns into business.',
-      action: { label: 'Give a referral', onPress: () => runIfActive(() => navigation.navigate('ReferralForm')) },
+      action: { label: 'Give a referral', onPress: () => runIfActive(openReferralForm) },
     },
   };
 

@@ -28,7 +28,10 @@ export function ActivityScreen({
   const period = route.params?.period === 'lifetime' ? undefined : route.params?.period;
   const section = ACTIVITY_SECTIONS.find(({ value }) => value === route.params?.section) ?? ACTIVITY_SECTIONS[0];
 
-  const openForm = () => runIfActive(() => navigation.navigate(section.formRouteName));
+  function openForm(): void {
+    const listAfterSave = { section: section.value, segment: section.newRecordSegment };
+    runIfActive(() => navigation.navigate(section.formRouteName, { listAfterSave }));
+  }
 
   const headerButtons = (
     <>

@@ -12,6 +12,7 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     addLabel: 'New referral',
     filterBy: 'status',
     formRouteName: 'ReferralForm',
+    newRecordSegment: 'given',
     Content: ReferralsSection,
   },
   {
@@ -20,6 +21,7 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     addLabel: 'New thank-you',
     filterBy: 'period',
     formRouteName: 'ThankYouNoteForm',
+    newRecordSegment: 'given',
     Content: ThankYouNotesSection,
   },
   {
@@ -35,6 +37,7 @@ export const ACTIVITY_SECTIONS: [ActivitySection, ...ActivitySection[]] = [
     label: 'Testimonials',
     addLabel: 'Write a testimonial',
     formRouteName: 'TestimonialForm',
+    newRecordSegment: 'written',
     Content: TestimonialsSection,
   },
   {

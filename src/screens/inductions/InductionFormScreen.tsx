@@ -9,6 +9,7 @@ import { DateField } from '@/components/ui/DateTimeFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { INDUCTION_STATUSES } from '@/constants/inductions';
+import { useCloseRecordForm } from '@/hooks/useCloseRecordForm';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreateInduction } from '@/hooks/useInductions';
@@ -25,6 +26,7 @@ export function InductionFormScreen({ route }: ScreenProps<'InductionForm'>): Re
   const id = useRecordId(draft?.id);
   const points = useScoringRule('induction')?.points;
   const createInduction = useCreateInduction();
+  const closeForm = useCloseRecordForm(route.params);
 
   const form = useForm<InductionValues>({
     resolver: yupResolver(inductionSchema),
@@ -34,6 +36,7 @@ export function InductionFormScreen({ route }: ScreenProps<'InductionForm'>): Re
     fieldNames: { inductedByMemberId: 'inductedBy' },
     save: ({ inductedBy, ...values }) =>
       createInduction({ ...values, id, inductedByMemberId: inductedBy.id }, inductedBy),
+    onSaved: closeForm,
   });
   const creditedMember = useWatch({ control: form.control, name: 'inductedBy' });
   const isOwnInduction = creditedMember.id === member.id;

@@ -59,6 +59,10 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
         : { label: 'Search all members', onPress: () => setFilter('all') },
   };
 
+  function openInviteForm(): void {
+    navigation.navigate('InviteMember', { filterAfterSave: filter === 'all' ? 'all' : 'invited' });
+  }
+
   function pressMember(member: AdminMember): void {
     if (selection.isActive) selection.toggleMember(member);
     else navigation.navigate('AdminMember', { memberId: member.id });
@@ -106,12 +110,7 @@ export function AdminMembersScreen({ route, navigation }: ScreenProps<'AdminMemb
               accessibilityLabel="Import roster"
               onPress={() => runIfActive(() => navigation.navigate('RosterImport'))}
             />
-            <Button
-              fill
-              icon="person-add"
-              label="Invite"
-              onPress={() => runIfActive(() => navigation.navigate('InviteMember'))}
-            />
+            <Button fill icon="person-add" label="Invite" onPress={() => runIfActive(openInviteForm)} />
           </Row>
         </ScreenFooter>
       )}

@@ -14,9 +14,10 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useInviteMember } from '@/hooks/useMemberAdminActions';
 import { useRecordId } from '@/hooks/useRecordId';
 import { inviteSchema, type InviteValues } from '@/schemas/memberAdmin';
+import type { ScreenProps } from '@/types/navigation';
 import { addToDate } from '@/utils/dates';
 
-export function InviteMemberScreen(): ReactNode {
+export function InviteMemberScreen({ route: { params }, navigation }: ScreenProps<'InviteMember'>): ReactNode {
   const id = useRecordId();
   const chapter = useAdminChapter();
   const today = useToday();
@@ -38,6 +39,7 @@ export function InviteMemberScreen(): ReactNode {
   const formSubmit = useFormSubmit(form, {
     save: ({ hasOwnDates, joinedOn, membershipExpiry, ...invite }) =>
       inviteMember({ ...invite, ...(hasOwnDates && { joinedOn, membershipExpiry }), id, chapterId: chapter.id }),
+    onSaved: params && (() => navigation.popTo('AdminMembers', { filter: params.filterAfterSave })),
   });
 
   return (

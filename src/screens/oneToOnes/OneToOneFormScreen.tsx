@@ -6,6 +6,7 @@ import { MemberField } from '@/components/members/MemberField';
 import { OneToOneFields } from '@/components/oneToOnes/OneToOneFields';
 import { Banner } from '@/components/ui/Banner';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { useCloseRecordForm } from '@/hooks/useCloseRecordForm';
 import { useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreateOneToOne } from '@/hooks/useOneToOnes';
@@ -21,6 +22,7 @@ export function OneToOneFormScreen({ route: { params } }: ScreenProps<'OneToOneF
   const id = useRecordId(draftId);
   const points = useScoringRule('meeting')?.points;
   const createOneToOne = useCreateOneToOne();
+  const closeForm = useCloseRecordForm(params);
 
   const form = useForm<OneToOneValues>({
     resolver: yupResolver(oneToOneSchema),
@@ -29,6 +31,7 @@ export function OneToOneFormScreen({ route: { params } }: ScreenProps<'OneToOneF
   const formSubmit = useFormSubmit(form, {
     fieldNames: { withMemberId: 'withMember' },
     save: ({ withMember, ...values }) => createOneToOne({ ...values, id, withMemberId: withMember.id }, withMember),
+    onSaved: closeForm,
   });
 
   return (

@@ -8,6 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { REFERRAL_TYPES } from '@/constants/referrals';
+import { useCloseRecordForm } from '@/hooks/useCloseRecordForm';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -35,6 +36,7 @@ export function ReferralFormScreen({ route }: ScreenProps<'ReferralForm'>): Reac
   const id = useRecordId(draft?.id);
   const points = useScoringRule('referralGiven')?.points;
   const createReferral = useCreateReferral();
+  const closeForm = useCloseRecordForm(route.params);
 
   const initialType = draft?.type ?? 'outside';
   const form = useForm<ReferralValues>({
@@ -58,6 +60,7 @@ export function ReferralFormScreen({ route }: ScreenProps<'ReferralForm'>): Reac
         recipient,
       );
     },
+    onSaved: closeForm,
   });
 
   function changeType(newType: ReferralType): void {

@@ -6,6 +6,7 @@ import { MemberField } from '@/components/members/MemberField';
 import { Banner } from '@/components/ui/Banner';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
+import { useCloseRecordForm } from '@/hooks/useCloseRecordForm';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useScoringRule } from '@/hooks/useScoring';
@@ -27,6 +28,7 @@ export function TestimonialFormScreen({ route }: ScreenProps<'TestimonialForm'>)
   const points = useScoringRule('testimonialWritten')?.points;
   const writtenTestimonials = useTestimonials('written').data ?? [];
   const writeTestimonial = useWriteTestimonial();
+  const closeForm = useCloseRecordForm(route.params);
 
   const form = useForm<TestimonialValues>({
     resolver: yupResolver(testimonialSchema),
@@ -35,6 +37,7 @@ export function TestimonialFormScreen({ route }: ScreenProps<'TestimonialForm'>)
   const formSubmit = useFormSubmit(form, {
     fieldNames: { aboutMemberId: 'aboutMember' },
     save: (values) => writeTestimonial(values.aboutMember, { id, text: values.text, isEdit }),
+    onSaved: closeForm,
   });
 
   const subject: MemberSummary | undefined = useWatch({ control: form.control, name: 'aboutMember' });

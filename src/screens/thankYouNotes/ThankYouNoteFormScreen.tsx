@@ -8,6 +8,7 @@ import { LinkedReferralField } from '@/components/thankYouNotes/LinkedReferralFi
 import { NotePointsBanner } from '@/components/thankYouNotes/NotePointsBanner';
 import { NoteTextField } from '@/components/thankYouNotes/NoteTextField';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { useCloseRecordForm } from '@/hooks/useCloseRecordForm';
 import { useCurrentMember, useToday } from '@/hooks/useCurrentMember';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -23,6 +24,7 @@ export function ThankYouNoteFormScreen({ route: { params } }: ScreenProps<'Thank
   const today = useToday();
   const id = useRecordId(draft?.id);
   const createThankYouNote = useCreateThankYouNote();
+  const closeForm = useCloseRecordForm(params);
 
   const form = useForm<ThankYouNoteValues>({
     resolver: yupResolver(thankYouNoteSchema),
@@ -42,6 +44,7 @@ export function ThankYouNoteFormScreen({ route: { params } }: ScreenProps<'Thank
       const links = { toMemberId: preview.toMember.id, referralId: preview.referral?.id ?? null };
       return createThankYouNote({ id, ...links, amountInr, note, occurredOn: draft?.occurredOn ?? today }, preview);
     },
+    onSaved: closeForm,
   });
 
   function unlinkOtherGiversReferral(selectedMember: MemberSummary): void {

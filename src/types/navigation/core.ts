@@ -13,6 +13,11 @@ export interface ActivityParams {
   period?: Period;
 }
 
+export interface RecordFormParams {
+  /** The Activity list to show after a save. Without it the form returns to the screen that opened it. */
+  listAfterSave?: ActivityParams;
+}
+
 export type TabParamList = {
   Home: undefined;
   Activity: ActivityParams | undefined;

@@ -4,7 +4,8 @@ import type { AdminMember } from '@/types/api';
 export type MemberAdminParamList = {
   AdminMembers: { filter?: ListFilter } | undefined;
   AdminMember: { memberId: string };
-  InviteMember: undefined;
+  /** With `filterAfterSave`, a save returns to that list of `AdminMembers`. */
+  InviteMember: { filterAfterSave: ListFilter } | undefined;
   EditMember: { member: AdminMember; emailRestriction?: string };
   RenewMemberships: { members: AdminMember[]; callbackId?: string };
   TransferRole: { holder: AdminMember };
