@@ -15,7 +15,13 @@ interface FigureRowProps {
 /** Figures side by side, each above its label. They wrap when large text leaves too little room. */
 export function FigureRow({ figures, isOnHero }: FigureRowProps): ReactNode {
   return (
-    <Row wrap gap="xs" align="flex-start" justify="space-between" style={isOnHero && styles.heroRow}>
+    <Row
+      wrap
+      gap={isOnHero ? 'xs' : 'sm'}
+      align="flex-start"
+      justify="space-between"
+      style={isOnHero && styles.heroRow}
+    >
       {figures.map(({ label, value, color = isOnHero ? 'onHero' : 'text' }) => {
         const text = typeof value === 'number' ? formatNumber(value) : value;
         return (
@@ -23,7 +29,7 @@ export function FigureRow({ figures, isOnHero }: FigureRowProps): ReactNode {
             <AppText variant={isOnHero ? 'heading' : 'bodyStrong'} color={color} isTabular>
               {text}
             </AppText>
-            <AppText variant={isOnHero ? 'caption' : 'tab'} color={isOnHero ? 'onHeroSecondary' : 'textTertiary'}>
+            <AppText variant={isOnHero ? 'caption' : 'footnote'} color={isOnHero ? 'onHeroSecondary' : 'textTertiary'}>
               {label}
             </AppText>
           </View>

@@ -1,24 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
+import { ActivityRecordRow } from '@/components/admin/ActivityRecordRow';
 import { AdminHeader } from '@/components/admin/AdminHeader';
-import { PointsGain } from '@/components/score/PointsGain';
 import { ChipTabs } from '@/components/ui/Chips';
-import { IconDisc } from '@/components/ui/IconDisc';
-import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { ACTIVITY_ICONS } from '@/constants/activity';
-import { RECORD_KIND_LABELS } from '@/constants/activityReview';
 import { useActivityRecords } from '@/hooks/useAdmin';
-import { useToday } from '@/hooks/useCurrentMember';
 import type { RecordKind } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { describeParties } from '@/utils/activityReview';
-import { formatDay } from '@/utils/dates';
-import { formatRupees } from '@/utils/money';
 import { toOptions } from '@/utils/options';
-import { joinDetails } from '@/utils/text';
 
 type KindFilter = RecordKind | 'all';
 
@@ -32,7 +22,6 @@ const FILTER_OPTIONS = toOptions<KindFilter>({
 
 export function ActivityReviewScreen({ navigation }: ScreenProps<'ActivityReview'>): ReactNode {
   const [filter, setFilter] = useState<KindFilter>('all');
-  const today = useToday();
   const records = useActivityRecords(filter === 'all' ? undefined : filter);
   return (
     <Screen
@@ -45,18 +34,7 @@ export function ActivityReviewScreen({ navigation }: ScreenProps<'ActivityReview
         query={records}
         getKey={({ id }) => id}
         renderItem={(record) => (
-          <ListRow
-            title={describeParties(record)}
-            subtitle={joinDetails(
-              record.amountInr ? formatRupees(record.amountInr) : RECORD_KIND_LABELS[record.kind],
-              formatDay(record.occurredOn, today),
-            )}
-            leading={<IconDisc {...ACTIVITY_ICONS[record.kind]} />}
-            trailing={
-              record.voidedByName ? <Pill label="Voided" tone="danger" /> : <PointsGain points={record.points} />
-            }
-            onPress={() => navigation.navigate('ActivityRecord', { record })}
-          />
+          <ActivityRecordRow record={record} onPress={() => navigation.navigate('ActivityRecord', { record })} />
         )}
         empty={{
           icon: 'shield-checkmark',

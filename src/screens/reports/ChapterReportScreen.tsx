@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/types/navigation';
 import type { DateRange, RangePreset } from '@/types/reports';
 import { formatRupees } from '@/utils/money';
 import { formatChapterSummary, formatPercentage } from '@/utils/reports';
-import { formatCount } from '@/utils/text';
+import { formatCount, joinDetails } from '@/utils/text';
 
 export function ChapterReportScreen({ navigation }: ScreenProps<'ChapterReport'>): ReactNode {
   const { sharing } = useDependencies();
@@ -73,7 +73,10 @@ function MemberActivity({ row }: { row: ChapterReportRow }): ReactNode {
       member={row}
       detail={
         <AppText variant="caption" color="textTertiary">
-          {formatRupees(row.businessGeneratedInr)} generated
+          {joinDetails(
+            `${formatRupees(row.businessGeneratedInr)} generated`,
+            row.inductionCount > 0 && formatCount(row.inductionCount, 'induction'),
+          )}
         </AppText>
       }
       mainFigure={formatCount(row.points, 'pt')}
@@ -81,7 +84,6 @@ function MemberActivity({ row }: { row: ChapterReportRow }): ReactNode {
         { label: 'Given', value: row.referralsGivenCount },
         { label: 'Received', value: row.referralsReceivedCount },
         { label: '1-to-1s', value: row.oneToOneCount },
-        { label: 'Inducted', value: row.inductionCount },
         { label: 'Present', value: formatPercentage(row.attendancePercentage) },
       ]}
     />
