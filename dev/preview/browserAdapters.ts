@@ -1,6 +1,7 @@
 import type { DeviceAdapters, LocalFile } from '@/types/dependencies';
 
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
+import './textInputs.css';
 
 function chooseFile(accept: string): Promise<LocalFile | undefined> {
   return new Promise((resolve) => {
