@@ -9,6 +9,7 @@ import { HeroSkeleton, RowsSkeleton } from '@/components/ui/Skeleton';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { BottomInsetContext } from '@/context/BottomInsetContext';
 import { useLeaderboard, type LeaderboardPeriod } from '@/hooks/useScoring';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { toOptions } from '@/utils/options';
 
 import { LeaderboardRow, OwnStandingRow } from './LeaderboardRows';
@@ -18,7 +19,8 @@ const PERIOD_OPTIONS = toOptions<LeaderboardPeriod>({ lifetime: 'Lifetime', mont
 
 export function LeaderboardSection(): ReactNode {
   const navigation = useNavigation();
-  const tabBarInset = use(BottomInsetContext);
+  const tabBarInset = use(BottomInsetContext) ?? 0;
+  const handlePinnedRowLayout = useToastClearance();
   const [period, setPeriod] = useState<LeaderboardPeriod>('lifetime');
   const leaderboard = useLeaderboard(period);
   const standing = leaderboard.firstPage?.currentMember;
@@ -48,11 +50,11 @@ export function LeaderboardSection(): ReactNode {
           }
         />
       </BottomInsetContext>
-      <View style={[styles.pinnedRow, { marginBottom: tabBarInset }]}>
+      <View onLayout={handlePinnedRowLayout} style={[styles.pinnedRow, { paddingBottom: tabBarInset + SPACING.sm }]}>
         {standing && <OwnStandingRow standing={standing} onPress={() => openProfile(standing.memberId)} />}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ pinnedRow: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ pinnedRow: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm } });

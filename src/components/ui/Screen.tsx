@@ -1,11 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { setFooterHeight } from '@/stores/footerHeightStore';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { ConnectionBanner } from './ConnectionBanner';
 
@@ -37,20 +36,9 @@ export function Screen({ header, controls, hasConnectionBanner = true, children 
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      setFooterHeight(height);
-      return () => setFooterHeight(0);
-    }, [height]),
-  );
-
+  const handleLayout = useToastClearance();
   return (
-    <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - bottom)}
-      style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}
-    >
+    <View onLayout={handleLayout} style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>
       {children}
     </View>
   );
