@@ -1,6 +1,6 @@
 import { createChapterMembers, createMember, runSql } from '../../test/support/fixtures';
 import { writeTestimonial } from '../../test/support/testimonialFixtures';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 async function scrollToEnd(page) {
   await page.mouse.move(200, 500);
@@ -75,9 +75,9 @@ test('own profile', async ({ app, page }) => {
 
   await app.fillField('Website', 'ftp://kulkarni.example.com');
   await app.pressButton('Save profile');
-  await app.expectText('Enter a web address');
-  await scrollToEnd(page);
-  await app.capture('profile-edit-error');
+  const fieldError = page.getByText('Enter a web address');
+  await expect(fieldError).toBeInViewport();
+  await app.capture('profile-edit-error', { anchor: fieldError });
 });
 
 test('first sign-in', async ({ app }) => {

@@ -29,8 +29,9 @@ function scaleText(scale) {
 /**
  * Writes screenshots/<variant>/<name>.png for each variant.
  * It waits for skeletons to go unless `isLoading`, and hides any toast unless `hasToast`.
+ * A variant's size moves the content, so the locator `anchor`, if given, is scrolled back into view in each.
  */
-export async function captureScreen(page, name, { isLoading = false, hasToast = false }) {
+export async function captureScreen(page, name, { isLoading = false, hasToast = false, anchor }) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   if (!isLoading) await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
@@ -40,6 +41,7 @@ export async function captureScreen(page, name, { isLoading = false, hasToast = 
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.evaluate(scaleText, textScale);
     if (textScale !== 1) await page.waitForTimeout(SETTLE_DELAY_MS);
+    await anchor?.scrollIntoViewIfNeeded();
     await page.screenshot({ path: `screenshots/${directory}/${name}.png`, style: hasToast ? '' : HIDDEN_TOAST_STYLE });
   }
 }

@@ -21,6 +21,8 @@ interface FormSubmitOptions<Values extends FieldValues, Output> {
 export interface FormSubmit {
   submit(): void;
   isSubmitting: boolean;
+  /** Increases when a submit has ended and its field errors, if any, are set. */
+  submitCount: number;
 }
 
 /**
@@ -33,7 +35,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
 ): FormSubmit {
   const navigation = useNavigation();
   const { dialogs } = useDependencies();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, submitCount } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
 
   usePreventRemove((isDirty || hasPendingInput) && !isSaved, async ({ data }) => {
@@ -59,7 +61,9 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       .map(([apiName, message]) => ({ name: fieldNames[apiName] ?? (apiName as Path<Values>), message }))
       .filter(({ name }) => form.getValues(name) !== undefined);
     if (fieldErrors.length === 0) throw error;
-    for (const { name, message } of fieldErrors) form.setError(name, { message }, { shouldFocus: true });
+    // The server's order is not the form's, so with several errors the focus could scroll away from the first.
+    const shouldFocus = fieldErrors.length === 1;
+    for (const { name, message } of fieldErrors) form.setError(name, { message }, { shouldFocus });
   }
 
   async function saveValues(values: Output): Promise<void> {
@@ -71,5 +75,5 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const { run, isRunning } = useAsyncAction(async () => {
     if (!isSaved) await form.handleSubmit((values) => saveValues(values).catch(showFieldErrors))();
   });
-  return { submit: () => run(), isSubmitting: isRunning };
+  return { submit: () => run(), isSubmitting: isRunning, submitCount };
 }

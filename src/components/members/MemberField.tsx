@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -29,12 +30,17 @@ export function MemberField<Values extends FieldValues, Output>({
   ...pickerOptions
 }: MemberFieldProps<Values, Output>): ReactNode {
   const openMemberPicker = useMemberPicker();
-  const { field, fieldState } = useController({ control, name });
-  const member: MemberSummary | undefined = field.value;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const member: MemberSummary | undefined = value;
+  // Without `focus`, an invalid submit would skip this field and open the keyboard on a later one.
+  useImperativeHandle(ref, () => ({ focus: () => Keyboard.dismiss() }), []);
 
   function selectMember(selectedMember: MemberSummary): void {
     const summary = toMemberSummary(selectedMember);
-    field.onChange(summary);
+    onChange(summary);
     onSelect?.(summary);
   }
 

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { PermissionDeniedBanner } from '@/components/ui/PermissionDeniedBanner';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useFieldViewRef } from '@/context/InvalidFieldsContext';
 import type { PhotoUpload } from '@/hooks/usePhotoUpload';
 
 interface PhotoUploadControlsProps {
@@ -18,10 +19,12 @@ interface PhotoUploadControlsProps {
 /** The buttons, progress and errors of a `usePhotoUpload`. The form draws `upload.previewUri` above them. */
 export function PhotoUploadControls({ upload, error }: PhotoUploadControlsProps): ReactNode {
   const { state, deniedSource } = upload;
+  const errorMessage = state.status === 'failed' ? `The photo didn’t upload. ${state.message}` : error;
+  const viewRef = useFieldViewRef(Boolean(errorMessage));
   return (
-    <Column gap="sm">
+    <Column ref={viewRef} gap="sm">
       <UploadActions upload={upload} />
-      <FieldError message={state.status === 'failed' ? `The photo didn’t upload. ${state.message}` : error} />
+      <FieldError message={errorMessage} />
       {deniedSource && <PermissionDeniedBanner resourceName={deniedSource === 'camera' ? 'camera' : 'photos'} />}
     </Column>
   );

@@ -6,6 +6,7 @@ import { FieldError } from '@/components/ui/Field';
 import { useFigureFontSize } from '@/components/ui/HeroFigure';
 import { Column } from '@/components/ui/Layout';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
+import { useFieldViewRef } from '@/context/InvalidFieldsContext';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import { getAmountError, type ThankYouNoteValues } from '@/schemas/thankYouNote';
 import { formatAmountInput, parseAmountInput } from '@/utils/amountInput';
@@ -29,12 +30,13 @@ export function AmountField({ control, autoFocus }: AmountFieldProps): ReactNode
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: 'amountInr' });
+  const viewRef = useFieldViewRef(error !== undefined);
   const text = formatAmountInput(value);
   const fontSize = useFigureFontSize(text);
   const amountInWords = getAmountError(value) ? undefined : formatAmountInWords(value);
 
   return (
-    <Column gap="sm">
+    <Column ref={viewRef} gap="sm">
       <AmountCard label="Business closed" caption={amountInWords ?? 'What was the business worth?'}>
         <TextInput
           ref={ref}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
+import { useFieldViewRef } from '@/context/InvalidFieldsContext';
 import { useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -19,8 +20,9 @@ export interface FieldProps {
 
 /** A control with its label above it, and its error or hint below. */
 export function Field({ label, labelTrailing, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  const viewRef = useFieldViewRef(Boolean(error));
   return (
-    <Column style={styles.field}>
+    <Column ref={viewRef} style={styles.field}>
       <SectionLabel trailing={labelTrailing}>{label}</SectionLabel>
       {children}
       <FieldError message={error} />

@@ -1,16 +1,24 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { FormSubmit } from '@/hooks/useFormSubmit';
 
 import { Button } from './Button';
+import { FormFields } from './FormFields';
 import { Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Screen, ScreenFooter } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+
+/** The space below the caret, which fits the rest of the input's box and two lines of its error. */
+const CARET_CLEARANCE = 72;
 
 interface FormScreenProps extends PropsWithChildren, FormSubmit {
   title: string;
@@ -26,12 +34,14 @@ export function FormScreen({
   submitLabel,
   submit,
   isSubmitting,
+  submitCount,
   worksOffline,
   headerTrailing,
   children,
 }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [stickyViewHeight, setStickyViewHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
     <Screen
@@ -40,11 +50,14 @@ export function FormScreen({
       controls={<OfflineBanner consequence={worksOffline ? 'This will send when you’re back.' : undefined} />}
     >
       <KeyboardAwareScrollView
-        bottomOffset={stickyViewHeight + SPACING.xl}
+        ref={scrollViewRef}
+        bottomOffset={stickyViewHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        <FormFields scrollViewRef={scrollViewRef} submitCount={submitCount}>
+          {children}
+        </FormFields>
       </KeyboardAwareScrollView>
       {/* The open keyboard covers the home indicator, so the footer's inset moves behind it. */}
       <KeyboardStickyView
@@ -63,5 +76,5 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
 });

@@ -1,8 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { FormSubmit } from '@/hooks/useFormSubmit';
 
 import { Button } from './Button';
+import { FormFields } from './FormFields';
 import { OfflineBanner } from './OfflineBanner';
 import { Sheet } from './Sheet';
 
@@ -18,18 +20,23 @@ export function FormSheet({
   submitLabel,
   submit,
   isSubmitting,
+  submitCount,
   isDestructive,
   children,
   ...headings
 }: FormSheetProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
   const variant = isDestructive ? 'danger' : 'primary';
   return (
     <Sheet
       {...headings}
+      scrollViewRef={scrollViewRef}
       footer={<Button label={submitLabel} variant={variant} isLoading={isSubmitting} onPress={submit} />}
     >
-      <OfflineBanner />
-      {children}
+      <FormFields scrollViewRef={scrollViewRef} submitCount={submitCount}>
+        <OfflineBanner />
+        {children}
+      </FormFields>
     </Sheet>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
 interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACING;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

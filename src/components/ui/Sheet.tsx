@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -20,10 +20,11 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** The main button, which stays visible while the content scrolls. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The frame of a route with `SHEET_OPTIONS`. A tap outside, a swipe down or Android's back button closes it. */
-export function Sheet({ title, subtitle, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, subtitle, footer, scrollViewRef, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
@@ -67,6 +68,7 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps): ReactN
           </View>
         </GestureDetector>
         <ScrollView
+          ref={scrollViewRef}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
