@@ -30,7 +30,7 @@ export function ListRow({ title, subtitle, leading, trailing, control, ...pressP
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textTertiary" numberOfLines={2}>
+          <AppText variant="caption" color="textTertiary">
             {subtitle}
           </AppText>
         ) : null}
