@@ -15,7 +15,7 @@ test('score tab', async ({ app, page }) => {
   await app.pressTab('Metrics');
   await app.capture('metrics');
   await app.pressTab('12 months');
-  await app.capture('metrics-12-months');
+  await app.capture('metrics-12-months', { anchor: page.getByText(/^’\d\d$/).last() });
   await app.pressTab('Lifetime');
   await app.capture('metrics-lifetime');
   await app.pressButton('How points work');

@@ -40,7 +40,7 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
   const fullHeightValue = maxValue ?? Math.max(1, ...bars.map(({ value }) => value));
   // Every column starts from the width of the longest label, which keeps the bars equally wide.
   const labelLength = Math.max(...bars.flatMap(({ label, valueLabel }) => [label.length, valueLabel.length]));
-  const labelStyle = { minWidth: labelLength * LABEL_CHARACTER_WIDTH };
+  const labelStyle = { minWidth: labelLength * LABEL_CHARACTER_WIDTH, paddingHorizontal: 2 };
   const isLabelRepeated = ({ label }: Bar) => bars.filter((bar) => bar.label === label).length > 1;
   const hasQualifierRow = bars.some(isLabelRepeated);
 
@@ -80,7 +80,7 @@ export function BarChart({ bars, maxValue }: BarChartProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-around', gap: 1 },
+  content: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-around' },
   column: { flexGrow: 1, maxWidth: 72, gap: SPACING.xs },
   bar: { marginHorizontal: 3, borderRadius: 6, backgroundColor: colors.chartMuted },
   lastBar: { backgroundColor: colors.primary },
