@@ -9,12 +9,12 @@ export function formatTierGap({ nextTier, pointsToNextTier }: Pick<Standing, 'ne
 
 type RankedScore = Pick<Standing, 'rank' | 'points'>;
 
-/** False without points too: the API ranks such members in one tie, which is first until someone scores. */
+/** Also false until someone scores, when the API ranks everyone first. */
 export function hasRank({ rank, points }: RankedScore): boolean {
-  return rank !== null && points > 0;
+  return rank !== null && (points > 0 || rank > 1);
 }
 
-/** "Rank 7", "No rank yet" without points, or "Not ranked" for an expired member. */
+/** "Rank 7", "No rank yet" until someone scores, or "Not ranked" for an expired member. */
 export function formatRank(score: RankedScore): string {
   if (score.rank === null) return 'Not ranked';
   return hasRank(score) ? `Rank ${score.rank}` : 'No rank yet';

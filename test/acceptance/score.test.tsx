@@ -58,6 +58,14 @@ describe('the leaderboard', () => {
     expect(await findButton(/^You, No rank yet/)).toHaveTextContent(/^–/);
   });
 
+  it('ranks a member without points once someone has scored', async () => {
+    const [member] = await createScoredMembers({ 'Asha Rao': 0, 'Bala Nair': 5 });
+
+    await openScore(member);
+
+    expect(await findButton(/^You, Rank 2, 0 points/)).toBeOnTheScreen();
+  });
+
   it('shows an expired member their points and "Not ranked"', async () => {
     const member = await createMember({ membershipExpiry: getDateFromToday(-1) });
     await grantPoints(member, 1200);
@@ -68,7 +76,7 @@ describe('the leaderboard', () => {
   });
 });
 
-it('shows no rank on Home before the member’s first points', async () => {
+it('shows no rank on Home until someone has scored', async () => {
   await renderApp(await createMember());
 
   expect(await screen.findByText('No rank yet')).toBeOnTheScreen();

@@ -72,7 +72,7 @@ describe('own figures', () => {
   });
 
   it.each([
-    ['where do I stand', 'You have no points yet. Your first ones will give you a rank.'],
+    ['where do I stand', 'No one in your chapter has scored yet, so there are no ranks.'],
     ['what is Bala’s rank', 'Bala Nair has 0 points and is in Bronze, 200 short of Silver. You have 0 points.'],
   ])('names no rank for "%s" when no one has scored', async (question, expected) => {
     const [asha] = await createPair();

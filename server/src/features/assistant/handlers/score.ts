@@ -35,7 +35,7 @@ export async function describePublicScore({ context, message, roster }: HandlerI
   const sentences = [
     message.periods.length > 0 && 'For another member I can give only the lifetime total.',
     `${member.fullName} has ${points} and is in ${tier}${nextTier ? `, ${pointsToNextTier} short of ${nextTier}` : ''}.`,
-    member.points > 0 &&
+    rankedMembers.some((other) => other.points > 0) &&
       rankedMembers.some(({ id }) => id === member.id) &&
       `That is rank ${rank} of ${rankedMembers.length} in your chapter.`,
     `You have ${formatCount(ownPoints, 'point')}.`,
@@ -94,9 +94,9 @@ export async function answerRank(input: HandlerInput): Promise<Answer> {
   const isOnFirstPage = !nextCursor || items.some((entry) => entry.points <= points);
   const ahead = isOnFirstPage ? items.findLast((entry) => entry.points > points) : undefined;
   const gap = ahead ? ` ${ahead.fullName} is ${formatCount(ahead.points - points, 'point')} ahead of you.` : '';
-  if (points === 0) {
+  if (points === 0 && rank === 1) {
     return {
-      reply: `You have no points ${period === 'month' ? 'this month' : 'yet'}. Your first ones will give you a rank.${gap}`,
+      reply: `No one in your chapter has scored ${period === 'month' ? 'this month' : 'yet'}, so there are no ranks.`,
       cards: [createLinkCard('leaderboard')],
     };
   }
