@@ -4,7 +4,7 @@ import { Agent, createServer } from 'node:http';
 import { runOnce } from 'graphile-worker';
 import { CompiledQuery } from 'kysely';
 import supertest from 'supertest';
-import { inject } from 'vitest';
+import { inject, vi } from 'vitest';
 
 import { createTemporaryDatabaseUrl, dropDatabase, ensureDatabase } from '../dev/databases.js';
 import { createDevConfig } from '../dev/devApp.js';
@@ -16,6 +16,8 @@ import { createDependencies } from '../src/dependencies.js';
 import { jobs } from '../src/features/index.js';
 import { createWorkerOptions } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
+
+const JOB_RESULT_TIMEOUT_MS = 10_000;
 
 const httpAgent = new Agent({ keepAlive: true });
 
@@ -70,8 +72,14 @@ export function queryAsMember(member, text, parameters = []) {
   );
 }
 
-export function runQueuedJobs() {
-  return runOnce(createWorkerOptions(jobs, dependencies));
+export async function runQueuedJobs() {
+  await runOnce(createWorkerOptions(jobs, dependencies));
+  // runOnce does not wait until the last job's result is recorded.
+  const lockedJobsQuery = 'select from graphile_worker.jobs where locked_at is not null';
+  await vi.waitUntil(
+    async () => (await dependencies.pool.query(lockedJobsQuery)).rowCount === 0,
+    JOB_RESULT_TIMEOUT_MS,
+  );
 }
 
 export function listSentMail(email) {
