@@ -15,3 +15,11 @@ export async function acquireAdvisoryLock(transaction: Database, key: string): P
 export async function lockMembers(transaction: Database, ids: string[]): Promise<void> {
   await sql`select from members where id = any(${ids}) order by id for no key update`.execute(transaction);
 }
+
+/**
+ * Takes at once the stronger lock that an edit of a member's record needs. Upgrading from `lockMembers` would
+ * deadlock with any write that references the member and then scores them.
+ */
+export async function lockMembersForEdit(transaction: Database, ids: string[]): Promise<void> {
+  await sql`select from members where id = any(${ids}) order by id for update`.execute(transaction);
+}

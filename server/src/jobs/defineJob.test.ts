@@ -1,6 +1,6 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 
-import { dependencies } from '../../test/testServer.js';
+import { beginTransaction } from '../../test/openTransaction.js';
 import { createDatabase } from '../database/connection.js';
 import { enqueueJobs } from './defineJob.js';
 
@@ -9,8 +9,7 @@ const PLAN_CACHE_RUN_COUNT = 6;
 const BACKLOG_SIZE = 1000;
 
 it('queues a job without reading a backlog that grew after the queue was last analysed', async () => {
-  const client = await dependencies.pool.connect();
-  onTestFinished(() => client.query('rollback').then(() => client.release()));
+  const client = await beginTransaction();
   const enqueuePayloads = (count) => enqueueJobs(createDatabase(client), { name: 'unknownJob' }, Array(count).fill({}));
   const countReadRows = async () => {
     const { rows } = await client.query(`
@@ -18,7 +17,7 @@ it('queues a job without reading a backlog that grew after the queue was last an
       where schemaname = 'graphile_worker'`);
     return rows[0].count;
   };
-  await client.query('analyze; begin');
+  await client.query('analyze');
   for (let runIndex = 0; runIndex < PLAN_CACHE_RUN_COUNT; runIndex += 1) await enqueuePayloads(1);
   await enqueuePayloads(BACKLOG_SIZE);
   const initialRowCount = await countReadRows();

@@ -1,6 +1,6 @@
 import type { Database } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraints.js';
-import { lockMembers } from '../../database/locks.js';
+import { lockMembersForEdit } from '../../database/locks.js';
 import { runPipelined } from '../../database/pipeline.js';
 import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { createConflictError, createForbiddenError, createNotFoundError } from '../../http/errors.js';
@@ -33,7 +33,7 @@ export async function getManagedMember(transaction: Database, id: string): Promi
 
 /** Locks the member until the transaction ends, then reads them, so that the checks see current values. */
 export async function getMemberForUpdate(transaction: Database, id: string): Promise<ManagedMember> {
-  const [, member] = await runPipelined([lockMembers(transaction, [id]), getManagedMember(transaction, id)]);
+  const [, member] = await runPipelined([lockMembersForEdit(transaction, [id]), getManagedMember(transaction, id)]);
   return member;
 }
 

@@ -6,7 +6,7 @@ import type { ManagedMember } from './expressions.js';
 import type { MemberAction, UpdateMember } from './schemas.js';
 
 type Field = keyof UpdateMember;
-/** Plain data, because a member list evaluates over a hundred refusals, and an Error is slow to create. */
+/** It need not be an Error, which is slow to create: a member list evaluates over a hundred refusals. */
 type Refusal = Pick<HttpError, 'status' | 'code' | 'message' | 'fields'> | undefined;
 
 const PROFILE_FIELDS: Field[] = [

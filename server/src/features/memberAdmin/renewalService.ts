@@ -1,4 +1,4 @@
-import { lockMembers } from '../../database/locks.js';
+import { lockMembersForEdit } from '../../database/locks.js';
 import { runPipelined } from '../../database/pipeline.js';
 import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
@@ -58,7 +58,7 @@ async function getSelectionForUpdate(
   ids: string[],
   action: MemberAction,
 ): Promise<ManagedMember[]> {
-  const [, members] = await runPipelined([lockMembers(transaction, ids), findManagedMembers(transaction, ids)]);
+  const [, members] = await runPipelined([lockMembersForEdit(transaction, ids), findManagedMembers(transaction, ids)]);
   if (members.length < new Set(ids).size) throw createNotFoundError('member');
   for (const member of members) assertActionAllowed(caller, member, action);
   return members;

@@ -1,4 +1,4 @@
-import { lockMembers } from '../../database/locks.js';
+import { lockMembersForEdit } from '../../database/locks.js';
 import { getSystemTransaction, type RequestContext } from '../../database/transactions.js';
 import { assertChapterAccess } from '../../http/access.js';
 import type { FileResponse, UploadedFile } from '../../http/defineRoute.js';
@@ -35,7 +35,7 @@ export async function importRoster(
   const updates = plans.flatMap(({ update }) => update ?? []);
   const updatedIds = updates.map(({ member }) => member.id);
   const invitedIds = shouldInvite ? invites.map(({ id }) => id) : [];
-  await lockMembers(getSystemTransaction(context), updatedIds);
+  await lockMembersForEdit(getSystemTransaction(context), updatedIds);
   await saveMemberUpdates(context, updates, 'updatedByImport');
   await createInvites(context, chapterId, invites, 'createdByImport');
   await sendInvitations(getSystemTransaction(context), caller.id, invitedIds);
