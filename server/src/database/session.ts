@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 
 import { createDatabase, type Database } from './connection.js';
@@ -9,7 +10,7 @@ const MAX_ATTEMPTS = 2;
 /** `none` is the schema owner. */
 type Role = 'mandali_member' | 'mandali_system' | 'none';
 
-/** One transaction on one connection. It begins with its first statement. */
+/** One transaction on one connection. Unless `begin` is called, it begins with its first statement. */
 export class DatabaseSession {
   #client: pg.PoolClient;
   #role: Role | undefined;
@@ -22,6 +23,13 @@ export class DatabaseSession {
   /** A query builder whose statements run as `role`, whichever statements are sent between them. */
   getDatabase(role: Role): Database {
     return createDatabase({ query: (statement) => this.#sendStatement(role, statement) });
+  }
+
+  /** Begins as `role` and runs `statements`, which take no parameters, in one query. Await it before any other. */
+  async begin<Row>(role: Role, statements: RawBuilder<Row>): Promise<Row[]> {
+    this.#role = role;
+    const query = sql<Row>`begin; set local role ${sql.raw(role)}; ${statements}`;
+    return (await query.execute(this.getDatabase(role))).rows;
   }
 
   async end(command: 'COMMIT' | 'ROLLBACK'): Promise<void> {
@@ -44,9 +52,6 @@ export class DatabaseSession {
     if (role === this.#role) return this.#client.query(statement);
     const roleChange = this.#role ? `set local role ${role}` : `begin; set local role ${role}`;
     this.#role = role;
-    // A text of several statements takes no parameters.
-    if (!statement.values?.length)
-      return this.#client.query({ ...statement, text: `${roleChange}; ${statement.text}` });
     const [, result] = await runPipelined([this.#client.query(roleChange), this.#client.query(statement)]);
     return result;
   }
