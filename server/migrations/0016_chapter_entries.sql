@@ -68,7 +68,8 @@ begin
       for key share
     );
     delete from public.all_chapter_entries
-    where chapter_id = any (chapter_ids) and occurred_on = (to_jsonb(old) ->> tg_argv[1])::date and record_id = old.id;
+    where chapter_id = any (chapter_ids) and occurred_on = (to_jsonb(old) ->> tg_argv[1])::date
+      and record_kind = changed_kind and record_id = old.id;
   end if;
 
   insert into public.all_chapter_entries

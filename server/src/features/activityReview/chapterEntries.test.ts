@@ -1,20 +1,22 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { postLinkedNote, postOneToOne, postThankYouNote, postVoid } from '../../../test/activityFixtures.js';
 import { createChapterMembers, createMember, getDateFromToday } from '../../../test/fixtures.js';
 import { postInduction, postInductionDecision } from '../../../test/inductionFixtures.js';
 import { patchMember } from '../../../test/memberAdminFixtures.js';
+import { beginTransaction, waitUntilBlocking } from '../../../test/openTransaction.js';
 import { createReferralFixture, postReferral, putReferralStatus } from '../../../test/referralFixtures.js';
 import { dependencies, PRIVILEGE_ERROR, queryAsMember } from '../../../test/testServer.js';
 
 const yesterday = getDateFromToday({ days: -1 });
 
-async function listEntries(relationName) {
-  return (await dependencies.pool.query(`select * from ${relationName} order by record_id, is_author`)).rows;
+async function listEntries(relationName, member) {
+  const query = `select * from ${relationName} where $1 in (member_id, counterpart_id) order by record_id, kind, is_author`;
+  return (await dependencies.pool.query(query, [member.id])).rows;
 }
 
-async function expectEntriesToMatchRecords() {
-  expect(await listEntries('all_chapter_entries')).toEqual(await listEntries('chapter_entry_sources'));
+async function expectEntriesToMatchRecords({ giver }) {
+  expect(await listEntries('all_chapter_entries', giver)).toEqual(await listEntries('chapter_entry_sources', giver));
 }
 
 async function listRecordIds(reader, chapterId) {
@@ -48,6 +50,10 @@ const CHANGES = {
   'a 1-to-1’s date changes': ({ giver, oneToOne }) =>
     giver.api.patch(`/one-to-ones/${oneToOne.id}`).send({ date: yesterday }),
   'a 1-to-1 is deleted': ({ giver, oneToOne }) => giver.api.delete(`/one-to-ones/${oneToOne.id}`),
+  'a 1-to-1 with the id of a note is deleted': async ({ giver, leader, note }) => {
+    await postOneToOne(giver, leader, { id: note.id }).expect(201);
+    return giver.api.delete(`/one-to-ones/${note.id}`);
+  },
   'a 1-to-1 is voided': ({ leader, oneToOne }) => postVoid(leader, oneToOne),
   'an induction’s date changes': ({ giver, induction }) =>
     giver.api.patch(`/inductions/${induction.id}`).send({ date: yesterday }),
@@ -56,10 +62,12 @@ const CHANGES = {
 };
 
 it.each(Object.entries(CHANGES))('the entries match the records after %s', async (_description, sendChange) => {
-  const response = await sendChange(await createRecordsFixture());
+  const fixture = await createRecordsFixture();
+
+  const response = await sendChange(fixture);
 
   expect(response.ok).toBe(true);
-  await expectEntriesToMatchRecords();
+  await expectEntriesToMatchRecords(fixture);
 });
 
 describe('a move to another chapter', () => {
@@ -83,21 +91,12 @@ describe('a move to another chapter', () => {
   ])('includes %s that arrives before the move commits', async (_description, sendWrite) => {
     const fixture = await createRecordsFixture();
     const { receiver, leader } = fixture;
-    const client = await dependencies.pool.connect();
-    onTestFinished(() => client.release());
-    await client.query('begin');
+    const client = await beginTransaction();
     await client.query('update members set chapter_id = $1 where id = $2', [leader.chapterId, receiver.id]);
-    const hasBlockedQuery = async () => {
-      const query = 'select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))';
-      return (await client.query(query)).rowCount > 0;
-    };
 
-    await Promise.all([
-      sendWrite(fixture),
-      vi.waitUntil(hasBlockedQuery, 10_000).finally(() => client.query('commit')),
-    ]);
+    await Promise.all([sendWrite(fixture), waitUntilBlocking(client).then(() => client.query('commit'))]);
 
-    await expectEntriesToMatchRecords();
+    await expectEntriesToMatchRecords(fixture);
   });
 });
 

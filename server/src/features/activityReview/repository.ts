@@ -40,11 +40,15 @@ export function listRecords(
     .execute();
 }
 
-/** Finds a voided record, but not one that its author deleted. */
+/**
+ * Finds a voided record, but not one that its author deleted. A client can give records of different kinds one id,
+ * so a live record takes precedence, and each can be voided in turn.
+ */
 export function findRecord(transaction: Database, id: string): Promise<ActivityRecord | undefined> {
   return selectRecords(transaction, 'activityEntries')
     .where('recordId', '=', id)
     .where(sql<boolean>`(deleted_at is null or voided_by is not null)`)
+    .orderBy(sql`voided_by is not null`)
     .limit(sql.lit(1))
     .executeTakeFirst();
 }

@@ -4,7 +4,7 @@ import { listLeaderAccessCases } from '../../../test/accessCases.js';
 import { createOneToOneFixture, postLinkedNote, postVoid } from '../../../test/activityFixtures.js';
 import { createMember, expireMember, getPoints, listNotifications, updateMember } from '../../../test/fixtures.js';
 import { postInduction } from '../../../test/inductionFixtures.js';
-import { createReferralFixture } from '../../../test/referralFixtures.js';
+import { createReferralFixture, postReferral } from '../../../test/referralFixtures.js';
 
 const createLeader = ({ chapterId }) => createMember({ chapterId, role: 'president', fullName: 'Meera Leader' });
 
@@ -88,6 +88,17 @@ describe('voiding a record', () => {
     const { body } = await leader.api.get('/activity-records').query({ chapterId: leader.chapterId });
 
     expect(body.items).toMatchObject([{ points: 0, voidedByName: 'Meera Leader', voidReason: 'Logged twice' }]);
+  });
+
+  it('reaches each of two records that share an id', async () => {
+    const { author, partner, oneToOne } = await createOneToOneFixture();
+    await postReferral(author, partner, { id: oneToOne.id }).expect(201);
+    const leader = await createLeader(author);
+
+    await postVoid(leader, oneToOne);
+    await postVoid(leader, oneToOne);
+
+    expect(await getPoints(author)).toBe(0);
   });
 
   it('refuses a referral that has a note', async () => {

@@ -22,7 +22,7 @@ export interface NewNotification {
   deduplicationKey?: string;
 }
 
-/** One request to the relay carries a whole job, so a retry repeats no push. */
+/** One request to the relay carries a whole job, so a job is never partly sent. */
 const NOTIFICATIONS_PER_PUSH_JOB = MAX_PUSHES_PER_REQUEST / MAX_DEVICES_PER_MEMBER;
 
 const titleWithActor = sql<string>`replace(title, '{actor}', coalesce((select full_name from members where id = actor_id), ''))`;

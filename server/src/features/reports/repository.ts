@@ -22,7 +22,10 @@ interface ReportMember {
 
 export type HeadlineFigures = Pick<ActivityFigures, 'referralsGivenCount' | 'businessClosedInr' | 'oneToOneCount'>;
 
-/** With BETWEEN, a generic plan expects so few rows that it sorts them, which takes twice as long as hashing. */
+/**
+ * The row comparison means `occurred_on <= to`. With that form, a generic plan expects so few rows that it sorts them,
+ * which takes twice as long as hashing.
+ */
 function selectEntries(transaction: Database, { chapterId, from, to }: ReportQuery) {
   return transaction
     .selectFrom('chapterEntries')

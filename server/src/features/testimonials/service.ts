@@ -85,7 +85,7 @@ export async function closeTestimonialRequest(context: RequestContext, id: strin
   if (!request) throw createNotFoundError('request');
   const [wasOpen] = await runPipelined([
     repository.closeRequest(transaction, { id }),
-    markAsRead(context, { targetId: id }),
+    markAsRead(context, { kind: 'testimonialRequested', targetId: id }),
   ]);
   if (wasOpen) await notifyOtherParty(context, request, request.authorId === caller.id ? 'declined' : 'withdrawn');
 }
