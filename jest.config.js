@@ -1,15 +1,27 @@
 const { availableParallelism } = require('node:os');
 
+const expoPreset = require('jest-expo/jest-preset');
+
 // Keeps Node's fetch, which Expo otherwise replaces with a native module that Jest does not have.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Asia/Kolkata';
+// A young generation larger than the default 16 MB makes the workers collect garbage less often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch,
-  resolver: 'react-native-worklets/jest/resolver.js',
+  // The preset's caller plus `engine`, which Metro also passes. Without it, Babel rewrites classes and async functions.
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+  },
+  // A library's CommonJS build is already compiled.
+  transformIgnorePatterns: [...expoPreset.transformIgnorePatterns, '/node_modules/.+/lib/commonjs/.+\\.js$'],
+  // Global lookups are slow in Jest's sandbox, and React makes these for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Object'],
+  resolver: '<rootDir>/test/support/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['<rootDir>/test/support/fileSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

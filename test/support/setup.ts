@@ -32,7 +32,15 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// The preset's `jest.fn(Date.now)` records every call, and React calls it several times for each component.
+performance.now = Date.now;
+
 // React's development build captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+// While modules load, jest-expo searches the trace for the package that requires a native module.
 Error.stackTraceLimit = 10;
+beforeAll(() => {
+  // Enough to reach the test's own line from a query that fails in `actions.ts`.
+  Error.stackTraceLimit = 4;
+});
 
 beforeEach(() => AsyncStorage.clear());
