@@ -6,7 +6,8 @@ const expoPreset = require('jest-expo/jest-preset');
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Asia/Kolkata';
 // A young generation larger than the default 16 MB makes the workers collect garbage less often.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+// The heap limit keeps them small: Jest warns if one takes 500 ms to exit, as releasing 1.5 GB can.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 --max-old-space-size=1024 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const createProject = (platform, testMatch) => ({
   displayName: platform,
@@ -38,5 +39,5 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
   testTimeout: 90_000,
-  workerIdleMemoryLimit: '1500MB',
+  workerIdleMemoryLimit: '800MB',
 };

@@ -22,6 +22,11 @@ afterEach(async () => {
   await Promise.allSettled(responsePromises.splice(0));
 });
 
+// A retry or a refetch can start after the file's last test, when no hook is left to resume it or wait for it.
+afterAll(() => {
+  isOnline = false;
+});
+
 function forwardRequest(request) {
   const responsePromise = nodeFetch(request);
   responsePromises.push(responsePromise);
