@@ -40,7 +40,7 @@ performance.now = Date.now;
 Error.stackTraceLimit = 10;
 beforeAll(() => {
   // Enough to reach the test's own line from a query that fails in `actions.ts`.
-  Error.stackTraceLimit = 4;
+  Error.stackTraceLimit = 5;
 });
 
 beforeEach(() => AsyncStorage.clear());
