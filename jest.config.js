@@ -14,10 +14,6 @@ const createProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch,
-  // The preset's caller plus `engine`, which Metro also passes. Without it, Babel rewrites classes and async functions.
-  transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
-  },
   // A library's CommonJS build is already compiled.
   transformIgnorePatterns: [...expoPreset.transformIgnorePatterns, '/node_modules/.+/lib/commonjs/.+\\.js$'],
   // Global lookups are slow in Jest's sandbox, and React makes these for each element.
