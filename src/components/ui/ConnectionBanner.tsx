@@ -16,7 +16,7 @@ export function ConnectionBanner(): ReactNode {
   if (isOnline && isApiReachable) return null;
 
   const cause = isOnline ? 'Can’t reach Mandali.' : 'You’re offline.';
-  const effect = pendingCount > 0 ? `${formatCount(pendingCount, 'item')} will send later.` : 'Showing what’s saved.';
+  const effect = pendingCount > 0 ? `${formatCount(pendingCount, 'item')} will send later.` : 'Updates are paused.';
   return (
     <Banner
       tone="warning"

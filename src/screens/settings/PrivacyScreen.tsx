@@ -12,7 +12,7 @@ const NOTICES: Notice[] = [
     tone: 'primary',
     items: [
       'Your name, email, phone, photo and business details.',
-      'The referrals, thank-yous, 1-to-1s, inductions and testimonials that you are part of, your attendance and your points.',
+      'The 1-to-1s, referrals, thank-yous, inductions and testimonials that you are part of, your attendance and your points.',
       'From your phone, only the contact or photo that you choose. Your address book is never uploaded.',
     ],
   },
