@@ -4,7 +4,10 @@ import type { Logger } from 'pino';
 const POOL_SIZE = 15;
 /** Longer than pg's 10 seconds, because a new connection has to plan every statement again. */
 const IDLE_TIMEOUT_MS = 180_000;
-/** JIT compilation takes longer than any query here, and the default random_page_cost assumes a spinning disk. */
+/**
+ * `toIsoTimestamp` requires UTC. JIT compilation takes longer than any query here, and the default random_page_cost
+ * assumes a spinning disk.
+ */
 const CONNECTION_SETTINGS = `set time zone 'UTC'; set jit = off; set random_page_cost = 1.1`;
 
 /** `2027-01-14 02:00:00.5+00` becomes `2027-01-14T02:00:00.500Z`, several times faster than through a Date. */

@@ -21,7 +21,7 @@ export function FormFields({ scrollViewRef, submitCount, children }: FormFieldsP
     const column = columnRef.current;
     if (!column || invalidFields.size === 0) return;
     Promise.all([...invalidFields].map((field) => measureTop(field, column))).then((tops) =>
-      // Not animated, because the keyboard that opens for the field scrolls on from the offset that it finds.
+      // Not animated, because KeyboardAwareScrollView starts its own scroll from the current offset.
       scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - SPACING.sm), animated: false }),
     );
   }, [submitCount, invalidFields, scrollViewRef]);

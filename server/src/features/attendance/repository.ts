@@ -55,7 +55,7 @@ export async function getMarksByMember(
   meetings: { id: string }[],
   onlyMemberId?: string,
 ): Promise<MarksByMember> {
-  // Ten years of a chapter are 50,000 marks, so they travel as a few hundred arrays of indexes in one JSON value.
+  // Ten years of a chapter are 50,000 marks, so they are sent as a few hundred arrays of indexes in one JSON value.
   const markGroups = sql<[memberId: string, mark: AttendanceMark, meetingIndexes: number[]][]>`to_json(array(
     select json_build_array(member_id, mark, array_agg(ordinality - 1))
     from unnest(${meetings.map(({ id }) => id)}::uuid[]) with ordinality as meeting (id)

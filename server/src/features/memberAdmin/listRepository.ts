@@ -28,8 +28,10 @@ export function listMembers(
     .where(matchSearch(search));
   const sortColumns = filter === 'expiring' ? EXPIRY_ORDER : NAME_ORDER;
   const sortKey = sql.join(sortColumns.map((column) => sql.ref(column)));
-  if (cursor)
-    query = query.where(sql<boolean>`(${sortKey}) > (${sql.join(sortColumns.map((column) => cursor[column]))})`);
+  if (cursor) {
+    const cursorKey = sql.join(sortColumns.map((column) => cursor[column]));
+    query = query.where(sql<boolean>`(${sortKey}) > (${cursorKey})`);
+  }
   return query.orderBy(sortKey).limit(PAGE_QUERY_LIMIT).execute();
 }
 

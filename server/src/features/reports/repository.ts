@@ -17,14 +17,14 @@ interface ReportMember {
   id: string;
   fullName: string;
   photoUrl: string | null;
-  isOnRoster: boolean;
+  hasMembershipInRange: boolean;
 }
 
 export type HeadlineFigures = Pick<ActivityFigures, 'referralsGivenCount' | 'businessClosedInr' | 'oneToOneCount'>;
 
 /**
- * The row comparison means `occurred_on <= to`. With that form, a generic plan expects so few rows that it sorts them,
- * which takes twice as long as hashing.
+ * The row comparison equals `occurred_on <= to`. For a plain range, a generic plan underestimates the row count and
+ * groups by sorting, which is slower than hashing.
  */
 function selectEntries(transaction: Database, { chapterId, from, to }: ReportQuery) {
   return transaction
@@ -63,7 +63,7 @@ export function listReportMembers(transaction: Database, { chapterId, from }: Re
   return transaction
     .selectFrom('members')
     .select(['id', 'fullName', 'photoUrl'])
-    .select(sql<boolean>`${isListedMember} and membership_expiry >= ${from}`.as('isOnRoster'))
+    .select(sql<boolean>`${isListedMember} and membership_expiry >= ${from}`.as('hasMembershipInRange'))
     .where('chapterId', '=', chapterId)
     .orderBy(sql`lower(full_name), id`)
     .execute();

@@ -53,7 +53,7 @@ export async function getChapterActivity(
   ]);
   const activityByMember = new Map(activity.map((figures) => [figures.memberId, figures]));
   const rows = members
-    .filter(({ id, isOnRoster }) => isOnRoster || activityByMember.has(id))
+    .filter(({ id, hasMembershipInRange }) => hasMembershipInRange || activityByMember.has(id))
     .map(({ id, fullName, photoUrl }) => ({
       memberId: id,
       fullName,
